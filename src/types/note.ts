@@ -4,7 +4,11 @@ import { languageSchema } from './language'
 import { maskSpanSchema } from './maskSpan'
 import { presetSchema } from './preset'
 import { labelIssueSchema, segmentSchema } from './segment'
-import { speechEngineSchema, summaryAiSchema } from './settings'
+import {
+  retentionHoursSchema,
+  speechEngineSchema,
+  summaryAiSchema,
+} from './settings'
 import { soapSchema } from './soap'
 
 export const MAX_LABEL_LENGTH = 40
@@ -65,6 +69,9 @@ export const noteSchema = summaryVersionSchema.extend({
   id: z.string(),
   createdAt: z.iso.datetime(),
   expiresAt: z.iso.datetime(),
+  retentionHours: retentionHoursSchema,
+  /** Whether Note Result has shown this note since it became ready. */
+  hasBeenOpened: z.boolean(),
   /** Shown on this phone only; empty when not given. */
   label: z.string(),
   language: languageSchema,

@@ -16,7 +16,8 @@ export const entitlementSchema = z.enum(['free', 'full'])
 export type Entitlement = z.infer<typeof entitlementSchema>
 
 export const RETENTION_HOURS_OPTIONS = [0, 24, 72, 168] as const
-export type RetentionHours = (typeof RETENTION_HOURS_OPTIONS)[number]
+export const retentionHoursSchema = z.literal(RETENTION_HOURS_OPTIONS)
+export type RetentionHours = z.infer<typeof retentionHoursSchema>
 
 export const ONBOARDING_STEPS = [
   'microphone',
@@ -44,7 +45,7 @@ export const settingsSchema = z.object({
   cloudKeyRef: z.string().nullable(),
   customServerUrl: z.string(),
   customServerKeyRef: z.string().nullable(),
-  retentionHours: z.literal(RETENTION_HOURS_OPTIONS),
+  retentionHours: retentionHoursSchema,
   noHistory: z.boolean(),
   appOnlyStorage: z.boolean(),
   scannerProfile: scannerProfileSchema,

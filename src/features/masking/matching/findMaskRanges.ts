@@ -1,0 +1,39 @@
+import type { MaskSpan } from '@/types/maskSpan'
+import { findLongestMatch, getSpanTrie, type TokenMatch } from './spanTrie'
+import { tokenize, type TextRange, type Token } from './tokenize'
+
+export interface MaskRange extends TextRange {
+  span: MaskSpan
+}
+
+/** Returns the matches that no other match contains. Neighbours can overlap. */
+function findTokenMatches(tokens: Token[], maskMap: MaskSpan[]): TokenMatch[] {
+  const trie = getSpanTrie(maskMap)
+  const matches: TokenMatch[] = []
+  let coveredEnd = 0
+  for (let index = 0; index < tokens.length; index++) {
+    const match = findLongestMatch(trie, tokens, index)
+    if (match && match.end > coveredEnd) {
+      matches.push(match)
+      coveredEnd = match.end
+    }
+  }
+  return matches
+}
+
+/**
+ * Returns the ordered, disjoint ranges of `text` that hold an original or a
+ * placeholder of `maskMap`. Of two overlapping originals, the second gets the
+ * remainder, so that no part of either stays visible.
+ */
+export function findMaskRanges(text: string, maskMap: MaskSpan[]): MaskRange[] {
+  if (maskMap.length === 0) return []
+  const tokens = tokenize(text)
+  const matches = findTokenMatches(tokens, maskMap)
+
+  return matches.map(({ span, start, end }, index) => ({
+    span,
+    start: tokens[Math.max(start, matches[index - 1]?.end ?? 0)]?.start ?? 0,
+    end: tokens[end - 1]?.end ?? text.length,
+  }))
+}

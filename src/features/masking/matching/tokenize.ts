@@ -1,0 +1,63 @@
+import { PLACEHOLDER_SOURCE } from '../placeholders'
+
+export interface TextRange {
+  start: number
+  /** Exclusive, in UTF-16 code units. */
+  end: number
+}
+
+export interface Token extends TextRange {
+  /** The token without differences of case or character width. */
+  key: string
+}
+
+// Plain ranges, because `\p{L}` is over ten times slower on Hermes.
+const LETTER = '[A-Za-zÀ-ÖØ-öø-ɏ\\u0300-\\u052f\\u1e00-\\u1effＡ-Ｚａ-ｚ]'
+const WORD = `${LETTER}+(?:['’＇][tTｔＴ](?!${LETTER}))?` // Smith, don't
+const NUMBER = '[0-9０-９]+'
+const SURROGATE_PAIR = '[\\ud800-\\udbff][\\udc00-\\udfff]' // 𠮷
+const CHARACTER = '\\S[\\u3099\\u309aﾞﾟ]?' // 山, -, ｶﾞ
+const TOKEN_PATTERN = new RegExp(
+  [PLACEHOLDER_SOURCE, WORD, NUMBER, SURROGATE_PAIR, CHARACTER, '\\n'].join(
+    '|'
+  ),
+  'g'
+)
+
+const NON_ASCII_PATTERN = /[^\n -~]/
+const APOSTROPHE_PATTERN = /[‘’]/g
+const HYPHEN_PATTERN = /[‐-―−]/g
+
+/** Unifies character widths, apostrophes and hyphens. The length can change. */
+export function normalizeText(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text
+  return text
+    .normalize('NFKC')
+    .replace(APOSTROPHE_PATTERN, "'")
+    .replace(HYPHEN_PATTERN, '-')
+}
+
+/**
+ * Splits `text` into placeholders, Latin words, digit runs, line ends and
+ * single characters. Other white space is dropped.
+ */
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = []
+  TOKEN_PATTERN.lastIndex = 0
+  let match: RegExpExecArray | null
+  while ((match = TOKEN_PATTERN.exec(text))) {
+    tokens.push({
+      start: match.index,
+      end: TOKEN_PATTERN.lastIndex,
+      key: normalizeText(match[0]).toLowerCase(),
+    })
+  }
+  return tokens
+}
+
+/** Two originals match the same text exactly when their keys are equal. */
+export function getOriginalKey(original: string): string {
+  return tokenize(original)
+    .map((token) => token.key)
+    .join(' ')
+}

@@ -1,0 +1,46 @@
+import type { Note, SummaryVersion } from '@/types/note'
+import { mapSoap, SOAP_KEYS, splitLines } from '@/types/soap'
+import { mergeCapturedLines } from './capturedLines'
+import { extendNoteMasking, maskSection } from './noteMasking'
+import { updateDerivedFields } from './updateDerivedFields'
+
+/** A summariser's reply; `soap` may be unmasked. */
+export type Summary = Pick<SummaryVersion, 'soap' | 'summaryOrigin' | 'preset'>
+
+/** Returns null before the first summary, when there is nothing to undo to. */
+function getCurrentVersion(note: Note): SummaryVersion | null {
+  const { preset, soap, summaryOrigin, acceptedLines, hasEdits } = note
+  if (summaryOrigin === null && !hasEdits) return null
+  return { preset, soap, summaryOrigin, acceptedLines, hasEdits }
+}
+
+/** Replaces the sections with the masked `summary`, and keeps the current ones for Undo. */
+export function applySummary(note: Note, summary: Summary): Note {
+  const lines = SOAP_KEYS.flatMap((key) => splitLines(summary.soap[key]))
+  const maskedNote = extendNoteMasking(note, lines)
+  const { maskMap, capturedLines } = maskedNote
+  const version: SummaryVersion = {
+    preset: summary.preset,
+    soap: mapSoap(summary.soap, (text) => maskSection(text, maskMap)),
+    summaryOrigin: summary.summaryOrigin,
+    acceptedLines: [],
+    hasEdits: false,
+  }
+  return updateDerivedFields(
+    {
+      ...maskedNote,
+      ...mergeCapturedLines(version, capturedLines, capturedLines),
+      previousSummary: getCurrentVersion(maskedNote),
+    },
+    note
+  )
+}
+
+/** Restores the version that the last `applySummary` replaced. */
+export function undoSummary(note: Note): Note {
+  if (note.previousSummary === null) return note
+  return updateDerivedFields(
+    { ...note, ...note.previousSummary, previousSummary: null },
+    note
+  )
+}

@@ -33,7 +33,7 @@ export const recordingGapSchema = z.object({
   /** Offset in the recorded audio. */
   atMs: z.int().nonnegative(),
   durationSec: z.int().nonnegative(),
-  reason: z.enum(['paused', 'interrupted', 'stalled']),
+  reason: z.enum(['paused', 'interrupted', 'stalled', 'damaged']),
 })
 export type RecordingGap = z.infer<typeof recordingGapSchema>
 
@@ -69,6 +69,8 @@ export const noteSchema = summaryVersionSchema.extend({
   id: z.string(),
   createdAt: z.iso.datetime(),
   expiresAt: z.iso.datetime(),
+  /** Replaces `expiresAt` while the device's clock reads earlier than `createdAt`. */
+  setBackExpiresAt: z.iso.datetime().nullable(),
   retentionHours: retentionHoursSchema,
   /** Whether Note Result has shown this note since it became ready. */
   hasBeenOpened: z.boolean(),

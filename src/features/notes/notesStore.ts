@@ -1,0 +1,193 @@
+import { createStore, type StoreApi } from 'zustand'
+import type { StorageServices } from '@/storage/encryptedFile'
+import {
+  deleteNoteDirectory,
+  type NoteAddress,
+} from '@/storage/noteDirectories'
+import {
+  createNoteFiles,
+  type AudioChunkFiles,
+  type NoteFiles,
+} from '@/storage/noteFiles'
+import { AppError } from '@/types/appError'
+import type { Note } from '@/types/note'
+import { createSerialQueue, type SerialQueue } from '@/utils/serialQueue'
+import {
+  readStoredNotes,
+  type RestoreNote,
+  type StoredNoteBatch,
+  type UnreadableNote,
+} from './readStoredNotes'
+
+export interface NotesState {
+  notesById: Record<string, Note>
+  isLoaded: boolean
+  unreadableNotes: UnreadableNote[]
+  /** The note that Note Result shows. */
+  openNoteId: string | null
+  /** Reads the stored notes once, newest first. A call after a failure tries again. */
+  loadNotes(): Promise<void>
+  addNote(note: Note): Promise<void>
+  /** Changes the state only after the write succeeds. Does nothing for a deleted note. */
+  updateNote(id: string, change: (note: Note) => Note): Promise<void>
+  /** Like `updateNote`, but changes the state even when the write fails. */
+  forceUpdateNote(id: string, change: (note: Note) => Note): Promise<void>
+  getAudioFiles(id: string): AudioChunkFiles
+  /** Hides the note before it returns. A failed deletion waits for `retryDeletions`. */
+  deleteNote(id: string): Promise<void>
+  /** Deletes the note from storage and keeps it in memory. */
+  deleteStoredCopy(id: string): Promise<void>
+  retryDeletions(): Promise<void>
+}
+export type NotesStore = StoreApi<NotesState>
+
+interface NoteEntry {
+  address: NoteAddress
+  /** Null for a note that is unreadable or only in memory. */
+  files: NoteFiles | null
+  enqueue: SerialQueue
+}
+
+export function createNotesStore(
+  services: StorageServices,
+  restoreNote: RestoreNote
+): NotesStore {
+  const entries = new Map<string, NoteEntry>()
+  const failedDeletions = new Set<NoteAddress>()
+  let loading: Promise<void> | null = null
+
+  function addEntry(
+    { id, createdAt }: NoteAddress,
+    files: NoteFiles | null
+  ): void {
+    entries.set(id, {
+      address: { id, createdAt },
+      files,
+      enqueue: createSerialQueue(),
+    })
+  }
+
+  async function deleteFiles(address: NoteAddress): Promise<void> {
+    try {
+      await deleteNoteDirectory(services, address)
+    } catch (error) {
+      failedDeletions.add(address)
+      throw error
+    }
+  }
+
+  return createStore<NotesState>()((set, get) => {
+    function publishNotes(notes: Note[]): void {
+      const changedNotes = Object.fromEntries(
+        notes.map((note) => [note.id, note])
+      )
+      set({ notesById: { ...get().notesById, ...changedNotes } })
+    }
+
+    function publishBatch(batch: StoredNoteBatch): void {
+      batch.notes.forEach(({ note, files }) => addEntry(note, files))
+      batch.unreadableNotes.forEach((note) => addEntry(note, null))
+      batch.obsoleteNotes.forEach((address) => failedDeletions.add(address))
+      publishNotes(batch.notes.map(({ note }) => note))
+      set({
+        unreadableNotes: [...get().unreadableNotes, ...batch.unreadableNotes],
+      })
+    }
+
+    async function changeNote(
+      id: string,
+      change: (note: Note) => Note,
+      isForced: boolean
+    ): Promise<void> {
+      const entry = entries.get(id)
+      await entry?.enqueue(async () => {
+        const note = get().notesById[id]
+        if (note === undefined) return
+        const changedNote = change(note)
+        if (changedNote === note) return
+        try {
+          await entry.files?.writeNote(changedNote)
+        } catch (error) {
+          if (!isForced) throw error
+        }
+        if (entries.has(id)) publishNotes([changedNote])
+      })
+    }
+
+    // Until the directory is listed, a new note's half-made directory would look abandoned.
+    const newNoteIds = new Set<string>()
+
+    return {
+      notesById: {},
+      isLoaded: false,
+      unreadableNotes: [],
+      openNoteId: null,
+
+      loadNotes() {
+        loading ??= readStoredNotes(services, {
+          isKnown: (id) => newNoteIds.has(id),
+          restoreNote,
+          onBatch: publishBatch,
+        }).then(
+          () => set({ isLoaded: true }),
+          (error: unknown) => {
+            loading = null
+            throw error
+          }
+        )
+        return loading
+      },
+
+      async addNote(note) {
+        newNoteIds.add(note.id)
+        try {
+          const files = await createNoteFiles(services, note)
+          await files.writeNote(note)
+          addEntry(note, files)
+        } catch (error) {
+          failedDeletions.add(note)
+          throw error
+        }
+        publishNotes([note])
+      },
+
+      updateNote: (id, change) => changeNote(id, change, false),
+      forceUpdateNote: (id, change) => changeNote(id, change, true),
+
+      getAudioFiles(id) {
+        const files = entries.get(id)?.files
+        if (!files) throw new AppError('cancelled', `Note ${id} has no files`)
+        return files
+      },
+
+      async deleteNote(id) {
+        const entry = entries.get(id)
+        if (entry === undefined) return
+        entries.delete(id)
+        const notesById = { ...get().notesById }
+        delete notesById[id]
+        set({
+          notesById,
+          unreadableNotes: get().unreadableNotes.filter(
+            (note) => note.id !== id
+          ),
+        })
+        await entry.enqueue(() => deleteFiles(entry.address))
+      },
+
+      async deleteStoredCopy(id) {
+        const entry = entries.get(id)
+        await entry?.enqueue(() => {
+          entry.files = null
+          return deleteFiles(entry.address)
+        })
+      },
+
+      async retryDeletions() {
+        const addresses = [...failedDeletions]
+        failedDeletions.clear()
+        await Promise.all(addresses.map(deleteFiles))
+      },
+    }
+  })
+}

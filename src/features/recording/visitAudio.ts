@@ -1,0 +1,151 @@
+import type { AudioChunkFiles, AudioChunkRange } from '@/storage/noteFiles'
+import { getErrorCode } from '@/types/appError'
+import { SAMPLE_RATE_HZ } from '@/types/audio'
+import { waitUntil } from '@/utils/abort'
+import { createSerialQueue } from '@/utils/serialQueue'
+import { convertToFloat32, convertToInt16 } from './pcm'
+
+/** With the time that a write takes, a kill loses under 5 seconds. */
+const CHUNK_SAMPLE_COUNT = 4 * SAMPLE_RATE_HZ
+
+export interface AudioBlock {
+  samples: Float32Array
+  /** True when the stored chunk was unreadable, and `samples` is silence. */
+  isDamaged: boolean
+}
+
+/** A visit's audio. Memory holds only the samples that are not yet written. */
+export interface VisitAudio {
+  getSampleCount(): number
+  isClosed(): boolean
+  /** Resolves once any chunk that `samples` filled is written. */
+  append(samples: Float32Array): Promise<void>
+  /** Writes all unwritten samples. After a failure they stay readable. */
+  flush(): Promise<void>
+  /** Marks the end of the audio. */
+  close(): void
+  waitUntilClosed(signal: AbortSignal): Promise<void>
+  /** Waits for audio at `startSample`, and resolves null at the end of closed audio. */
+  read(startSample: number, signal: AbortSignal): Promise<AudioBlock | null>
+}
+
+interface Chunk extends AudioChunkRange {
+  /** Null once the chunk is written. */
+  unwrittenPcm: Int16Array | null
+}
+
+export function getEndSample(range: AudioChunkRange | undefined): number {
+  return range ? range.startSample + range.sampleCount : 0
+}
+
+/** Returns the closed audio of a visit that an earlier launch recorded. */
+export async function openVisitAudio(
+  files: AudioChunkFiles
+): Promise<VisitAudio> {
+  const audio = createVisitAudio(files, await files.listChunks())
+  audio.close()
+  return audio
+}
+
+export function createVisitAudio(
+  files: AudioChunkFiles,
+  writtenRanges: AudioChunkRange[] = []
+): VisitAudio {
+  const chunks: Chunk[] = writtenRanges.map((range) => ({
+    ...range,
+    unwrittenPcm: null,
+  }))
+  const enqueueWrite = createSerialQueue()
+  const listeners = new Set<() => void>()
+  let openChunk: Chunk | null = null
+  let isClosed = false
+
+  const getSampleCount = (): number => getEndSample(chunks.at(-1))
+  const notifyListeners = (): void =>
+    listeners.forEach((listener) => listener())
+
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener)
+    return () => listeners.delete(listener)
+  }
+
+  function flush(): Promise<void> {
+    openChunk = null
+    const fullChunks = chunks.filter((chunk) => chunk.unwrittenPcm !== null)
+    return enqueueWrite(async () => {
+      for (const chunk of fullChunks) {
+        if (chunk.unwrittenPcm === null) continue
+        await files.writeChunk(chunk.startSample, chunk.unwrittenPcm)
+        chunk.unwrittenPcm = null
+      }
+    })
+  }
+
+  async function append(samples: Float32Array): Promise<void> {
+    if (samples.length === 0) return
+    if (openChunk === null) {
+      openChunk = {
+        startSample: getSampleCount(),
+        sampleCount: 0,
+        unwrittenPcm: null,
+      }
+      chunks.push(openChunk)
+    }
+
+    const pcm = new Int16Array(openChunk.sampleCount + samples.length)
+    pcm.set(openChunk.unwrittenPcm ?? [])
+    pcm.set(convertToInt16(samples), openChunk.sampleCount)
+    openChunk.unwrittenPcm = pcm
+    openChunk.sampleCount = pcm.length
+
+    notifyListeners()
+    if (pcm.length >= CHUNK_SAMPLE_COUNT) await flush()
+  }
+
+  async function readChunk(
+    chunk: Chunk,
+    startSample: number
+  ): Promise<AudioBlock> {
+    const offset = startSample - chunk.startSample
+    if (offset < 0)
+      return { samples: new Float32Array(-offset), isDamaged: true }
+    try {
+      const pcm = chunk.unwrittenPcm ?? (await files.readChunk(chunk))
+      return {
+        samples: convertToFloat32(pcm.subarray(offset)),
+        isDamaged: false,
+      }
+    } catch (error) {
+      if (getErrorCode(error) !== 'recordDamaged') throw error
+      return {
+        samples: new Float32Array(chunk.sampleCount - offset),
+        isDamaged: true,
+      }
+    }
+  }
+
+  return {
+    getSampleCount,
+    append,
+    flush,
+    isClosed: () => isClosed,
+    waitUntilClosed: (signal) => waitUntil(() => isClosed, subscribe, signal),
+
+    close() {
+      isClosed = true
+      notifyListeners()
+    },
+
+    async read(startSample, signal) {
+      await waitUntil(
+        () => isClosed || getSampleCount() > startSample,
+        subscribe,
+        signal
+      )
+      const chunk = chunks.find(
+        (candidate) => getEndSample(candidate) > startSample
+      )
+      return chunk ? readChunk(chunk, startSample) : null
+    },
+  }
+}

@@ -1,0 +1,112 @@
+import { addHours, isBefore } from 'date-fns'
+import type { NotesStore } from '@/features/notes/notesStore'
+import type { SettingsStore } from '@/features/settings/settingsStore'
+import type { Clock } from '@/services/clock'
+import type { Note } from '@/types/note'
+import { RETENTION_HOURS_OPTIONS, type RetentionHours } from '@/types/settings'
+import {
+  applyRetentionHours,
+  applySetBackExpiry,
+  getDeletionTime,
+  isDueForDeletion,
+  needsSetBackExpiry,
+} from './retentionRules'
+
+const MAX_RETENTION_HOURS = Math.max(...RETENTION_HOURS_OPTIONS)
+
+/** Bounds how long a change of the device's clock goes unnoticed in the foreground. */
+const MAX_SWEEP_INTERVAL_MS = 60_000
+
+export interface Retention {
+  /** Hides every note that is due before it returns, then deletes them. Never rejects. */
+  sweepNotes(): Promise<void>
+  countNotesDeletedBy(retentionHours: RetentionHours): number
+  changeRetention(retentionHours: RetentionHours): Promise<void>
+}
+
+interface RetentionDependencies {
+  clock: Clock
+  notes: NotesStore
+  settings: SettingsStore
+}
+
+export function createRetention({
+  clock,
+  notes,
+  settings,
+}: RetentionDependencies): Retention {
+  let cancelSweepTimer: (() => void) | undefined
+
+  function listNotes(): Note[] {
+    return Object.values(notes.getState().notesById)
+  }
+
+  function findDueNotes(candidateNotes: Note[]): Note[] {
+    const { openNoteId } = notes.getState()
+    const now = clock.getNow()
+    return candidateNotes.filter(
+      (note) =>
+        note.status !== 'recording' && isDueForDeletion(note, now, openNoteId)
+    )
+  }
+
+  function scheduleNextSweep(): void {
+    const now = clock.getNow()
+    const delayMs = listNotes()
+      .map((note) => getDeletionTime(note, now).getTime() - now.getTime())
+      .filter((remainingMs) => remainingMs > 0)
+      .reduce((first, second) => Math.min(first, second), MAX_SWEEP_INTERVAL_MS)
+    cancelSweepTimer?.()
+    cancelSweepTimer = clock.startTimer(sweepNotes, delayMs)
+  }
+
+  async function sweepNotes(): Promise<void> {
+    const { deleteNote, updateNote, retryDeletions, unreadableNotes } =
+      notes.getState()
+    const now = clock.getNow()
+    // An unreadable note's own retention is unknown, so the longest applies.
+    const expiredUnreadableNotes = unreadableNotes.filter(
+      (note) => !isBefore(now, addHours(note.createdAt, MAX_RETENTION_HOURS))
+    )
+
+    const operations = [
+      retryDeletions(),
+      ...[...findDueNotes(listNotes()), ...expiredUnreadableNotes].map((note) =>
+        deleteNote(note.id)
+      ),
+      ...listNotes()
+        .filter((note) => needsSetBackExpiry(note, now))
+        .map((note) =>
+          updateNote(note.id, (current) => applySetBackExpiry(current, now))
+        ),
+    ]
+    scheduleNextSweep()
+    // The next sweep repeats whatever fails here.
+    await Promise.allSettled(operations)
+  }
+
+  return {
+    sweepNotes,
+
+    countNotesDeletedBy: (retentionHours) =>
+      findDueNotes(
+        listNotes().map((note) => applyRetentionHours(note, retentionHours))
+      ).length,
+
+    async changeRetention(retentionHours) {
+      await notes.getState().loadNotes()
+      // A longer retention must not rescue a note that has already expired.
+      await sweepNotes()
+      try {
+        for (const { id } of listNotes()) {
+          await notes
+            .getState()
+            .updateNote(id, (note) => applyRetentionHours(note, retentionHours))
+        }
+        await settings.getState().updateSettings({ retentionHours })
+      } finally {
+        await sweepNotes()
+      }
+    },
+  }
+}

@@ -1,0 +1,58 @@
+import type { SpeakerEmbedder } from '@/services/speech'
+import type { ReadyModels } from '@/types/readyModels'
+import type { LabelIssue } from '@/types/segment'
+import type { VoiceProfile } from '@/types/voiceProfile'
+import {
+  createSpeakerTracker,
+  type SpeakerRun,
+  type SpeakerTracker,
+} from './speakerTracker'
+import type { Utterance } from './utteranceDetector'
+
+/** Finds speaker runs when it can. It never rejects, so that transcription continues. */
+export interface SpeakerLabeller {
+  findRuns(utterance: Utterance): Promise<SpeakerRun[]>
+  /** While this is not null, every run is `unknown`, including earlier ones. */
+  getLabelIssue(): LabelIssue | null
+}
+
+async function startTracker(
+  embedder: SpeakerEmbedder,
+  { speaker, voiceActivity }: ReadyModels,
+  voiceProfile: VoiceProfile | null
+): Promise<SpeakerTracker | LabelIssue> {
+  if (!voiceProfile) return 'noVoiceprint'
+  if (!speaker || !voiceActivity) return 'speakerModelMissing'
+  // Embeddings of two models are not comparable, so the voice must be registered again.
+  if (voiceProfile.modelId !== speaker.id) return 'noVoiceprint'
+  try {
+    await embedder.load(speaker.path)
+    return createSpeakerTracker(embedder, voiceProfile.embedding)
+  } catch {
+    return 'labellingFailed'
+  }
+}
+
+export async function startSpeakerLabeller(
+  embedder: SpeakerEmbedder,
+  readyModels: ReadyModels,
+  voiceProfile: VoiceProfile | null
+): Promise<SpeakerLabeller> {
+  let trackerOrIssue = await startTracker(embedder, readyModels, voiceProfile)
+
+  return {
+    async findRuns(utterance) {
+      if (typeof trackerOrIssue !== 'string') {
+        try {
+          return await trackerOrIssue.findRuns(utterance)
+        } catch {
+          trackerOrIssue = 'labellingFailed'
+        }
+      }
+      const { startSample, endSample } = utterance
+      return [{ startSample, endSample, getSpeaker: () => 'unknown' }]
+    },
+    getLabelIssue: () =>
+      typeof trackerOrIssue === 'string' ? trackerOrIssue : null,
+  }
+}

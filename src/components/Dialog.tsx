@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactElement, ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import type { Tone } from '@/theme/colors'
+import { radius, spacing } from '@/theme/metrics'
+import { createStylesHook } from '@/theme/useTheme'
+import { AppText } from './AppText'
+import { IconTile } from './IconTile'
+import { ModalFrame } from './ModalFrame'
+import { Overlay } from './Overlay'
+
+export interface DialogProps {
+  /** Defaults to true, for a dialog that is mounted only while it is open. */
+  isVisible?: boolean
+  title: string
+  message?: string
+  icon?: LucideIcon
+  tone?: Tone
+  onClose(): void
+  /** Buttons, stacked at full width. */
+  children: ReactNode
+}
+
+export function Dialog({
+  isVisible = true,
+  title,
+  message,
+  icon,
+  tone = 'caution',
+  onClose,
+  children,
+}: DialogProps): ReactElement | null {
+  const styles = useStyles()
+  if (!isVisible) return null
+  return (
+    <Overlay>
+      <ModalFrame label={title} position="center" onDismiss={onClose}>
+        <ScrollView
+          bounces={false}
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+        >
+          {icon && <IconTile icon={icon} tone={tone} size="large" isRound />}
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          {message ? (
+            <AppText variant="note" color="textMuted" align="center">
+              {message}
+            </AppText>
+          ) : null}
+          <View style={styles.actions}>{children}</View>
+        </ScrollView>
+      </ModalFrame>
+    </Overlay>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  dialog: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 380,
+    marginBottom: spacing.xxl * 2,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 20,
+    paddingTop: spacing.xl,
+  },
+  actions: { alignSelf: 'stretch', gap: spacing.sm, paddingTop: spacing.sm },
+}))

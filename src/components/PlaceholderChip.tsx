@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react'
+import { createStylesHook } from '@/theme/useTheme'
+import { AppText } from './AppText'
+
+/** Marks a placeholder such as `[NAME1]` inside an `AppText`. */
+export function PlaceholderChip({ text }: { text: string }): ReactElement {
+  return (
+    <AppText weight="semibold" color="textMuted" style={useStyles().chip}>
+      {text}
+    </AppText>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    paddingHorizontal: 3,
+    borderRadius: 6,
+    fontSize: 13,
+    backgroundColor: colors.fill,
+  },
+}))

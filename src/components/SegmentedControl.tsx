@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { radius, sizes, spacing } from '@/theme/metrics'
+import { createStylesHook } from '@/theme/useTheme'
+import { AppText } from './AppText'
+import { Touchable } from './Touchable'
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string
+  options: { value: Value; label: string; accessibilityLabel?: string }[]
+  value: Value
+  onChange(value: Value): void
+}
+
+const TRACK_PADDING = 3
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles()
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.accessibilityLabel}
+            aria-checked={isSelected}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="secondary"
+              weight="semibold"
+              align="center"
+              color={isSelected ? 'text' : 'textMuted'}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    padding: TRACK_PADDING,
+    borderRadius: radius.button,
+    backgroundColor: colors.fill,
+  },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.button - TRACK_PADDING,
+  },
+  selected: { borderColor: colors.outline, backgroundColor: colors.card },
+}))

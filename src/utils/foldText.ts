@@ -1,0 +1,15 @@
+/** Replaces each run of whitespace, line breaks included, with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ')
+}
+
+/**
+ * Returns a comparison key that ignores case, character width, the amount of
+ * whitespace and the style of an apostrophe. It uses upper case because that
+ * mapping, unlike lower case, does not depend on neighbouring letters.
+ */
+export function foldText(text: string): string {
+  return collapseWhitespace(text.normalize('NFKC'))
+    .toUpperCase()
+    .replaceAll('’', "'")
+}

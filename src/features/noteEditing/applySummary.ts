@@ -1,7 +1,8 @@
 import type { Note, SummaryVersion } from '@/types/note'
-import { mapSoap, SOAP_KEYS, splitLines } from '@/types/soap'
+import { mapSoap } from '@/types/soap'
 import { mergeCapturedLines } from './capturedLines'
-import { extendNoteMasking, maskSection } from './noteMasking'
+import { maskNewLines, maskSection } from './noteMasking'
+import { listSoapLines } from './noteTexts'
 import { updateDerivedFields } from './updateDerivedFields'
 
 /** A summariser's reply; `soap` may be unmasked. */
@@ -16,8 +17,7 @@ function getCurrentVersion(note: Note): SummaryVersion | null {
 
 /** Replaces the sections with the masked `summary`, and keeps the current ones for Undo. */
 export function applySummary(note: Note, summary: Summary): Note {
-  const lines = SOAP_KEYS.flatMap((key) => splitLines(summary.soap[key]))
-  const maskedNote = extendNoteMasking(note, lines)
+  const maskedNote = maskNewLines(note, listSoapLines(summary.soap))
   const { maskMap, capturedLines } = maskedNote
   const version: SummaryVersion = {
     preset: summary.preset,

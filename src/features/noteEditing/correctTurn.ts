@@ -1,11 +1,10 @@
 import { toDisplayText } from '@/features/masking/displayText'
-import { extendMaskMap } from '@/features/masking/maskMap'
 import { toMaskedText } from '@/features/masking/maskedText'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { Note } from '@/types/note'
 import type { Turn } from '@/types/segment'
 import { splitLines } from '@/types/soap'
-import { applyMaskMap } from './noteMasking'
+import { maskNewTurns } from './noteMasking'
 import { updateDerivedFields } from './updateDerivedFields'
 
 /**
@@ -48,9 +47,8 @@ export function correctTurn(
     Math.max(segmentIndex - 1, 0),
     segmentIndex + 2
   )
-  const maskMap = extendMaskMap(note.maskMap, adjacentTurns, note.language)
   return updateDerivedFields(
-    applyMaskMap({ ...note, transcript }, maskMap),
+    maskNewTurns({ ...note, transcript }, adjacentTurns),
     note
   )
 }

@@ -1,8 +1,9 @@
 import { toDisplayText } from '@/features/masking/displayText'
 import type { Note } from '@/types/note'
-import { SOAP_KEYS, splitLines, type SoapKey } from '@/types/soap'
+import { splitLines, type SoapKey } from '@/types/soap'
 import { setCapturedLines, trackCapturedLines } from './capturedLines'
-import { extendNoteMasking, maskLines } from './noteMasking'
+import { maskNewLines, maskLines } from './noteMasking'
+import { listSoapLines } from './noteTexts'
 import { updateDerivedFields } from './updateDerivedFields'
 
 export interface LinePosition {
@@ -24,11 +25,11 @@ function setSectionLines(note: Note, soapKey: SoapKey, lines: string[]): Note {
 
   const storedLineSet = new Set(splitLines(note.soap[soapKey]))
   const typedLines = lines.filter((line) => !storedLineSet.has(line))
-  const maskedNote = extendNoteMasking(note, typedLines)
+  const maskedNote = maskNewLines(note, typedLines)
   const maskedLines = maskLines(lines, maskedNote.maskMap)
   const soap = { ...maskedNote.soap, [soapKey]: maskedLines.join('\n') }
 
-  const noteLineSet = new Set(SOAP_KEYS.flatMap((key) => splitLines(soap[key])))
+  const noteLineSet = new Set(listSoapLines(soap))
   const acceptedLines = [
     ...maskedNote.acceptedLines.filter((line) => noteLineSet.has(line)),
     ...maskLines(typedLines, maskedNote.maskMap),

@@ -2,7 +2,7 @@ import { toMaskedText, type MaskedText } from '@/features/masking/maskedText'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { ScannerProfile } from '@/types/scannerProfile'
 import { splitText } from './splitText'
-import { canEncodeCharacter, encodeText } from './textEncoding'
+import { canEncodeCharacter, encodeText, getSizeBytes } from './textEncoding'
 import { transliterateText } from './transliterateText'
 
 // Both limits include the header. 858 bytes fill a version 20 code at level L.
@@ -44,7 +44,7 @@ function splitIntoBodies(
   const bodies = splitText(text, {
     maxCharacterCount: MAX_PART_CHARACTER_COUNT - headerLength,
     maxSizeBytes: MAX_PART_SIZE_BYTES - headerLength,
-    getSizeBytes: (character) => encodeText(character, profile.encoding).length,
+    getSizeBytes: (character) => getSizeBytes(character, profile.encoding),
   })
   const hasLongerHeader =
     String(bodies.length).length > String(assumedPartCount).length

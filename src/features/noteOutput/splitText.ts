@@ -1,3 +1,5 @@
+import { PLACEHOLDER_SOURCE } from '@/features/masking/placeholders'
+
 export interface ChunkLimits {
   maxCharacterCount: number
   maxSizeBytes: number
@@ -15,7 +17,7 @@ const BREAK_PATTERNS = [LINE_END, SENTENCE_END, WORD_END].map(
 
 /** What is never split: a CRLF pair, a placeholder, or a code point with its marks. */
 const UNIT_PATTERN = new RegExp(
-  '\\r\\n|\\[[A-Z]{1,10}\\d{1,6}\\]|[^]\\p{M}{0,8}',
+  ['\\r\\n', PLACEHOLDER_SOURCE, '[\\s\\S]\\p{M}{0,8}'].join('|'),
   'gu'
 )
 
@@ -25,7 +27,7 @@ function readLongestChunk(
   startIndex: number,
   limits: ChunkLimits
 ): string {
-  // A code point takes at most two UTF-16 code units.
+  // At two code units a character at most, the limit is reached before the window ends.
   const window = text.slice(
     startIndex,
     startIndex + limits.maxCharacterCount * 3

@@ -8,13 +8,19 @@ const UNPAIRED_SURROGATE_PATTERN = /^[\ud800-\udfff]$/
 
 /** Every character of `text` must satisfy `canEncodeCharacter`. */
 export function encodeText(text: string, encoding: TextEncoding): Uint8Array {
-  if (encoding !== 'shiftJis') return new TextEncoder().encode(text)
   return Uint8Array.from(
     Encoding.convert(Encoding.stringToCode(text), {
       from: 'UNICODE',
-      to: 'SJIS',
+      to: encoding === 'shiftJis' ? 'SJIS' : 'UTF8',
     })
   )
+}
+
+export function getSizeBytes(
+  character: string,
+  encoding: TextEncoding
+): number {
+  return character < '\u0080' ? 1 : encodeText(character, encoding).length
 }
 
 /** The library writes `?` for a character that it lacks, so only a round trip tells. */

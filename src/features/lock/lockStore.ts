@@ -19,18 +19,25 @@ export interface LockState {
 }
 export type LockStore = StoreApi<LockState>
 
+const UNLOCKED_STATE = { isLocked: false, hasBeenUnlocked: true }
+
+/** Android's passcode screen can report success just before the app is active again. */
+const BACKGROUND_SUCCESS_VALIDITY_MS = 2000
+
 export function createLockStore({
   appLifecycle,
   authenticator,
-}: Pick<Services, 'appLifecycle' | 'authenticator'>): LockStore {
+  clock,
+}: Pick<Services, 'appLifecycle' | 'authenticator' | 'clock'>): LockStore {
   let latestAttemptId = 0
   let isAttemptPending = false
-  let wasInBackground = appLifecycle.getStatus() === 'background'
+  let shouldPromptOnReturn = appLifecycle.getStatus() === 'background'
+  let backgroundSuccessAt: Date | null = null
 
   const store = createStore<LockState>()((set) => ({
     isLocked: true,
     hasBeenUnlocked: false,
-    isPromptDue: !wasInBackground,
+    isPromptDue: !shouldPromptOnReturn,
     method: null,
     hasFailed: false,
     async unlock(promptMessage) {
@@ -40,10 +47,13 @@ export function createLockStore({
       const result = await authenticate(promptMessage)
       if (attemptId !== latestAttemptId) return
       isAttemptPending = false
-      if (result === 'success') {
-        set({ isLocked: false, hasBeenUnlocked: true })
-      } else {
+      if (result !== 'success') {
         set({ hasFailed: result === 'failed' })
+      } else if (appLifecycle.getStatus() === 'background') {
+        backgroundSuccessAt = clock.getNow()
+        shouldPromptOnReturn = true
+      } else {
+        set(UNLOCKED_STATE)
       }
     },
   }))
@@ -61,17 +71,33 @@ export function createLockStore({
     }
   }
 
-  // `inactive` is ignored, because the iOS prompt itself causes it.
-  appLifecycle.subscribe((status) => {
-    if (status === 'background') {
-      // Android's passcode screen backgrounds the app. Prompting on that return would loop.
-      wasInBackground = !isAttemptPending
-      store.setState({ isLocked: true, isPromptDue: false })
-    } else if (status === 'active' && wasInBackground) {
-      wasInBackground = false
+  function handleBackground(): void {
+    // Android's passcode screen backgrounds the app; prompting on that return would loop.
+    shouldPromptOnReturn = !isAttemptPending
+    store.setState({ isLocked: true, isPromptDue: false })
+  }
+
+  function handleActive(): void {
+    if (isRecent(backgroundSuccessAt, clock.getNow())) {
+      store.setState(UNLOCKED_STATE)
+    } else if (shouldPromptOnReturn) {
       store.setState({ isPromptDue: true })
     }
+    backgroundSuccessAt = null
+    shouldPromptOnReturn = false
+  }
+
+  // `inactive` is ignored, because the iOS prompt itself causes it.
+  appLifecycle.subscribe((status) => {
+    if (status === 'background') handleBackground()
+    if (status === 'active') handleActive()
   })
 
   return store
+}
+
+function isRecent(successAt: Date | null, now: Date): boolean {
+  if (successAt === null) return false
+  const ageMs = now.getTime() - successAt.getTime()
+  return ageMs >= 0 && ageMs <= BACKGROUND_SUCCESS_VALIDITY_MS
 }

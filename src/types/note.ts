@@ -93,7 +93,9 @@ export const noteSchema = summaryVersionSchema.extend({
 
   /** Unmasked text. Show or send it only through `maskMap`. */
   transcript: z.array(segmentSchema),
-  /** How much of the audio `transcript` covers. */
+  /** Progress of an unfinished transcription, kept apart so that it never becomes a note. */
+  partialTranscript: z.array(segmentSchema),
+  /** How much of the audio `partialTranscript` covers. */
   transcribedUntilMs: z.int().nonnegative(),
   labelIssue: labelIssueSchema.nullable(),
   maskMap: z.array(maskSpanSchema),

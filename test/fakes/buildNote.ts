@@ -24,6 +24,7 @@ export function buildNote(overrides: Partial<Note> = {}): Note {
     errorCode: null,
     audioPath: null,
     transcript: [],
+    partialTranscript: [],
     transcribedUntilMs: 0,
     labelIssue: null,
     maskMap: [],

@@ -27,6 +27,7 @@ export interface NotesState {
   openNoteId: string | null
   /** Reads the stored notes once, newest first. A call after a failure tries again. */
   loadNotes(): Promise<void>
+  reloadUnreadableNotes(): Promise<void>
   addNote(note: Note): Promise<void>
   /** Changes the state only after the write succeeds. Does nothing for a deleted note. */
   updateNote(id: string, change: (note: Note) => Note): Promise<void>
@@ -54,12 +55,15 @@ export function createNotesStore(
 ): NotesStore {
   const entries = new Map<string, NoteEntry>()
   const failedDeletions = new Set<NoteAddress>()
+  // Loading skips these: the half-made directory of a new note would look abandoned.
+  const knownIds = new Set<string>()
   let loading: Promise<void> | null = null
 
   function addEntry(
     { id, createdAt }: NoteAddress,
     files: NoteFiles | null
   ): void {
+    knownIds.add(id)
     entries.set(id, {
       address: { id, createdAt },
       files,
@@ -114,9 +118,6 @@ export function createNotesStore(
       })
     }
 
-    // Until the directory is listed, a new note's half-made directory would look abandoned.
-    const newNoteIds = new Set<string>()
-
     return {
       notesById: {},
       isLoaded: false,
@@ -125,7 +126,7 @@ export function createNotesStore(
 
       loadNotes() {
         loading ??= readStoredNotes(services, {
-          isKnown: (id) => newNoteIds.has(id),
+          isKnown: (id) => knownIds.has(id),
           restoreNote,
           onBatch: publishBatch,
         }).then(
@@ -138,8 +139,16 @@ export function createNotesStore(
         return loading
       },
 
+      async reloadUnreadableNotes() {
+        await get().loadNotes()
+        get().unreadableNotes.forEach(({ id }) => knownIds.delete(id))
+        set({ unreadableNotes: [] })
+        loading = null
+        await get().loadNotes()
+      },
+
       async addNote(note) {
-        newNoteIds.add(note.id)
+        knownIds.add(note.id)
         try {
           const files = await createNoteFiles(services, note)
           await files.writeNote(note)

@@ -17,6 +17,7 @@ export interface AudioBlock {
 /** A visit's audio. Memory holds only the samples that are not yet written. */
 export interface VisitAudio {
   getSampleCount(): number
+  countUnwrittenSamples(): number
   isClosed(): boolean
   /** Resolves once any chunk that `samples` filled is written. */
   append(samples: Float32Array): Promise<void>
@@ -128,6 +129,8 @@ export function createVisitAudio(
     getSampleCount,
     append,
     flush,
+    countUnwrittenSamples: () =>
+      chunks.reduce((sum, chunk) => sum + (chunk.unwrittenPcm?.length ?? 0), 0),
     isClosed: () => isClosed,
     waitUntilClosed: (signal) => waitUntil(() => isClosed, subscribe, signal),
 

@@ -21,7 +21,8 @@ export function createModelHost({
     if (loadedPath === null) return
     loadedPath = null
     cachedNoteId = null
-    await languageModel.release()
+    // No caller can act on a failure here, and the next load replaces the context.
+    await Promise.allSettled([languageModel.release()])
   }
 
   async function load(model: LanguageModelFile): Promise<void> {

@@ -10,7 +10,7 @@ import { createNoteSession, type NoteSession } from './noteSession'
 
 export interface ModelDependencies {
   services: Pick<Services, 'appLifecycle' | 'deviceInfo' | 'languageModel'>
-  getReadyModels(): ReadyModels
+  getReadyModels(): Pick<ReadyModels, 'language'>
 }
 
 type ModelJob<Result> = (

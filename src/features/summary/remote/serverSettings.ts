@@ -87,13 +87,11 @@ export function createServerSettings(
     const fields = SERVER_FIELDS[remoteAi]
     const oldKeyRef = getSettings()[fields.keyRef]
     try {
-      await settingsStore
-        .getState()
-        .updateSettings({
-          [fields.url]: url,
-          [fields.keyRef]: keyRef,
-          summaryAi,
-        })
+      await settingsStore.getState().updateSettings({
+        [fields.url]: url,
+        [fields.keyRef]: keyRef,
+        summaryAi,
+      })
     } catch (error) {
       if (keyRef !== null) await secretStore.remove(keyRef)
       throw error

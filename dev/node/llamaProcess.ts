@@ -1,0 +1,91 @@
+// The entry of the child process that `createNodeLanguageModel` starts.
+import { loadModel, type LlamaCompletionResult } from '@fugood/llama.node'
+import type { Completion } from '@/services/languageModel'
+import type { ChildMessage, LlamaMethods, ParentMessage } from './llamaProtocol'
+
+const TEMPERATURE = 0.2
+
+/** The library returns these fields but does not declare them. */
+type CompletionResult = LlamaCompletionResult & {
+  stopped_eos?: boolean
+  stopped_limited?: boolean
+}
+
+let context: Awaited<ReturnType<typeof loadModel>>
+let isCompleting = false
+
+function sendMessage(message: ChildMessage): void {
+  process.send?.(message)
+}
+
+function getStopReason(result: CompletionResult): Completion['stopReason'] {
+  if (result.interrupted) return 'cancelled'
+  if (result.context_full || result.truncated) return 'contextFull'
+  if (result.stopped_eos) return 'endOfText'
+  return result.stopped_limited ? 'tokenLimit' : 'failed'
+}
+
+const methods: LlamaMethods = {
+  async load(modelPath, contextTokenCount) {
+    context = await loadModel({
+      model: modelPath,
+      n_ctx: contextTokenCount,
+      n_threads: Number(process.argv[2]),
+      n_parallel: 1,
+      n_ubatch: 256,
+      // Shifting the context would discard transcript text.
+      ctx_shift: false,
+      // A sliding-window cache cannot be rolled back to a changed prefix.
+      swa_full: true,
+    })
+  },
+
+  async countTokens(text) {
+    return (await context.tokenize(text)).tokens.length
+  },
+
+  async complete({ messages, grammar, maxTokenCount }) {
+    let text = ''
+    isCompleting = true
+    const result = await context
+      .completion(
+        {
+          messages,
+          grammar,
+          n_predict: maxTokenCount,
+          temperature: TEMPERATURE,
+          enable_thinking: false,
+        },
+        ({ token }) => {
+          text += token
+          sendMessage({ type: 'text', text })
+        }
+      )
+      .finally(() => (isCompleting = false))
+    return {
+      text: result.text,
+      stopReason: getStopReason(result),
+      promptTokenCount: result.tokens_evaluated - result.tokens_predicted,
+      evaluatedTokenCount: result.timings.prompt_n,
+    }
+  },
+
+  async clearCache() {
+    context.clearCache(true)
+  },
+}
+
+process.on('message', async (message: ParentMessage) => {
+  if (message.type === 'stop') {
+    if (isCompleting) context.stopCompletion()
+    return
+  }
+  try {
+    const method = methods[message.method]
+    const value: unknown = await Reflect.apply(method, null, message.parameters)
+    sendMessage({ type: 'result', value })
+  } catch (error) {
+    sendMessage({ type: 'error', message: String(error) })
+  }
+})
+process.on('disconnect', () => process.exit())

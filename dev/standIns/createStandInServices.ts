@@ -27,7 +27,7 @@ import { createScriptedSpeech } from './scriptedSpeech'
  * Returns a stand-in for every service, with its controls. A second call with the
  * same `fileSystem` and `secretStore` is the same phone after a restart.
  */
-// The return type is inferred, so that each stand-in's controls stay visible.
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- The inferred type keeps each stand-in's controls.
 export function createStandInServices(
   fileSystem = createMemoryFileSystem(),
   secretStore = createSecretStoreStandIn()

@@ -1,6 +1,6 @@
 import type { AppStores } from './createAppStores'
 
-/** Starts what runs without a tap: at launch, and as the app leaves and returns. */
+/** Starts what runs without a tap: at launch, and on each return to the foreground. */
 export function startBackgroundWork({
   billing,
   models,
@@ -8,7 +8,6 @@ export function startBackgroundWork({
   pipeline,
   retention,
   services,
-  summaryRouter,
 }: AppStores): void {
   async function loadAndSweepNotes(): Promise<void> {
     // The first sweep hides expired notes at once, before anything is rendered.
@@ -31,8 +30,5 @@ export function startBackgroundWork({
 
   services.appLifecycle.subscribe((status) => {
     if (status === 'active') refreshInForeground()
-    // The system ends the largest background apps first, which would end a recording.
-    if (status === 'background')
-      void Promise.allSettled([summaryRouter.releaseModel()])
   })
 }

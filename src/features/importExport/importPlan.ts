@@ -100,13 +100,11 @@ export function planImport(
         ),
     ],
     presets: [
-      ...presets.pairs
-        .filter(isKept)
-        .map(({ stored, imported }) => ({
-          ...stored,
-          ...imported,
-          name: stored.name,
-        })),
+      ...presets.pairs.filter(isKept).map(({ stored, imported }) => ({
+        ...stored,
+        ...imported,
+        name: stored.name,
+      })),
       ...presets.added.map((preset) => ({
         id: createId(),
         ...preset,

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Screen } from '@/components/Screen'
+import { spacing } from '@/theme/metrics'
+import { ExportCard } from './ExportCard'
+import { ImportCard } from './ImportCard'
+
+export function ImportExportScreen(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Screen title={t('importExport.title')} onBack={navigation.goBack}>
+      <AppText variant="secondary" color="textMuted" style={styles.intro}>
+        {t('importExport.intro')}
+      </AppText>
+      <ExportCard />
+      <ImportCard />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ intro: { paddingHorizontal: spacing.xs } })

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Card } from '@/components/Card'
+import { Skeleton } from '@/components/Skeleton'
+import type { DeviceCapacity } from '@/features/models/modelRequirements'
+import { useFormatters } from '@/i18n/useFormatters'
+import { spacing } from '@/theme/metrics'
+import { TEXT_VARIANTS } from '@/theme/typography'
+
+export function CapacityCards({
+  capacity,
+}: {
+  capacity: DeviceCapacity | null
+}): ReactElement {
+  const { t } = useTranslation()
+  const { formatBytes } = useFormatters()
+  return (
+    <View style={styles.row}>
+      {(['freeMemory', 'freeStorage'] as const).map((measure) => (
+        <Card key={measure} accessible style={styles.card}>
+          <AppText variant="caption" color="textMuted">
+            {t(`models.${measure}`)}
+          </AppText>
+          {capacity ? (
+            <AppText variant="heading">
+              {formatBytes(capacity[`${measure}Bytes`])}
+            </AppText>
+          ) : (
+            <Skeleton width="50%" height={TEXT_VARIANTS.heading.lineHeight} />
+          )}
+        </Card>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  card: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+})

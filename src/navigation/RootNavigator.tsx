@@ -1,6 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
+import { DictionaryScreen } from '@/screens/dictionary/DictionaryScreen'
+import { ImportExportScreen } from '@/screens/importExport/ImportExportScreen'
+import { ModelManagerScreen } from '@/screens/modelManager/ModelManagerScreen'
+import { PresetFormScreen } from '@/screens/presets/PresetFormScreen'
+import { PresetsScreen } from '@/screens/presets/PresetsScreen'
+import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen'
 import { useAppState } from '@/stores/useAppStores'
 import type { RootStackParamList } from './routes'
 
@@ -25,6 +31,12 @@ export function RootNavigator(): ReactElement {
       ) : (
         <Stack.Screen name="Record">{() => null}</Stack.Screen>
       )}
+      <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+      <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="ModelManager" component={ModelManagerScreen} />
+      <Stack.Screen name="PresetForm" component={PresetFormScreen} />
+      <Stack.Screen name="Presets" component={PresetsScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
     </Stack.Navigator>
   )
 }

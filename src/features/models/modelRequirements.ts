@@ -36,7 +36,8 @@ export function getRequiredStorageBytes(
   asset: ModelAsset,
   downloadedBytes: number
 ): number {
-  const peakBytes = asset.sizeBytes + (asset.archive?.sizeBytes ?? 0)
+  // iOS writes an archive's contents twice: as a temporary tar file, then as its files.
+  const peakBytes = asset.sizeBytes + 2 * (asset.archive?.sizeBytes ?? 0)
   const marginBytes = Math.ceil(peakBytes * STORAGE_MARGIN_RATIO)
   return peakBytes + marginBytes - downloadedBytes
 }

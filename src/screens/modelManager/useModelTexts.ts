@@ -70,9 +70,9 @@ export function useModelTexts(
         size: formatBytes(model.minFreeMemBytes),
       })
     }
-    const hasPhaseText =
-      model.status === 'downloading' && model.phase !== 'transferring'
-    return hasPhaseText ? t(`models.phases.${model.phase}`) : null
+    if (model.status !== 'downloading' || model.phase === 'transferring')
+      return null
+    return t(`models.phases.${model.phase}`)
   }
 
   return {

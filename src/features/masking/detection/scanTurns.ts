@@ -3,42 +3,54 @@ import type { Turn } from '@/types/segment'
 import type { Identifier } from '../appendSpans'
 import { normalizeText } from '../matching/tokenize'
 import { findPlaceholders } from '../placeholders'
+import { INITIAL_DIALOGUE_STATE, type DialogueState } from './dialogueState'
+import { scanLine } from './scanLine'
 
 export interface TurnScan {
   text: string
   identifiers: Identifier[]
   placeholders: string[]
+  /** The state after this turn. */
+  state: DialogueState
 }
 
-const NAME_PATTERN =
-  /(?:\b(?:Mr|Mrs|Ms|Miss|Dr)\.? |[Nn]ame is |Name: )([A-Z][a-z]+(?: [A-Z][a-z]+)?)|([一-鿿]{2,4})(?:さん|と申します)/g
-const PHONE_PATTERN = /\d(?:[ -]?\d){8,14}/g
+const SPACE_PATTERN = /[^\S\n]+/g
 
-function detectIdentifiers(text: string): Identifier[] {
-  const names = [...text.matchAll(NAME_PATTERN)].flatMap((match) =>
-    (match[1] ?? match[2] ?? '').split(' ')
-  )
-  return [
-    ...names.map((original): Identifier => ({ type: 'name', original })),
-    ...(text.match(PHONE_PATTERN) ?? []).map((original): Identifier => ({
-      type: 'phone',
-      original,
-    })),
-  ]
+function scanTurn(
+  text: string,
+  language: Language,
+  initialState: DialogueState
+): TurnScan {
+  const normalizedText = normalizeText(text).replace(SPACE_PATTERN, ' ')
+  let state = initialState
+  const identifiers = normalizedText.split('\n').flatMap((line) => {
+    const lineScan = scanLine(line.trim(), language, state)
+    state = lineScan.state
+    return lineScan.identifiers
+  })
+  const placeholders = findPlaceholders(normalizedText)
+  return { text, identifiers, placeholders, state }
 }
 
+/**
+ * Reuses `previousScans` up to the first changed turn. Speakers are ignored:
+ * they are unknown without a voiceprint, and change while recording.
+ */
 export function scanTurns(
   turns: Turn[],
-  _language: Language,
+  language: Language,
   previousScans: TurnScan[] = []
 ): TurnScan[] {
-  return turns.map(({ text }, index) =>
-    previousScans[index]?.text === text
-      ? previousScans[index]
-      : {
-          text,
-          identifiers: detectIdentifiers(normalizeText(text)),
-          placeholders: findPlaceholders(text),
-        }
+  const changedIndex = previousScans.findIndex(
+    (scan, index) => scan.text !== turns[index]?.text
   )
+  const scans = previousScans.slice(
+    0,
+    changedIndex < 0 ? undefined : changedIndex
+  )
+  for (const { text } of turns.slice(scans.length)) {
+    const state = scans.at(-1)?.state ?? INITIAL_DIALOGUE_STATE
+    scans.push(scanTurn(text, language, state))
+  }
+  return scans
 }

@@ -1,4 +1,5 @@
 import type { MaskSpan } from '@/types/maskSpan'
+import { findEnclosingTerm } from './enclosingTerms'
 import { findLongestMatch, getSpanTrie, type TokenMatch } from './spanTrie'
 import { tokenize, type TextRange, type Token } from './tokenize'
 
@@ -21,6 +22,21 @@ function findTokenMatches(tokens: Token[], maskMap: MaskSpan[]): TokenMatch[] {
   return matches
 }
 
+/** A term counts only if no other match touches it, which keeps masking idempotent. */
+function dropEnclosedMatches(
+  tokens: Token[],
+  matches: TokenMatch[]
+): TokenMatch[] {
+  return matches.filter((match, index) => {
+    const term = findEnclosingTerm(tokens, match)
+    return (
+      !term ||
+      term.start < (matches[index - 1]?.end ?? 0) ||
+      term.end > (matches[index + 1]?.start ?? Infinity)
+    )
+  })
+}
+
 /**
  * Returns the ordered, disjoint ranges of `text` that hold an original or a
  * placeholder of `maskMap`. Of two overlapping originals, the second gets the
@@ -29,7 +45,7 @@ function findTokenMatches(tokens: Token[], maskMap: MaskSpan[]): TokenMatch[] {
 export function findMaskRanges(text: string, maskMap: MaskSpan[]): MaskRange[] {
   if (maskMap.length === 0) return []
   const tokens = tokenize(text)
-  const matches = findTokenMatches(tokens, maskMap)
+  const matches = dropEnclosedMatches(tokens, findTokenMatches(tokens, maskMap))
 
   return matches.map(({ span, start, end }, index) => ({
     span,

@@ -1,0 +1,105 @@
+import { createRequire } from 'node:module'
+import { join } from 'node:path'
+import { pathToFileURL } from 'node:url'
+import { z } from 'zod'
+import { ENGLISH_TAGS } from '@/features/masking/wordLists/englishWords'
+import { addTag, type WordTable } from './wordTable'
+
+const SPELLINGS = ['english', 'british', 'american']
+/** SCOWL sizes: a smaller size holds more frequent words. */
+const COMMON_WORD_SIZES = [10, 20, 35]
+const RARE_WORD_SIZES = [40, 50, 55, 60, 70]
+
+/** The census lists are in order of frequency. */
+const FREQUENT_MALE_COUNT = 500
+const FREQUENT_FEMALE_COUNT = 800
+const FREQUENT_SURNAME_COUNT = 1000
+const SURNAME_COUNT = 20_000
+
+const FAKER_LOCALES = `en cy en_AU en_GH en_HK en_IE en_IN en_NG en_NP en_ZA de
+  es es_MX fr fr_SN id_ID it nl pl pt_BR ro sv tr vi yo_NG zu_ZA`.split(/\s+/)
+
+const wordsSchema = z.array(z.string())
+const censusSchema = z.object({
+  first_male: wordsSchema,
+  first_female: wordsSchema,
+  last: wordsSchema,
+})
+const namesBySexSchema = z.record(z.string(), wordsSchema).nullish()
+const fakerPersonSchema = z.object({
+  first_name: namesBySexSchema,
+  last_name: namesBySexSchema,
+})
+
+const loadModule = createRequire(join(process.cwd(), 'package.json'))
+
+/** Lower-cases `words`, adds their unaccented forms and drops phrases. */
+function toKeys(words: string[]): string[] {
+  return words
+    .map((word) => word.toLowerCase())
+    .flatMap((word) => [word, word.normalize('NFD').replace(/\p{M}/gu, '')])
+    .filter((word) => /^\p{Script=Latin}{2,}$/u.test(word))
+}
+
+function readScowlWords(directory: string, sizes: number[]): string[] {
+  return SPELLINGS.flatMap((spelling) =>
+    sizes.flatMap((size) =>
+      wordsSchema.parse(
+        loadModule(join(directory, `${spelling}-words-${size}.json`))
+      )
+    )
+  ).filter((word) => word === word.toLowerCase())
+}
+
+async function readFakerNames(
+  directory: string,
+  field: 'first_name' | 'last_name'
+): Promise<string[]> {
+  const locales = await import(
+    pathToFileURL(join(directory, 'dist/index.js')).href
+  )
+  return FAKER_LOCALES.flatMap((locale) => {
+    const person = fakerPersonSchema.parse(locales[locale].person ?? {})
+    return Object.values(person[field] ?? {}).flat()
+  })
+}
+
+export async function buildEnglishWordTable(directories: {
+  scowl: string
+  census: string
+  faker: string
+}): Promise<WordTable> {
+  const census = censusSchema.parse(
+    loadModule(join(directories.census, 'lib/names.js'))
+  )
+  const wordsByTag = {
+    [ENGLISH_TAGS.commonWord]: readScowlWords(
+      directories.scowl,
+      COMMON_WORD_SIZES
+    ),
+    [ENGLISH_TAGS.rareWord]: readScowlWords(directories.scowl, RARE_WORD_SIZES),
+    [ENGLISH_TAGS.givenName]: [
+      ...census.first_male,
+      ...census.first_female,
+      ...(await readFakerNames(directories.faker, 'first_name')),
+    ],
+    [ENGLISH_TAGS.frequentGivenName]: [
+      ...census.first_male.slice(0, FREQUENT_MALE_COUNT),
+      ...census.first_female.slice(0, FREQUENT_FEMALE_COUNT),
+    ],
+    [ENGLISH_TAGS.surname]: [
+      ...census.last.slice(0, SURNAME_COUNT),
+      ...(await readFakerNames(directories.faker, 'last_name')),
+    ],
+    [ENGLISH_TAGS.frequentSurname]: census.last.slice(
+      0,
+      FREQUENT_SURNAME_COUNT
+    ),
+  }
+
+  const table: WordTable = new Map()
+  for (const [tag, words] of Object.entries(wordsByTag)) {
+    addTag(table, toKeys(words), tag)
+  }
+  return table
+}

@@ -1,0 +1,61 @@
+import { anyOf } from '../patternParts'
+import {
+  findMatches,
+  getTextAfter,
+  getTextBefore,
+  isInAnswer,
+  type Detector,
+  type Line,
+  type Match,
+} from './detector'
+import { isWholeLine } from './fillers'
+
+const DATE_SEPARATOR = ' ?[/.-] ?'
+export const NUMERIC_DATE = anyOf(
+  `\\d{4}${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d\\d?`, // 1985/04/12
+  `\\d\\d?${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d{2,4}` // 12.4.85
+)
+
+export interface DateGrammar {
+  /** Global; finds anything that could be a date or a part of one. */
+  candidatePattern: RegExp
+  /** Matches a candidate that is certainly a date or a year. */
+  datePattern: RegExp
+  /** Matches a candidate that is a date only if it was asked for. */
+  fragmentPattern: RegExp
+  /** Matches a day, month and year from before 2000. */
+  oldDatePattern: RegExp
+  /** Match the text before and after a birth date. */
+  birthPrefixPattern: RegExp
+  birthSuffixPattern: RegExp
+  /** Whether the words around a date tie it to an onset, a test or an appointment. */
+  isEventContext(textBefore: string, textAfter: string): boolean
+}
+
+function isBirthDate(match: Match, line: Line, grammar: DateGrammar): boolean {
+  const isDate = grammar.datePattern.test(match.text)
+  if (!isDate && !grammar.fragmentPattern.test(match.text)) return false
+
+  const textBefore = getTextBefore(line, match)
+  const textAfter = getTextAfter(line, match)
+  if (grammar.birthPrefixPattern.test(textBefore)) return true
+  if (isDate && grammar.birthSuffixPattern.test(textAfter)) return true
+
+  const isAnswer = isInAnswer(line, 'dob', match.start)
+  const isExpected = isAnswer || line.continuedTypes.includes('dob')
+  if (isExpected && isWholeLine(line, match)) return true
+  return (
+    ((isAnswer && isDate) || grammar.oldDatePattern.test(match.text)) &&
+    !grammar.isEventContext(textBefore, textAfter)
+  )
+}
+
+export function createBirthDateDetector(grammar: DateGrammar): Detector {
+  return {
+    type: 'dob',
+    findRanges: (line) =>
+      findMatches(line.text, grammar.candidatePattern).filter((match) =>
+        isBirthDate(match, line, grammar)
+      ),
+  }
+}

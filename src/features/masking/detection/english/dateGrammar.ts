@@ -1,0 +1,92 @@
+import {
+  DIGIT_WORD,
+  ENGLISH_UNIT,
+  NUMBER_WORD,
+  TEEN_WORD,
+  TENS_WORD,
+} from '../../numberParts'
+import { anyOf, anyTerm } from '../../patternParts'
+import { NUMERIC_DATE, type DateGrammar } from '../birthDates'
+import { ENGLISH_FILLER } from '../fillers'
+
+const MONTH =
+  anyTerm(`jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may june?
+  july? aug(?:ust)? sep(?:t|tember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?`)
+const HOLIDAY = anyOf(
+  "(?:christmas|boxing|new year'?s|valentine'?s) (?:day|eve)",
+  'halloween'
+)
+const ORDINAL = anyOf(
+  '\\d\\d?(?:st|nd|rd|th)',
+  anyTerm(`first second third fourth fifth sixth seventh eighth ninth tenth
+    eleventh twelfth \\w{3,5}teenth twentieth thirtieth`)
+)
+/** Not the `forty` of `forty two years old`. */
+const NUMBER = `(?:\\d{1,8}|${NUMBER_WORD})\\b(?!(?:[ -]${DIGIT_WORD})?[ -]{1,2}${ENGLISH_UNIT})`
+const DATE_PART = `${anyOf(
+  NUMERIC_DATE,
+  `\\d\\d?${MONTH}\\d{2,4}`, // 12APR1985
+  ORDINAL,
+  `${MONTH}(?:\\.(?= \\d))?`,
+  HOLIDAY,
+  NUMBER
+)}(?![\\w'])`
+const CONNECTOR = anyOf(
+  'of|the|in|o',
+  '(?<=(?:thousand|hundred),? )and',
+  ENGLISH_FILLER
+)
+const SEPARATOR = `[ ,/'-]{1,3}(?:${CONNECTOR}[ ,.]{1,3}){0,4}`
+
+const YEAR = anyOf(
+  '(?:19|20)\\d\\d',
+  `nineteen[ ,-]+(?:${ENGLISH_FILLER}[ ,]+)?(?:${TENS_WORD}|oh|hundred)`,
+  `twenty[ -](?:twenty|oh|${TEEN_WORD})`,
+  'two thousand'
+)
+
+const BIRTH_LABEL = anyOf(
+  'date of birth|d\\.? ?o\\.? ?b|birth ?da(?:y|te)|year of birth|born',
+  `turn(?:s|ed|ing)? (?:\\d\\d?|${NUMBER_WORD}(?:[ -]${DIGIT_WORD})?) on` // I turn 30 on
+)
+const LINKING_WORD = anyOf(
+  "is|was|it'?s|'s|on|in|of|as|the|back|would be|that'?s",
+  ENGLISH_FILLER
+)
+const EVENT_WORD = anyTerm(`on since in from until till by for due next last
+  before after around about seen dated? started diagnosed admitted onset lmp`)
+const EVENT_PREFIX_PATTERN = new RegExp(`\\b${EVENT_WORD}[ ,:]*$`, 'i')
+
+export const ENGLISH_DATE_GRAMMAR: DateGrammar = {
+  candidatePattern: new RegExp(
+    `\\b(?:the )?(?!oh,)${DATE_PART}(?:${SEPARATOR}${DATE_PART}){0,11}`,
+    'gi'
+  ),
+  datePattern: new RegExp(
+    anyOf(
+      `${NUMERIC_DATE}|${HOLIDAY}|\\b${YEAR}\\b`,
+      `${MONTH}\\b\\W+\\w|\\d${MONTH}|\\w\\W+${MONTH}\\b`, // May 3, third of May
+      `${ORDINAL},? (?:of )?(?:the )?\\w` // fourth of the ninth
+    ),
+    'i'
+  ),
+  // 06 15 63, 150663, eighty two, the fourth
+  fragmentPattern: new RegExp(
+    `\\w+\\W+\\w+\\W+\\w|\\d{6}|^${TENS_WORD}[ -]\\w|^the ${ORDINAL}`,
+    'i'
+  ),
+  oldDatePattern: new RegExp(
+    anyOf(
+      `(?:\\d|${ORDINAL}).*${MONTH}\\W+(?:19\\d\\d|nineteen \\w)`,
+      `${MONTH}\\W+\\w.*\\W(?:19\\d\\d|nineteen \\w)`,
+      '\\d[/.-]\\d\\d?[/.-]19\\d\\d|19\\d\\d[/.-]\\d\\d?[/.-]\\d'
+    ),
+    'i'
+  ),
+  birthPrefixPattern: new RegExp(
+    `\\b${BIRTH_LABEL}(?:[ ,:.?-]{0,4}${LINKING_WORD}){0,5}[ ,:.?(-]*$`,
+    'i'
+  ),
+  birthSuffixPattern: /^,? (?:is|that'?s) (?:my|his|her) (?:birthday|date of)/i,
+  isEventContext: (textBefore) => EVENT_PREFIX_PATTERN.test(textBefore),
+}

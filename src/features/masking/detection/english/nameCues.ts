@@ -1,0 +1,133 @@
+import { anyOf, anyTerm, splitTerms } from '../../patternParts'
+import { FILLER_WORDS } from './vocabulary'
+import type { Word } from './words'
+
+export type NameCue =
+  /** Says outright that a name follows: `my name is`, `Mrs`. */
+  | 'label'
+  /** A title that is an ordinary word too: `doctor`, `miss`. */
+  | 'title'
+  | 'greeting'
+  /** A relative, a role or the speaker: `my son`, `I'm`. */
+  | 'person'
+  /** Often precedes a name, and as often anything else: `it's`, `spoke to`. */
+  | 'mention'
+  /** Rules out a person: `the`, `went to`. */
+  | 'thing'
+
+const PHRASES: Record<NameCue, string> = {
+  label: `mr mrs mx dr prof mister missus name name_is name_was names_are
+    surname surname_is forename named dictating_on signed_by`,
+  title: 'doctor ms miss professor nurse sir dame reverend',
+  greeting: `hi hello hey hiya dear bye goodbye thanks thank_you welcome cheers
+    good_morning good_afternoon good_evening hi_there hello_there meet_you
+    must_be call_me go_by take_care`,
+  person: `i'm i_am son daughter husband wife partner boyfriend girlfriend
+    fiance fiancee brother sister mother father mum mom dad aunt auntie uncle
+    cousin niece nephew grandson granddaughter grandma grandad grandpa baby boy
+    girl friend neighbour neighbor flatmate roommate colleague boss carer
+    caregiver assistant receptionist midwife therapist physio pharmacist gp
+    patient patient_is pt kin attn cc`,
+  mention: `this_is it's it_is that's is_that is_this are_you called with ask
+    tell told see saw call speak_to spoke_to talk_to talked_to speaking_to
+    for by and re so okay ok alright right well now morning`,
+  thing: `the a an in at from near of go_to goes_to went_to going_to been_to
+    trip_to moved_to flew_to travelled_to traveled_to take takes taking took
+    start started prescribe prescribed continue on saint st drug_name
+    drug_name_is brand_name brand_name_is generic_name generic_name_is
+    medication_name test_name trade_name its_name_is dog cat dog_name_is
+    cat_name_is`,
+}
+
+const CUES_BY_PHRASE = new Map(
+  Object.entries(PHRASES).flatMap(([cue, phrases]) =>
+    // Object.entries widens the keys of a record to string.
+    splitTerms(phrases).map((phrase) => [phrase, cue as NameCue] as const)
+  )
+)
+const MAX_PHRASE_LENGTH = 3
+const MAX_FILLER_COUNT = 4
+
+const ABBREVIATED_TITLES = new Set(splitTerms('mr mrs ms mx dr prof st'))
+const DETERMINERS = new Set(splitTerms('the a an my your his her our their to'))
+const PAUSE_PATTERN = /^[ ,:("-]*$/
+const FULL_STOP_PATTERN = /^ ?\. ?$/
+
+/** Returns the index of the nearest word before `index` that is not a filler. */
+function findPreviousIndex(words: Word[], index: number): number {
+  let previousIndex = index - 1
+  while (
+    index - previousIndex <= MAX_FILLER_COUNT &&
+    FILLER_WORDS.has(words[previousIndex]?.key ?? '')
+  ) {
+    previousIndex -= 1
+  }
+  return previousIndex
+}
+
+function findPhraseCue(words: Word[], lastIndex: number): NameCue | null {
+  let phrase = ''
+  let longestCue: NameCue | null = null
+  for (let offset = 0; offset < MAX_PHRASE_LENGTH; offset++) {
+    const key = words[lastIndex - offset]?.key
+    if (!key) break
+    phrase = phrase ? `${key} ${phrase}` : key
+    longestCue = CUES_BY_PHRASE.get(phrase) ?? longestCue
+  }
+  return longestCue
+}
+
+/** Weakens a cue word that is used in another sense: `MR` the murmur, `the doctor`. */
+function refineCue(
+  cue: NameCue,
+  cueWord: Word,
+  words: Word[],
+  cueIndex: number
+): NameCue {
+  if (ABBREVIATED_TITLES.has(cueWord.key) && cueWord.casing === 'upper') {
+    return 'person'
+  }
+  if (cueWord.key === 'name' && !cueWord.isPossessive) {
+    const hasColon = words[cueIndex + 1]?.gap.includes(':')
+    return cue === 'label' && !hasColon ? 'person' : cue
+  }
+  if (cueWord.isPossessive && cue !== 'label') return 'mention'
+  const hasDeterminer = DETERMINERS.has(words[cueIndex - 1]?.key ?? '')
+  return cue === 'title' && hasDeterminer && cueWord.casing !== 'title'
+    ? 'person'
+    : cue
+}
+
+/** Returns what the words before `words[index]` say about it. */
+export function findNameCue(words: Word[], index: number): NameCue | null {
+  const cueIndex = findPreviousIndex(words, index)
+  const cueWord = words[cueIndex]
+  const gap = words[cueIndex + 1]?.gap ?? ''
+  if (!cueWord) return null
+  const isAdjacent =
+    PAUSE_PATTERN.test(gap) ||
+    (ABBREVIATED_TITLES.has(cueWord.key) && FULL_STOP_PATTERN.test(gap))
+  const cue = isAdjacent ? findPhraseCue(words, cueIndex) : null
+  return cue && refineCue(cue, cueWord, words, cueIndex)
+}
+
+const AGE =
+  '(?:\\d{1,3}|[a-z]+(?:[ -][a-z]+)?)[ -]{0,2}(?:years?|months?|y/?o)\\b'
+/** Matches text that is said only after a person's name. */
+export const PERSON_SUFFIX_PATTERN = new RegExp(
+  `^ ?,? ?${anyOf(
+    `(?:is|who is) an? (?:very )?(?:pleasant )?${AGE}`, // is a 50-year-old
+    `\\(?${anyTerm(`date_of_birth dob born speaking spel(?:led|t)
+      (?:i'm_)?one_of_the_(?:doctors|nurses|gps) md rn`)}\\b`
+  )}`,
+  'i'
+)
+
+/** Matches text that addresses the person just named: `, how are you`. */
+export const ADDRESSEE_SUFFIX_PATTERN = new RegExp(
+  `^ ?,? ${anyOf(
+    '(?:how|what) (?:are|can|have|brings) (?:you|i)',
+    '(?:nice|good|lovely) to (?:see|meet)|(?:take|have) a seat|come (?:on )?in'
+  )}\\b`,
+  'i'
+)

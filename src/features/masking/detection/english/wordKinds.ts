@@ -1,0 +1,66 @@
+import { NUMBER_WORD } from '../../numberParts'
+import { hasEnglishTag } from '../../wordLists/englishWords'
+import {
+  CLINICAL_ENDING_PATTERN,
+  FILLER_WORDS,
+  FUNCTION_WORDS,
+  NON_NAME_WORDS,
+} from './vocabulary'
+
+export type WordKind =
+  | 'number'
+  /** A function word, a filler, a single letter or a clinical term. */
+  | 'excluded'
+  | 'givenName'
+  | 'surname'
+  /** Both a word and a name: Mark, Rose, Baker. */
+  | 'homograph'
+  | 'word'
+  | 'unlisted'
+
+const NUMBER_PATTERN = new RegExp(`\\d|^${NUMBER_WORD}(?:-|$)`)
+const CONTRACTION_PATTERN = /'(?:s|t|m|d|re|ve|ll)$/
+/** Longer-established names that SCOWL also lists as rare words: john, roger. */
+const NAME_PREFIX_PATTERN = /^(?:o'|d'|mc)/
+
+function isExcluded(key: string): boolean {
+  return (
+    key.length < 2 ||
+    FUNCTION_WORDS.has(key) ||
+    FILLER_WORDS.has(key) ||
+    NON_NAME_WORDS.has(key) ||
+    CONTRACTION_PATTERN.test(key)
+  )
+}
+
+function getListedKind(key: string): WordKind {
+  const isGivenName = hasEnglishTag(key, 'givenName')
+  const isSurname = hasEnglishTag(key, 'surname')
+  // A frequent name outweighs a rare word: john, roger.
+  const isWord =
+    hasEnglishTag(key, 'commonWord') ||
+    (hasEnglishTag(key, 'rareWord') && !isFrequentName(key))
+  if (isWord) return isGivenName || isSurname ? 'homograph' : 'word'
+  if (isGivenName) return 'givenName'
+  if (isSurname || NAME_PREFIX_PATTERN.test(key)) return 'surname'
+  return CLINICAL_ENDING_PATTERN.test(key) ? 'excluded' : 'unlisted'
+}
+
+export function isFrequentName(key: string): boolean {
+  return (
+    hasEnglishTag(key, 'frequentGivenName') ||
+    hasEnglishTag(key, 'frequentSurname')
+  )
+}
+
+/** A hyphenated word (Anne-Marie, follow-up) is judged by its parts. */
+export function getWordKind(key: string): WordKind {
+  if (isExcluded(key)) return 'excluded'
+  if (NUMBER_PATTERN.test(key)) return 'number'
+  if (!key.includes('-')) return getListedKind(key)
+
+  const [firstKind = 'word', ...otherKinds] = key.split('-').map(getWordKind)
+  const isWordKind = (kind: WordKind): boolean =>
+    kind === 'word' || kind === 'excluded' || kind === 'number'
+  return [firstKind, ...otherKinds].some(isWordKind) ? 'word' : firstKind
+}

@@ -1,0 +1,66 @@
+import { NUMBER_WORD } from '../numberParts'
+import { anyOf } from '../patternParts'
+import {
+  findMatches,
+  getTextBefore,
+  isInAnswer,
+  type Detector,
+  type Line,
+  type Match,
+} from './detector'
+import { ENGLISH_FILLER, JAPANESE_FILLER } from './fillers'
+import { JAPANESE_DIGITS } from './japanese/phoneGrammar'
+
+/** The last two letters never include C, I, K, M, O or V, which rules out `B12 1mg`. */
+const UK_POSTCODE = '\\b[a-z]{1,2}\\d[a-z\\d]? ?\\d[abd-hjlnp-uw-z]{2}\\b'
+const NUMBER = `(?:\\d{1,2}|${NUMBER_WORD})`
+/** s w nineteen four a b */
+const SPOKEN_UK_POSTCODE = `\\b(?:[a-z] [a-z]|[a-z]{1,2}) ?${NUMBER}(?:,? (?:${NUMBER}|[a-z])){1,3} (?:[a-z] [a-z]|[a-z]{2})\\b`
+const JAPANESE_POSTCODE = '(?:〒 ?\\d{3}-?|(?<![\\d-])\\d{3}-)\\d{4}(?![\\d-])'
+
+const WRITTEN_PATTERN = new RegExp(anyOf(UK_POSTCODE, JAPANESE_POSTCODE), 'gi')
+const ANY_FORM_PATTERN = new RegExp(
+  anyOf(UK_POSTCODE, SPOKEN_UK_POSTCODE, JAPANESE_POSTCODE, JAPANESE_DIGITS),
+  'gi'
+)
+const LABEL_PATTERN = /post ?code|郵便番号/i
+const PREFIX_PATTERN = new RegExp(
+  `(?:${LABEL_PATTERN.source})(?:[ ,:、はが]|is|it'?s|${ENGLISH_FILLER}|${JAPANESE_FILLER}){0,10}$`,
+  'i'
+)
+/** `L4 5TH`, `D3 2BD` and the like are chart shorthand. */
+const SHORTHAND_SUFFIX_PATTERN = /(?:ST|ND|RD|TH|BD|HR|YR|UG)$/
+const JAPANESE_DIGIT_GROUPS_PATTERN =
+  /^[\d〇一-九]{3}[のー-][\d〇一-九]{4}$|^\d{7}$/
+
+function isPostcode(match: Match, line: Line): boolean {
+  const { text } = match
+  if (text.startsWith('〒')) return true
+  if (PREFIX_PATTERN.test(getTextBefore(line, match))) return true
+
+  const isExpected =
+    isInAnswer(line, 'address', match.start) ||
+    line.continuedTypes.includes('address')
+  if (JAPANESE_DIGIT_GROUPS_PATTERN.test(text)) return isExpected
+  if (!/^[a-z]/i.test(text)) return false
+  return (
+    isExpected ||
+    (text === text.toUpperCase() && !SHORTHAND_SUFFIX_PATTERN.test(text))
+  )
+}
+
+function findPostcodes(line: Line): Match[] {
+  const isAddressTopic =
+    line.answerOffsets.address !== undefined ||
+    line.continuedTypes.includes('address') ||
+    LABEL_PATTERN.test(line.text)
+  return findMatches(
+    line.text,
+    isAddressTopic ? ANY_FORM_PATTERN : WRITTEN_PATTERN
+  ).filter((match) => isPostcode(match, line))
+}
+
+export const postcodeDetector: Detector = {
+  type: 'address',
+  findRanges: findPostcodes,
+}

@@ -1,0 +1,72 @@
+import { maskTypeSchema, type MaskType } from '@/types/maskSpan'
+import { anyOf, anyTerm } from '../patternParts'
+import type { Line } from './detector'
+
+const OWNER = "(?:your?|his|her|\\w+'s)[, ]{1,2}" // your, the baby's
+const NAME_KIND = '(?:full|first|last|second|middle|family|maiden|given)'
+const PHONE_KIND = anyTerm(`(?:tele)?phone contact mobile cell home work best
+  callback nhs hospital patient record insurance policy member security`)
+
+const ENGLISH_TOPICS: Record<MaskType, string> = {
+  name: anyOf(
+    `(?:${OWNER}|${NAME_KIND} |^(?:and )?(?:the )?)names?`,
+    'surname|forename|next of kin|emergency contact',
+    "who(?: am i| is|'s) (?:speaking|talking|calling|this)",
+    '(?:like|prefer) to be called|(?:should|do|can) i call you(?=\\?)',
+    'spell (?:that|it)'
+  ),
+  dob: 'date of birth|d\\.?o\\.?b|birth ?da(?:y|te)|(?:you|s?he) born',
+  address: anyOf(
+    '(?<!(?:to|will|can|mail|ll|we) )address',
+    'post ?code|postal code|zip(?: code)?',
+    'where(?:abouts)? (?:do|does|are) (?:you|s?he) (?:live|living|staying)'
+  ),
+  phone: anyOf(
+    `(?:${OWNER}|${PHONE_KIND} |wh(?:at|ich) |a good )number(?! of)`,
+    `(?:${OWNER}|^)(?:mobile|cell|landline|(?:tele)?phone|tel|mrn)`,
+    'number (?:to|for|we|i) |(?:reach|contact) you'
+  ),
+}
+
+const JAPANESE_TOPICS: Record<MaskType, string> = {
+  name: '(?<!薬の)お?名前|氏名|フルネーム|[名苗]字|どなた|どちら様|フリガナ',
+  dob: '生年月日|誕生日|生まれ(?:は|です|まし|た(?:日|年|の))',
+  address: '住所|住まい|住んで|郵便番号|番地|自宅は|引っ?越',
+  phone: '番号|電話|携帯|連絡先',
+}
+
+const TOPIC_PATTERNS = maskTypeSchema.options.map((type) => ({
+  type,
+  pattern: new RegExp(
+    `\\b(?:${ENGLISH_TOPICS[type]})\\b|${JAPANESE_TOPICS[type]}`,
+    'i'
+  ),
+}))
+
+/** A question, a request, or a form label whose value is on the next line. */
+const REQUEST_PATTERN = new RegExp(
+  anyOf(
+    '\\?|: *$',
+    `\\b${anyTerm('your? confirm please what when where who which')}\\b`,
+    '[すたうん]か|っけ|ください|下さい|お願い|教え|確認|どうぞ',
+    '[はをに]。?$'
+  ),
+  'i'
+)
+
+/** Asks for a missing part of the answer that was just given. */
+export const FOLLOW_UP_PATTERN =
+  /\b(?:what|which|the) year\b|\bwhich (?:town|city)\b|何年|何月|何丁目/i
+
+/** Returns, for each type that `text` asks for, the offset at which its mention ends. */
+export function findQuestions(text: string): Line['answerOffsets'] {
+  const endOffsets: Line['answerOffsets'] = {}
+  const isRequest = REQUEST_PATTERN.test(text)
+  for (const { type, pattern } of TOPIC_PATTERNS) {
+    const match = pattern.exec(text)
+    if (!match) continue
+    const isLabel = match[0].length >= text.trim().length - 1
+    if (isRequest || isLabel) endOffsets[type] = match.index + match[0].length
+  }
+  return endOffsets
+}

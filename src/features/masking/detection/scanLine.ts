@@ -1,0 +1,64 @@
+import type { Language } from '@/types/language'
+import { maskTypeSchema } from '@/types/maskSpan'
+import type { Identifier } from '../appendSpans'
+import type { TextRange } from '../matching/tokenize'
+import { PLACEHOLDER_PATTERN } from '../placeholders'
+import { BLANK, findMatches, type Line } from './detector'
+import { selectDetectors } from './detectors'
+import {
+  advanceDialogue,
+  getAnswerOffsets,
+  type DialogueState,
+  type LineOutcome,
+} from './dialogueState'
+import { findQuestions } from './questions'
+
+/** `ranges` must be ordered and disjoint. */
+function blankRanges(text: string, ranges: TextRange[]): string {
+  let blankedText = ''
+  for (const { start, end } of ranges) {
+    blankedText += text.slice(blankedText.length, start)
+    blankedText += BLANK.repeat(end - start)
+  }
+  return blankedText + text.slice(blankedText.length)
+}
+
+/** Runs the detectors in order, and hides what each finds from the later ones. */
+export function scanLine(
+  text: string,
+  language: Language,
+  state: DialogueState
+): { identifiers: Identifier[]; state: DialogueState } {
+  const placeholders = findMatches(text, PLACEHOLDER_PATTERN)
+  const identifierEnds: LineOutcome['identifierEnds'] = {}
+  for (const type of maskTypeSchema.options) {
+    const prefix = `[${type.toUpperCase()}`
+    for (const placeholder of placeholders) {
+      if (placeholder.text.startsWith(prefix)) {
+        identifierEnds[type] = placeholder.end
+      }
+    }
+  }
+
+  let remainder = blankRanges(text, placeholders)
+  const questions = findQuestions(remainder)
+  const context: Omit<Line, 'text'> = {
+    language,
+    answerOffsets: getAnswerOffsets(state, questions),
+    continuedTypes: state.continuedTypes,
+  }
+  const identifiers: (Identifier & TextRange)[] = []
+  for (const { type, findRanges } of selectDetectors(text)) {
+    const ranges = findRanges({ ...context, text: remainder })
+    for (const { start, end } of ranges) {
+      identifiers.push({ type, original: text.slice(start, end), start, end })
+      identifierEnds[type] = Math.max(end, identifierEnds[type] ?? 0)
+    }
+    remainder = blankRanges(remainder, ranges)
+  }
+
+  return {
+    identifiers: identifiers.sort((left, right) => left.start - right.start),
+    state: advanceDialogue(state, { remainder, questions, identifierEnds }),
+  }
+}

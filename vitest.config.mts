@@ -1,5 +1,38 @@
 import { fileURLToPath } from 'node:url'
-import { defineConfig } from 'vitest/config'
+import { presets, reactNative } from 'vitest-native'
+import {
+  defineConfig,
+  type TestProjectInlineConfiguration,
+} from 'vitest/config'
+
+/** Printed for every test file while vitest-native loads React Native and its libraries. */
+const LOADER_NOTICES = [
+  'ProgressBarAndroid has been extracted',
+  "'react-freeze' resolves to two different files",
+  "'react-native-svg' resolves to two different files",
+]
+
+/** Runs React Native's real JavaScript. Presets are listed, because detection mocks navigation too. */
+function defineNativeProject(
+  name: string,
+  include: string[]
+): TestProjectInlineConfiguration {
+  return {
+    extends: true,
+    plugins: [
+      reactNative({
+        presets: [
+          presets.reanimated(),
+          presets.worklets(),
+          presets.gestureHandler(),
+          presets.safeAreaContext(),
+          presets.svg(),
+        ],
+      }),
+    ],
+    test: { name, include, setupFiles: ['test/setupNative.ts'] },
+  }
+}
 
 export default defineConfig({
   resolve: {
@@ -7,11 +40,15 @@ export default defineConfig({
   },
   test: {
     testTimeout: 60_000,
+    onConsoleLog: (log) => !LOADER_NOTICES.some((text) => log.includes(text)),
+    env: { TZ: 'UTC' },
     projects: [
       {
         extends: true,
         test: { name: 'unit', include: ['{src,dev,server,test}/**/*.test.ts'] },
       },
+      defineNativeProject('screens', ['src/**/*.test.tsx']),
+      defineNativeProject('acceptance', ['test/acceptance/*.test.tsx']),
     ],
   },
 })

@@ -1,0 +1,87 @@
+import { waitUntil } from '@/utils/abort'
+import type { StandInServices } from '../standIns/createStandInServices'
+import { SERVER_SOAP } from '../standIns/httpClient'
+import {
+  conditionsSchema,
+  hasRealSpeechEngines,
+  type ConditionName,
+  type Conditions,
+} from './conditions'
+import { getConditions, previewStore } from './previewStore'
+
+const GIGABYTE = 1e9
+const PROMPT_DURATION_MS = 600
+
+type ConditionEffects = Partial<
+  Record<ConditionName, (conditions: Conditions) => void>
+>
+
+function createEffects(services: StandInServices): ConditionEffects {
+  const { authenticator, deviceInfo, microphone } = services
+  return {
+    display: ({ display }) =>
+      (deviceInfo.deviceType = display === 'tablet' ? 'tablet' : 'phone'),
+    deviceLanguage: ({ deviceLanguage }) =>
+      (deviceInfo.languageTags =
+        deviceLanguage === 'browser'
+          ? [...navigator.languages]
+          : [deviceLanguage]),
+    appStatus: ({ appStatus }) => services.appLifecycle.setStatus(appStatus),
+    phoneCall: ({ phoneCall }) =>
+      phoneCall === 'in progress' && microphone.interrupt(),
+    bluetooth: ({ bluetooth }) =>
+      (microphone.isBluetoothConnected = bluetooth === 'connected'),
+    network: ({ network }) =>
+      services.networkMonitor.setConnected(network === 'online'),
+    microphonePermission: ({ microphonePermission }) =>
+      (microphone.permission.status = microphonePermission),
+    cameraPermission: ({ cameraPermission }) =>
+      (services.camera.permission.status = cameraPermission),
+    unlockMethod: ({ unlockMethod }) => (authenticator.method = unlockMethod),
+    freeMemoryGb: ({ freeMemoryGb }) =>
+      (deviceInfo.freeMemoryBytes = Number(freeMemoryGb) * GIGABYTE),
+    freeStorageGb: ({ freeStorageGb }) =>
+      (services.fileSystem.freeBytes = Number(freeStorageGb) * GIGABYTE),
+    // The system engine's stand-in understands only scripted audio.
+    systemSpeech: (conditions) =>
+      services.systemSpeechEngine.setStatus(
+        hasRealSpeechEngines(conditions)
+          ? 'unavailable'
+          : conditions.systemSpeech
+      ),
+    appStore: ({ appStore }) => services.billing.setBehaviour(appStore),
+  }
+}
+
+/** Sets the answers that are read from the panel at the moment of each request. */
+function setAnswers({ authenticator, httpClient }: StandInServices): void {
+  authenticator.authenticate = async () => {
+    await new Promise((resolve) => setTimeout(resolve, PROMPT_DURATION_MS))
+    return getConditions().unlockResult
+  }
+  httpClient.answerPost = async ({ signal }) => {
+    await waitUntil(
+      () => getConditions().summaryServer !== 'silent',
+      previewStore.subscribe,
+      signal
+    )
+    return getConditions().summaryServer === 'answering'
+      ? { status: 200, body: JSON.stringify(SERVER_SOAP) }
+      : { status: 401, body: '' }
+  }
+}
+
+/** Applies the panel's conditions to the stand-ins, now and whenever one changes. */
+export function applyConditions(services: StandInServices): void {
+  const effects = createEffects(services)
+  const names = conditionsSchema.keyof().options
+  setAnswers(services)
+  names.forEach((name) => effects[name]?.(getConditions()))
+
+  const unsubscribe = previewStore.subscribe(({ conditions }, previous) =>
+    names
+      .filter((name) => conditions[name] !== previous.conditions[name])
+      .forEach((name) => effects[name]?.(conditions))
+  )
+  window.addEventListener('pagehide', unsubscribe)
+}

@@ -1,0 +1,95 @@
+import { countSharedContext, type Mention } from '../text/mentions'
+import { isFinding } from '../text/token'
+import {
+  findSpokenMentions,
+  type SpokenMention,
+  type TranscriptIndex,
+} from '../transcript/transcriptIndex'
+import type { Fault } from './fault'
+
+/** A clinician often names a finding without reporting it: `now, in terms of smoking`. */
+const UNPROMPTED_MENTION_WEIGHT = 0.4
+/** Each neighbouring word that a mention shares with the line multiplies its weight by this. */
+const SHARED_CONTEXT_FACTOR = 3
+
+/** `No other rash` does not deny a rash. */
+function isDecided({ polarity, isDefinite }: Mention): boolean {
+  return polarity === 'affirmed' || (polarity === 'negated' && !isDefinite)
+}
+
+/** Chest pain is not knee pain, and a mother's asthma is not the patient's. */
+function isSameFinding(mention: Mention, spoken: Mention): boolean {
+  if (Boolean(spoken.relative) !== Boolean(mention.relative)) return false
+  if (mention.site === spoken.site) return true
+  return mention.site
+    ? spoken.context.some(({ key }) => key === mention.site)
+    : countSharedContext(mention, spoken) > 0
+}
+
+function getWeight(mention: Mention, spoken: SpokenMention): number {
+  const { speaker, questionType } = spoken.sentence
+  const isDeliberate =
+    spoken.polarity === 'negated' || speaker === 'patient' || questionType
+  return (
+    (isDeliberate ? 1 : UNPROMPTED_MENTION_WEIGHT) *
+    SHARED_CONTEXT_FACTOR ** countSharedContext(mention, spoken)
+  )
+}
+
+/** Returns the strongest contradiction, when the contradictions outweigh the agreements. */
+function findFindingConflict(
+  mention: Mention,
+  spokenMentions: SpokenMention[]
+): SpokenMention | undefined {
+  let balance = 0
+  let strongest: { spoken?: SpokenMention; weight: number } = { weight: 0 }
+  for (const spoken of spokenMentions) {
+    if (!isDecided(spoken) || !isSameFinding(mention, spoken)) continue
+    const weight = getWeight(mention, spoken)
+    const isAgreement = spoken.polarity === mention.polarity
+    balance += isAgreement ? weight : -weight
+    if (!isAgreement && weight > strongest.weight)
+      strongest = { spoken, weight }
+  }
+  return balance < 0 ? strongest.spoken : undefined
+}
+
+/** A treatment can be denied and then planned, so one agreement or proposal is enough. */
+function findTreatmentConflict(
+  mention: Mention,
+  spokenMentions: SpokenMention[]
+): SpokenMention | undefined {
+  const hasAgreement = spokenMentions.some(
+    ({ polarity }) =>
+      polarity === mention.polarity || polarity === 'hypothetical'
+  )
+  return hasAgreement ? undefined : spokenMentions.find(isDecided)
+}
+
+function findConflict(
+  mention: Mention,
+  index: TranscriptIndex
+): SpokenMention | undefined {
+  const spokenMentions = findSpokenMentions(index, mention)
+  if (isFinding(mention)) return findFindingConflict(mention, spokenMentions)
+  return mention.kind === 'drug' || mention.kind === 'intervention'
+    ? findTreatmentConflict(mention, spokenMentions)
+    : undefined
+}
+
+/** Finds what the line denies and the visit reported, or the reverse. */
+export function checkNegation(
+  mention: Mention,
+  index: TranscriptIndex
+): Fault | null {
+  const spoken = isDecided(mention) && findConflict(mention, index)
+  if (!spoken) return null
+  return {
+    flag: {
+      kind: 'negationConflict',
+      finding: mention.phrase,
+      isNegatedInNote: mention.polarity === 'negated',
+    },
+    spoken,
+  }
+}

@@ -1,0 +1,125 @@
+import { DOSE_UNITS } from '../vocabulary/units'
+import { isDuration } from './quantities'
+import { isContent, isFinding, type Token, type TokenKind } from './token'
+
+const MAX_SITE_DISTANCE = 4
+const CONTEXT_RADIUS = 6
+const MAX_SUBJECT_DISTANCE = 8
+const CLAUSE_BREAKS = new Set<TokenKind>(['comma', 'contrast'])
+const PERSON_KINDS = new Set<TokenKind>([
+  'relative',
+  'firstPerson',
+  'participant',
+  'questionStart',
+])
+
+/** Returns the tokens on one side of `index`, nearest first, up to the first that `isBoundary` accepts. */
+function getNeighbours(
+  tokens: Token[],
+  index: number,
+  offset: number,
+  isBoundary: (token: Token) => boolean
+): Token[] {
+  const neighbours =
+    offset > 0
+      ? tokens.slice(index + 1, index + 1 + offset)
+      : tokens.slice(Math.max(0, index + offset), index).reverse()
+  const boundaryIndex = neighbours.findIndex(isBoundary)
+  return boundaryIndex < 0 ? neighbours : neighbours.slice(0, boundaryIndex)
+}
+
+/** Returns the other content tokens near `index`, up to a `but`. */
+export function findContext(tokens: Token[], index: number): Token[] {
+  const isBoundary = ({ kind }: Token): boolean => kind === 'contrast'
+  return [-CONTEXT_RADIUS, CONTEXT_RADIUS]
+    .flatMap((offset) => getNeighbours(tokens, index, offset, isBoundary))
+    .filter((token) => isContent(token) && token.key !== tokens[index]?.key)
+}
+
+function isBodyPart(token: Token | undefined): token is Token {
+  return token?.kind === 'bodyPart'
+}
+
+/** Returns the body part of a finding: `chest pain`, `pain in my chest`, `my chest hurts`. */
+export function findFindingSite(tokens: Token[], index: number): Token | null {
+  const previous = tokens[index - 1]
+  if (isBodyPart(previous)) return previous
+  const isBoundary = (token: Token): boolean =>
+    CLAUSE_BREAKS.has(token.kind) ||
+    token.kind === 'conjunction' ||
+    token.kind === 'slash' ||
+    isFinding(token)
+  return (
+    [MAX_SITE_DISTANCE, -MAX_SITE_DISTANCE]
+      .flatMap((offset) => getNeighbours(tokens, index, offset, isBoundary))
+      .find(isBodyPart) ?? null
+  )
+}
+
+/** Returns the body part or condition that follows `left` or `right`. */
+export function findSideSite(tokens: Token[], index: number): Token | null {
+  const isSite = ({ kind }: Token): boolean =>
+    kind === 'bodyPart' || kind === 'condition'
+  const isBoundary = (token: Token): boolean =>
+    !isSite(token) && token.kind !== 'word'
+  return (
+    getNeighbours(tokens, index, MAX_SITE_DISTANCE, isBoundary).find(isSite) ??
+    null
+  )
+}
+
+export function isDose(token: Token): boolean {
+  return DOSE_UNITS.includes(token.quantity?.unit ?? '')
+}
+
+export function isSubject({ kind }: Token): boolean {
+  return kind === 'drug' || kind === 'measurement'
+}
+
+function canBeValueOf(value: Token, subject: Token, isNear: boolean): boolean {
+  const unit = value.quantity?.unit
+  if (!unit) return isNear
+  if (subject.kind === 'drug') return isDose(value)
+  return unit !== 'time' && !isDuration(value.quantity)
+}
+
+/** Returns the drug or measurement that the number at `index` is a value of. */
+export function findValueSubject(
+  tokens: Token[],
+  index: number,
+  text: string
+): Token | null {
+  const [value, next] = [tokens[index], tokens[index + 1]]
+  if (!value) return null
+  const previous = tokens.slice(
+    Math.max(0, index - MAX_SUBJECT_DISTANCE),
+    index
+  )
+  const subject = previous.filter(isSubject).at(-1)
+  // `500 mg of amoxicillin`, `500ミリのカロナール`
+  if (next?.kind === 'drug' && isDose(value)) {
+    const gapText = text.slice(value.end, next.start).trim()
+    if (!subject || gapText === 'of' || gapText === 'の') return next
+  }
+  if (!subject) return null
+  const between = previous.slice(previous.lastIndexOf(subject) + 1)
+  const valueIndex = between.findIndex(({ quantity }) => quantity)
+  // In `Cr 0.8, K 4.2` the comma after the first value starts another item.
+  if (
+    valueIndex >= 0 &&
+    between
+      .slice(valueIndex)
+      .some(({ kind }) => kind === 'comma' || kind === 'word')
+  ) {
+    return subject.kind === 'drug' && isDose(value) ? subject : null
+  }
+  const isNear = between.every(
+    (token) => !isFinding(token) && token.kind !== 'conjunction'
+  )
+  return canBeValueOf(value, subject, isNear) ? subject : null
+}
+
+/** Whether the token changes whom the sentence is about. */
+export function isPerson({ kind }: Token): boolean {
+  return PERSON_KINDS.has(kind)
+}

@@ -1,0 +1,74 @@
+/** A Latin word, a run of digits, a placeholder, or one other character. */
+export interface Lexeme {
+  type: 'latin' | 'digits' | 'katakana' | 'kanji' | 'placeholder' | 'other'
+  /** Lower case and half width, with a contraction reduced to its first word or `not`. */
+  word: string
+  stem: string
+  start: number
+  end: number
+}
+
+const LETTER = '[A-Za-zＡ-Ｚａ-ｚµμ]'
+const DIGIT = '[0-9０-９₂]'
+/** `[NAME1]` */
+const PLACEHOLDER = String.raw`\[[A-Z]+\d+\]`
+/** `cough`, `don't` */
+const LATIN_WORD = `${LETTER}+(?:['’]${LETTER}+)?`
+/** `5`, `1,000`, `37.8` */
+const DECIMAL = `${DIGIT}+(?:,${DIGIT}{3}(?!${DIGIT}))*(?:[.．]${DIGIT}+)?`
+/** `.5`, but not the full stop of `daily.5 days` */
+const BARE_FRACTION = String.raw`(?<!\S)\.\d+`
+/** A spaced dash separates clauses. Any other hyphen is a space: `x-ray`. */
+const CHARACTER = String.raw` - |[^\s-]`
+
+const LEXEME_PATTERN = new RegExp(
+  `(${PLACEHOLDER})|(${LATIN_WORD})|(${DECIMAL}|${BARE_FRACTION})|([ァ-ヺー])|([一-鿿々])|${CHARACTER}`,
+  'g'
+)
+const TYPE_BY_GROUP = [
+  'placeholder',
+  'latin',
+  'digits',
+  'katakana',
+  'kanji',
+] as const
+
+const MIN_STEM_LENGTH = 4
+/** The stem of each of these is a different word. */
+const UNSTEMMED_WORDS = new Set(['bloods', 'temperatures', 'evening', 'quite'])
+
+function removeSuffix(word: string, suffix: RegExp): string {
+  const stem = word.replace(suffix, '')
+  return stem.length >= MIN_STEM_LENGTH ? stem : word
+}
+
+/** Folds plurals, `-ed`, `-ing` and British spellings: `oedema` and `edema` share a stem. */
+function stemWord(word: string): string {
+  if (word.length < MIN_STEM_LENGTH || UNSTEMMED_WORDS.has(word)) return word
+  const singular = word
+    .replace(/[ao]e(?=..)|oe(?=a$)/g, 'e')
+    .replace(/ie[sd]$/, 'y')
+    .replace(/([^su])s$/, '$1')
+  return removeSuffix(singular, /(?:ing|ed|e)$/)
+    .replace(/([bgmnpt])\1$/, '$1')
+    .replace(/(...)iz$/, '$1is')
+}
+
+function normaliseWord(text: string): string {
+  const word = text.normalize('NFKC').toLowerCase()
+  return /n['’]t$/.test(word) ? 'not' : word.replace(/(.)['’].*/, '$1')
+}
+
+export function splitLexemes(text: string): Lexeme[] {
+  return Array.from(text.matchAll(LEXEME_PATTERN), (match) => {
+    const type = TYPE_BY_GROUP.find((_, index) => match[index + 1]) ?? 'other'
+    const word = normaliseWord(match[0])
+    return {
+      type,
+      word,
+      stem: type === 'latin' ? stemWord(word) : word,
+      start: match.index,
+      end: match.index + match[0].length,
+    }
+  })
+}

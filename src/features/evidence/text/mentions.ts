@@ -1,0 +1,117 @@
+import {
+  findContext,
+  findFindingSite,
+  findSideSite,
+  findValueSubject,
+  isPerson,
+} from './attachments'
+import { getPolarities, type Polarity } from './polarity'
+import { splitSentences, type Sentence } from './sentences'
+import { isContent, isFinding, type Token } from './token'
+import { tokenise } from './tokenise'
+
+/** A content token with what its sentence says about it. */
+export interface Mention extends Term {
+  /** `text` with its body part: `chest pain`. */
+  phrase: string
+  polarity: Polarity
+  /** The other content tokens near a finding or a side, within its clause. */
+  context: Token[]
+  /** Whether `the`, `your` or a similar word presupposes it. */
+  isDefinite: boolean
+  /** The key of the body part of a local finding or a side. */
+  site: string | null
+  /** The drug or measurement that a number is a value of. */
+  subject: Term | null
+  /** Whom it is said of, when that is not the patient. */
+  relative: Term | null
+}
+
+export interface Term extends Token {
+  /** As written or spoken. */
+  text: string
+}
+
+export interface ParsedSentence extends Sentence {
+  mentions: Mention[]
+}
+
+function toTerm(token: Token | null, text: string): Term | null {
+  return token && { ...token, text: text.slice(token.start, token.end) }
+}
+
+function getPhrase(token: Token, site: Token | null, text: string): string {
+  const { start, end } = site ?? token
+  const phrase = text.slice(
+    Math.min(token.start, start),
+    Math.max(token.end, end)
+  )
+  return phrase.includes('[') ? text.slice(token.start, token.end) : phrase
+}
+
+function findSite(tokens: Token[], index: number): Token | null {
+  const kind = tokens[index]?.kind
+  if (kind === 'localFinding') return findFindingSite(tokens, index)
+  return kind === 'side' ? findSideSite(tokens, index) : null
+}
+
+function isDefinite(tokens: Token[], index: number): boolean {
+  const offset = tokens[index - 1]?.kind === 'bodyPart' ? 2 : 1
+  return tokens[index - offset]?.kind === 'definite'
+}
+
+function buildMentions(
+  tokens: Token[],
+  text: string,
+  initialRelative: Term | null
+): Mention[] {
+  const polarities = getPolarities(tokens)
+  let relative = initialRelative
+  return tokens.flatMap((token, index) => {
+    if (isPerson(token)) {
+      relative = token.kind === 'relative' ? toTerm(token, text) : null
+    }
+    if (!isContent(token)) return []
+    const site = findSite(tokens, index)
+    const hasContext = isFinding(token) || token.kind === 'side'
+    const subject = token.quantity && findValueSubject(tokens, index, text)
+    return {
+      ...token,
+      text: text.slice(token.start, token.end),
+      phrase: getPhrase(token, site, text),
+      polarity: polarities[index] ?? 'unclear',
+      context: hasContext ? findContext(tokens, index) : [],
+      isDefinite: isDefinite(tokens, index),
+      site: site?.key ?? null,
+      subject: toTerm(subject, text),
+      relative,
+    }
+  })
+}
+
+/** Parses a turn or a note line. A sentence that opens with `he` or `she` continues the relative before it. */
+export function parseText(text: string): ParsedSentence[] {
+  let lastRelative: Term | null = null
+  return splitSentences(tokenise(text), text).map((sentence) => {
+    const isContinued = sentence.tokens[0]?.kind === 'thirdPerson'
+    const mentions = buildMentions(
+      sentence.tokens,
+      text,
+      isContinued ? lastRelative : null
+    )
+    lastRelative = mentions.at(-1)?.relative ?? null
+    return { ...sentence, mentions }
+  })
+}
+
+/** Whether the mention is stated as a fact about the patient. */
+export function isOwnReport({ polarity, relative }: Mention): boolean {
+  return polarity === 'affirmed' && !relative
+}
+
+export function countSharedContext(first: Mention, second: Mention): number {
+  const sharedKeys = first.context
+    .map(({ key }) => key)
+    .filter((key) => second.context.some((token) => token.key === key))
+  return new Set(sharedKeys).size
+}

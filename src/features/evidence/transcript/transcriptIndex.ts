@@ -1,0 +1,54 @@
+import type { Turn } from '@/types/segment'
+import type { Mention } from '../text/mentions'
+import { getAmountKeys } from '../text/quantities'
+import { parseTurns, type SpokenSentence } from './spokenSentences'
+
+export interface SpokenMention extends Mention {
+  sentence: SpokenSentence
+}
+
+export interface TranscriptIndex {
+  sentences: SpokenSentence[]
+  mentionsByKey: Map<string, SpokenMention[]>
+  /** Distinct, in lower case. */
+  unlistedWords: string[]
+}
+
+/** A number is found by each of its readings, and by its amount in any unit. */
+function getLookupKeys({ key, quantity }: Mention): string[] {
+  return quantity
+    ? [...quantity.values.map(String), ...getAmountKeys(quantity)]
+    : [key]
+}
+
+export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
+  const sentences = parseTurns(maskedTurns)
+  const mentionsByKey = new Map<string, SpokenMention[]>()
+  for (const sentence of sentences) {
+    for (const mention of sentence.mentions) {
+      const spokenMention = { ...mention, sentence }
+      for (const key of getLookupKeys(mention)) {
+        const mentions = mentionsByKey.get(key) ?? []
+        mentionsByKey.set(key, mentions)
+        mentions.push(spokenMention)
+      }
+    }
+  }
+  const words = sentences
+    .flatMap(({ mentions }) => mentions)
+    .filter(({ kind }) => kind === 'word')
+    .map(({ text }) => text.toLowerCase())
+  const unlistedWords = [...new Set(words)]
+  return { sentences, mentionsByKey, unlistedWords }
+}
+
+/** Returns the mentions of the same concept, word or value. */
+export function findSpokenMentions(
+  index: TranscriptIndex,
+  mention: Mention
+): SpokenMention[] {
+  const keys = getLookupKeys(mention)
+  return keys.length === 1
+    ? (index.mentionsByKey.get(mention.key) ?? [])
+    : [...new Set(keys.flatMap((key) => index.mentionsByKey.get(key) ?? []))]
+}

@@ -36,7 +36,12 @@ const DATE_FORMATS = {
   ja: { locale: ja, day: 'M月d日(EEE)', date: 'yyyy年M月d日' },
 }
 
-const GIGABYTE = 1e9
+/** Rounds to 0.1 GB or 1 MB, because the digit options of pretty-bytes truncate. */
+function roundBytes(sizeBytes: number): number {
+  if (sizeBytes < 1e6) return sizeBytes
+  const stepBytes = sizeBytes < 1e9 ? 1e6 : 1e8
+  return Math.round(sizeBytes / stepBytes) * stepBytes
+}
 
 export function createFormatters(language: Language, t: TFunction): Formatters {
   const { locale, ...patterns } = DATE_FORMATS[language]
@@ -77,10 +82,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
       return t('common.time.daysLeft', { count: Math.round(hours / 24) })
     },
     formatBytes: (sizeBytes) =>
-      prettyBytes(sizeBytes, {
-        locale: language,
-        maximumFractionDigits: sizeBytes >= GIGABYTE ? 1 : 0,
-      }),
+      prettyBytes(roundBytes(sizeBytes), { locale: language }),
   }
   return formatters
 }

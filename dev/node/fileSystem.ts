@@ -16,13 +16,9 @@ import type { FileSystem } from '@/services/fileSystem'
 import { AppError } from '@/types/appError'
 
 /** Translates an error of `node:fs` into the codes of the `FileSystem` interface. */
-export function toStorageError(error: NodeJS.ErrnoException): AppError {
-  const code = error.code === 'ENOSPC' ? 'storageFull' : 'storageFailed'
-  return new AppError(code, error.message)
-}
-
 function throwStorageError(error: NodeJS.ErrnoException): never {
-  throw toStorageError(error)
+  const code = error.code === 'ENOSPC' ? 'storageFull' : 'storageFailed'
+  throw new AppError(code, error.message)
 }
 
 /** Returns a rejection handler that resolves `fallback` for a path that does not exist. */

@@ -7,8 +7,11 @@ import { ImportError, type EntryLocation } from './importIssue'
 /** What a UTF-8 decoder yields for text in another encoding: U+FFFD, or NUL for UTF-16. */
 const UNDECODED_CHARACTERS = ['\ufffd', '\0']
 
+const newerFileSchema = z.object({
+  version: z.coerce.number().gt(EXPORT_VERSION),
+})
+
 const envelopeSchema = z.object({
-  version: z.coerce.number().default(EXPORT_VERSION),
   terms: z.array(z.unknown()).nullish(),
   presets: z.array(z.unknown()).nullish(),
 })
@@ -87,10 +90,11 @@ function assertEntryCount<Entry>(
 
 /** Validates the text of an exported file, or throws `ImportError`. Unknown keys are ignored. */
 export function parseImportFile(text: string): ExportContents {
-  const envelope = envelopeSchema.safeParse(parseJson(text)).data
-  if (envelope && envelope.version > EXPORT_VERSION) {
+  const json = parseJson(text)
+  if (newerFileSchema.safeParse(json).success) {
     throw new ImportError({ kind: 'newerVersion' })
   }
+  const envelope = envelopeSchema.safeParse(json).data
   if (!envelope?.terms && !envelope?.presets) {
     throw new ImportError({ kind: 'notExport' })
   }

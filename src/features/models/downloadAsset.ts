@@ -7,7 +7,7 @@ import { getPartialSizeBytes } from './modelFiles'
 import { getRequiredStorageBytes } from './modelRequirements'
 
 /** The wait before each repetition of one chunk. */
-export const RETRY_DELAYS_MS = [1000, 3000, 10_000, 30_000]
+export const RETRY_DELAYS_MS = [1000, 3000, 10_000, 20_000]
 const TRANSIENT_ERROR_CODES: ErrorCode[] = ['timeout', 'unreachable']
 
 export type DownloadServices = Pick<

@@ -10,7 +10,6 @@ import { createSerialQueue } from '@/utils/serialQueue'
 import {
   buildAiModel,
   loadAiModels,
-  type AiModel,
   type AiModels,
   type ModelStatus,
 } from './aiModel'
@@ -46,7 +45,7 @@ interface ModelsDependencies {
 }
 
 /** A wrong checksum would cost a whole download each time, so only the clinician repeats it. */
-function isResumable(model: AiModel): boolean {
+function isResumable(model: ModelStatus): boolean {
   if (model.status !== 'error') return model.status === 'downloading'
   return !['replyMalformed', 'insufficientMemory'].includes(model.errorCode)
 }
@@ -67,11 +66,24 @@ export async function createModelsStore({
     fileSystem,
     requestedIdsRecord.initialValue
   )
-  const downloadQueue = createDownloadQueue(services, setModelStatus)
+  const downloadQueue = createDownloadQueue(
+    services,
+    (modelId, status, progress) => {
+      setModelStatus(modelId, status, progress)
+      if (status.status === 'error' && !isResumable(status)) {
+        // If this write fails, the next launch tries the download once more.
+        void Promise.allSettled([forgetRequest(modelId)])
+      }
+    }
+  )
   const enqueueAction = createSerialQueue()
 
   function getChosenModelId(): string | null {
     return settings.getState().settings.languageModelId
+  }
+
+  async function forgetRequest(modelId: ModelId): Promise<void> {
+    await requestedIdsRecord.update((ids) => ids.filter((id) => id !== modelId))
   }
 
   function setModelStatus(
@@ -117,7 +129,7 @@ export async function createModelsStore({
 
   async function requestModel(modelId: ModelId): Promise<void> {
     const { models, readyModels } = store.getState()
-    if (models[modelId].status === 'ready') return
+    if (['ready', 'downloading'].includes(models[modelId].status)) return
     await assertOffered(modelId)
     // Without a stored choice, a second model could displace the one in use.
     if (models[modelId].kind === 'llm' && getChosenModelId() === null) {
@@ -137,7 +149,7 @@ export async function createModelsStore({
     )
     await removeModelFiles(fileSystem, modelId, isVoiceActivityNeeded)
     setModelStatus(modelId, { status: 'absent' }, 0)
-    await requestedIdsRecord.update((ids) => ids.filter((id) => id !== modelId))
+    await forgetRequest(modelId)
   }
 
   const store: ModelsStore = createStore<ModelsState>()((_set, get) => ({
@@ -170,12 +182,11 @@ export async function createModelsStore({
     },
   }))
 
-  settings.subscribe((state, previous) => {
-    const { languageModelId } = state.settings
-    if (languageModelId === previous.settings.languageModelId) return
-    store.setState(({ models }) => ({
-      readyModels: getReadyModels(models, languageModelId),
-    }))
+  settings.subscribe(() => {
+    const state = store.getState()
+    const readyModels = getReadyModels(state.models, getChosenModelId())
+    if (readyModels.language?.id !== state.readyModels.language?.id)
+      store.setState({ readyModels })
   })
   services.appLifecycle.subscribe((status) => {
     if (status === 'active') store.getState().resumeDownloads()

@@ -3,7 +3,7 @@ import Fastify, { type FastifyError, type FastifyInstance } from 'fastify'
 import { SUMMARY_TIMEOUT_MS } from '@/types/summaryRequest'
 import type { ServerConfig } from './config'
 import { toHttpError } from './httpError'
-import { registerSummaryRoute } from './summaryRoute'
+import { registerSummaryEndpoint } from './summaryEndpoint'
 
 /** About four times the request of a 90-minute visit. */
 export const MAX_BODY_BYTES = 1024 * 1024
@@ -38,6 +38,6 @@ export function buildServer(
   })
 
   server.get('/health', async () => ({ status: 'ok' }))
-  server.register(registerSummaryRoute, { config })
+  server.register(registerSummaryEndpoint, { config })
   return server
 }

@@ -1,5 +1,10 @@
 // The entry of the child process that `createNodeLanguageModel` starts.
-import { loadModel, type LlamaCompletionResult } from '@fugood/llama.node'
+import { createRequire } from 'node:module'
+import type {
+  LlamaCompletionResult,
+  LlamaContext,
+  LlamaModelOptions,
+} from '@fugood/llama.node/lib/binding'
 import type { Completion } from '@/services/languageModel'
 import type { ChildMessage, LlamaMethods, ParentMessage } from './llamaProtocol'
 
@@ -11,7 +16,12 @@ type CompletionResult = LlamaCompletionResult & {
   stopped_limited?: boolean
 }
 
-let context: Awaited<ReturnType<typeof loadModel>>
+// An import would type-check the package's TypeScript entry, which fails under our options.
+const { loadModel } = createRequire(import.meta.url)('@fugood/llama.node') as {
+  loadModel(options: LlamaModelOptions): Promise<LlamaContext>
+}
+
+let context: LlamaContext
 let isCompleting = false
 
 function sendMessage(message: ChildMessage): void {

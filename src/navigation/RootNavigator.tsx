@@ -2,11 +2,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import { DictionaryScreen } from '@/screens/dictionary/DictionaryScreen'
+import { DocumentCaptureScreen } from '@/screens/documentCapture/DocumentCaptureScreen'
 import { ImportExportScreen } from '@/screens/importExport/ImportExportScreen'
+import { MaskReviewScreen } from '@/screens/maskReview/MaskReviewScreen'
 import { ModelManagerScreen } from '@/screens/modelManager/ModelManagerScreen'
+import { NoteResultScreen } from '@/screens/noteResult/NoteResultScreen'
 import { PresetFormScreen } from '@/screens/presets/PresetFormScreen'
 import { PresetsScreen } from '@/screens/presets/PresetsScreen'
+import { QrScreen } from '@/screens/qr/QrScreen'
+import { ScannerProfileScreen } from '@/screens/scannerProfile/ScannerProfileScreen'
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen'
+import { SummaryAiScreen } from '@/screens/summaryAi/SummaryAiScreen'
 import { useAppState } from '@/stores/useAppStores'
 import type { RootStackParamList } from './routes'
 
@@ -32,11 +38,17 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Record">{() => null}</Stack.Screen>
       )}
       <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+      <Stack.Screen name="DocumentCapture" component={DocumentCaptureScreen} />
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="MaskReview" component={MaskReviewScreen} />
       <Stack.Screen name="ModelManager" component={ModelManagerScreen} />
+      <Stack.Screen name="NoteResult" component={NoteResultScreen} />
       <Stack.Screen name="PresetForm" component={PresetFormScreen} />
       <Stack.Screen name="Presets" component={PresetsScreen} />
+      <Stack.Screen name="Qr" component={QrScreen} />
+      <Stack.Screen name="ScannerProfile" component={ScannerProfileScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen name="SummaryAi" component={SummaryAiScreen} />
     </Stack.Navigator>
   )
 }

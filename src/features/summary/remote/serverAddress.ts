@@ -11,9 +11,9 @@ export interface ServerAddress {
   isLan: boolean
 }
 
-export type AddressIssue = 'invalid' | 'notHttps' | 'hasCredentials'
+type AddressIssue = 'invalid' | 'notHttps' | 'hasCredentials'
 
-export type AddressResult =
+type AddressResult =
   | { address: ServerAddress; issue: null }
   | { address: null; issue: AddressIssue }
 

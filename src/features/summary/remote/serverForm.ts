@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { Settings } from '@/types/settings'
 import { getSavedAddress, SERVER_FIELDS, type RemoteAi } from '../summaryRoute'
-import { parseServerAddress, type AddressIssue } from './serverAddress'
+import { parseServerAddress } from './serverAddress'
 
 /** Visible ASCII, which is all that an `Authorization` header carries unchanged. */
 const KEY_PATTERN = /^[!-~]{0,4096}$/
@@ -12,21 +12,27 @@ export interface ServerForm {
   key: string
 }
 
-export type ServerFormIssue =
-  AddressIssue | 'addressRequired' | 'keyRequired' | 'keyInvalid'
+export const SERVER_FORM_ISSUES = [
+  'addressRequired',
+  'invalid',
+  'notHttps',
+  'hasCredentials',
+  'keyRequired',
+  'keyInvalid',
+] as const
+type ServerFormIssue = (typeof SERVER_FORM_ISSUES)[number]
 
-/** Whether `remoteAi` has a saved key that may be sent to `url`. */
-export function hasSavedKeyFor(
+/** Returns what happens to the saved key of `remoteAi` if its address becomes `url`. */
+export function getSavedKeyStatus(
   settings: Settings,
   remoteAi: RemoteAi,
   url: string
-): boolean {
+): 'none' | 'kept' | 'dropped' {
   const savedAddress = getSavedAddress(settings, remoteAi)
-  return (
-    settings[SERVER_FIELDS[remoteAi].keyRef] !== null &&
-    savedAddress !== null &&
-    savedAddress.origin === parseServerAddress(url).address?.origin
-  )
+  const keyRef = settings[SERVER_FIELDS[remoteAi].keyRef]
+  if (savedAddress === null || keyRef === null) return 'none'
+  const origin = parseServerAddress(url).address?.origin
+  return origin === savedAddress.origin ? 'kept' : 'dropped'
 }
 
 /** Each issue's message is a `ServerFormIssue`. */
@@ -45,7 +51,8 @@ export function buildServerFormSchema(
       const { issue } = parseServerAddress(url)
       if (issue) addIssue('url', url === '' ? 'addressRequired' : issue)
       if (!KEY_PATTERN.test(key)) addIssue('key', 'keyInvalid')
-      const hasKey = key !== '' || hasSavedKeyFor(settings, remoteAi, url)
+      const hasKey =
+        key !== '' || getSavedKeyStatus(settings, remoteAi, url) === 'kept'
       if (remoteAi === 'cloud' && !hasKey) addIssue('key', 'keyRequired')
     })
 }

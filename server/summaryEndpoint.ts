@@ -9,7 +9,7 @@ import { HttpError } from './httpError'
 import { summariseWithRuntime } from './runtime'
 
 /** Registers `POST /` behind the key, which is checked before the body is read. */
-export async function registerSummaryRoute(
+export async function registerSummaryEndpoint(
   server: FastifyInstance,
   { config }: { config: ServerConfig }
 ): Promise<void> {

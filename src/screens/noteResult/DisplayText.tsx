@@ -1,0 +1,49 @@
+import { Fragment, type ReactElement } from 'react'
+import { AppText } from '@/components/AppText'
+import { PlaceholderChip } from '@/components/PlaceholderChip'
+import { splitDisplayText } from '@/features/masking/displayText'
+import type { MaskSpan } from '@/types/maskSpan'
+import { splitHighlights } from './splitHighlights'
+
+interface DisplayTextProps {
+  /** Raw or masked. */
+  text: string
+  maskMap: MaskSpan[]
+  highlightTerms?: string[]
+}
+
+/** Inline content for an `AppText`: masked text, with its placeholders marked. */
+export function DisplayText({
+  text,
+  maskMap,
+  highlightTerms = [],
+}: DisplayTextProps): ReactElement {
+  return (
+    <>
+      {splitDisplayText(text, maskMap).map((part, index) =>
+        part.span && !part.span.userUnmasked ? (
+          <PlaceholderChip key={index} text={part.text} />
+        ) : (
+          <Fragment key={index}>
+            {highlightText(part.text, highlightTerms)}
+          </Fragment>
+        )
+      )}
+    </>
+  )
+}
+
+function highlightText(
+  text: string,
+  terms: string[]
+): (ReactElement | string)[] {
+  return splitHighlights(text, terms).map((part, index) =>
+    part.isHighlighted ? (
+      <AppText key={index} weight="bold">
+        {part.text}
+      </AppText>
+    ) : (
+      part.text
+    )
+  )
+}

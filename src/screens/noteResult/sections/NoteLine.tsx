@@ -1,0 +1,59 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Icon } from '@/components/Icon'
+import { Touchable } from '@/components/Touchable'
+import type { LineEvidence } from '@/features/evidence/evidenceTypes'
+import { toDisplayText } from '@/features/masking/displayText'
+import { radius, sizes, spacing } from '@/theme/metrics'
+import { createStylesHook } from '@/theme/useTheme'
+import type { MaskSpan } from '@/types/maskSpan'
+import { DisplayText } from '../DisplayText'
+
+interface NoteLineProps {
+  line: LineEvidence
+  maskMap: MaskSpan[]
+  onPress(): void
+}
+
+export function NoteLine({
+  line,
+  maskMap,
+  onPress,
+}: NoteLineProps): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const isFlagged = line.flags.length > 0
+  const text = toDisplayText(line.text, maskMap)
+  return (
+    <Touchable
+      aria-label={isFlagged ? t('note.evidence.flaggedLine', { text }) : text}
+      accessibilityHint={t('note.evidence.lineHint')}
+      onPress={onPress}
+      style={[styles.line, isFlagged && styles.flagged]}
+    >
+      <AppText variant="note" style={styles.text}>
+        <DisplayText text={line.text} maskMap={maskMap} />
+      </AppText>
+      {isFlagged && <Icon icon={TriangleAlert} size={16} color="caution" />}
+    </Touchable>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.tag,
+  },
+  flagged: {
+    minHeight: sizes.touchTarget,
+    marginBottom: 2,
+    backgroundColor: colors.cautionTint,
+  },
+  text: { flex: 1 },
+}))

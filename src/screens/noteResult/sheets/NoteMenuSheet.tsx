@@ -1,0 +1,47 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/Card'
+import { ListRow } from '@/components/ListRow'
+import { Sheet } from '@/components/Sheet'
+import { useNoteHeading } from '@/screens/noteShared/useNoteHeading'
+import type { Note } from '@/types/note'
+import type { ShowSheet } from '../activeSheet'
+import { NoteDetails } from '../NoteDetails'
+
+interface NoteMenuSheetProps {
+  note: Note
+  isEditable: boolean
+  showSheet: ShowSheet
+}
+
+/** Repeats what an expanded transcript pushes far down the screen. */
+export function NoteMenuSheet({
+  note,
+  isEditable,
+  showSheet,
+}: NoteMenuSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const { title } = useNoteHeading(note)
+  return (
+    <Sheet title={title} onClose={() => showSheet(null)}>
+      <NoteDetails note={note} />
+      <Card hasDividers>
+        {isEditable && note.transcript.length > 0 && (
+          <ListRow
+            icon={RefreshCw}
+            title={t('note.resummarise.action')}
+            onPress={() => showSheet({ kind: 'resummarise' })}
+          />
+        )}
+        <ListRow
+          icon={Trash2}
+          title={t('common.delete')}
+          titleColor="danger"
+          onPress={() => showSheet({ kind: 'delete' })}
+        />
+      </Card>
+    </Sheet>
+  )
+}

@@ -1,0 +1,45 @@
+import { useMemo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Card } from '@/components/Card'
+import { Sheet } from '@/components/Sheet'
+import { buildTestCodeParts } from '@/features/noteOutput/scannerTestCode'
+import { getVisitLanguage } from '@/features/settings/languages'
+import { QrCodeCard } from '@/screens/qr/QrCodeCard'
+import { useScanDisplay } from '@/screens/qr/useScanDisplay'
+import { useAppState, useAppStores } from '@/stores/useAppStores'
+
+const TEST_CODE_SIZE = 240
+
+export function TestCodeSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation()
+  const { deviceInfo } = useAppStores().services
+  const settings = useAppState('settings', (state) => state.settings)
+  const language = getVisitLanguage(settings, deviceInfo.getLanguageTags())
+  const [part] = useMemo(
+    () => buildTestCodeParts(settings.scannerProfile, language),
+    [settings.scannerProfile, language]
+  )
+  useScanDisplay()
+
+  return (
+    <Sheet title={t('qr.test.title')} onClose={onClose}>
+      <AppText variant="secondary" color="textMuted">
+        {t('qr.test.instructions')}
+      </AppText>
+      {part && (
+        <QrCodeCard
+          label={t('qr.test.title')}
+          bytes={part.bytes}
+          maxSize={TEST_CODE_SIZE}
+        />
+      )}
+      <Card isPadded>
+        <AppText variant="caption" weight="semibold" color="textMuted">
+          {t('qr.test.expectedText')}
+        </AppText>
+        <AppText variant="note">{part?.text.replace(/\r\n?/g, '\n')}</AppText>
+      </Card>
+    </Sheet>
+  )
+}

@@ -21,8 +21,7 @@ function classifyError(error: unknown): ErrorCode {
   const { code = '', path: filePath }: NodeJS.ErrnoException = error
   if (code === 'ENOSPC') return 'storageFull'
   if (filePath !== undefined) return 'storageFailed'
-  if (error.name === 'TimeoutError' || code.includes('TIMEOUT'))
-    return 'timeout'
+  if (code.includes('TIMEOUT')) return 'timeout'
   if (CERTIFICATE_ERROR_PATTERN.test(code)) return 'untrustedCertificate'
   return 'unreachable'
 }
@@ -56,18 +55,25 @@ async function postJson(
   { url, headers, body, timeoutMs, maxReplyBytes, signal }: PostRequest,
   trustedCertificate: string | undefined
 ): Promise<PostReply> {
+  const timeoutSignal = AbortSignal.timeout(timeoutMs)
   const options = {
     method: 'POST',
     headers,
     ca: trustedCertificate,
-    signal: AbortSignal.any([signal, AbortSignal.timeout(timeoutMs)]),
+    signal: AbortSignal.any([signal, timeoutSignal]),
   }
-  const response = await new Promise<IncomingMessage>((resolve, reject) => {
-    requestHttps(url, options, resolve).on('error', reject).end(body)
-  })
-  return {
-    status: response.statusCode ?? 0,
-    body: await readBody(response, maxReplyBytes),
+  try {
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      requestHttps(url, options, resolve).on('error', reject).end(body)
+    })
+    return {
+      status: response.statusCode ?? 0,
+      body: await readBody(response, maxReplyBytes),
+    }
+  } catch (error) {
+    throw timeoutSignal.aborted
+      ? new AppError('timeout', `No complete reply within ${timeoutMs} ms`)
+      : toAppError(error, signal)
   }
 }
 
@@ -103,10 +109,7 @@ export function createNodeHttpClient(
   trustedCertificate?: string
 ): HttpClient {
   return {
-    postJson: (request) =>
-      postJson(request, trustedCertificate).catch((error: unknown) => {
-        throw toAppError(error, request.signal)
-      }),
+    postJson: (request) => postJson(request, trustedCertificate),
     fetchRangeToFile: (request) =>
       fetchRangeToFile(request, dataDirectory).catch((error: unknown) => {
         throw toAppError(error, request.signal)

@@ -10,10 +10,9 @@ import type { ChildMessage, LlamaMethods, ParentMessage } from './llamaProtocol'
 
 const TEMPERATURE = 0.2
 
-/** The library returns these fields but does not declare them. */
+/** The library returns this field but does not declare it. */
 type CompletionResult = LlamaCompletionResult & {
   stopped_eos?: boolean
-  stopped_limited?: boolean
 }
 
 // An import would type-check the package's TypeScript entry, which fails under our options.
@@ -28,11 +27,15 @@ function sendMessage(message: ChildMessage): void {
   process.send?.(message)
 }
 
-function getStopReason(result: CompletionResult): Completion['stopReason'] {
+function getStopReason(
+  result: CompletionResult,
+  maxTokenCount: number
+): Completion['stopReason'] {
   if (result.interrupted) return 'cancelled'
   if (result.context_full || result.truncated) return 'contextFull'
   if (result.stopped_eos) return 'endOfText'
-  return result.stopped_limited ? 'tokenLimit' : 'failed'
+  // `stopped_limited` stays false when the last token ends inside a UTF-8 character.
+  return result.tokens_predicted >= maxTokenCount ? 'tokenLimit' : 'failed'
 }
 
 const methods: LlamaMethods = {
@@ -74,7 +77,7 @@ const methods: LlamaMethods = {
       .finally(() => (isCompleting = false))
     return {
       text: result.text,
-      stopReason: getStopReason(result),
+      stopReason: getStopReason(result, maxTokenCount),
       promptTokenCount: result.tokens_evaluated - result.tokens_predicted,
       evaluatedTokenCount: result.timings.prompt_n,
     }

@@ -10,7 +10,7 @@ import { parseJson } from '@/utils/parseJson'
 import { buildOutputSchema } from './outputFormat'
 
 /** A phrase, four times in a row. */
-const REPEATED_PHRASE_PATTERN = /(.{10,60})\1{3}/
+const REPEATED_PHRASE_PATTERN = /(.{10,60})(?: ?\1){3}/
 const MAX_LINE_OCCURRENCE_COUNT = 2
 
 // `Said \"no\"`

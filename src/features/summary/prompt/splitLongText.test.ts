@@ -1,0 +1,31 @@
+import fc from 'fast-check'
+import { expect, it } from 'vitest'
+import { splitLongText } from './splitLongText'
+
+it('cuts after a sentence, and not at a decimal point', () => {
+  const pieces = splitLongText('The cough is worse. Take 2.5 mg daily.', 28)
+
+  expect(pieces).toEqual(['The cough is worse.', ' Take 2.5 mg daily.'])
+})
+
+it('returns short pieces that concatenate to the text, with placeholders and characters whole', () => {
+  const unit = fc.constantFrom('[ADDRESS12]', '𠮷', 'あ', 'a', ' ', '。', '[')
+  fc.assert(
+    fc.property(
+      fc.array(unit, { maxLength: 300, size: 'max' }),
+      fc.integer({ min: 20, max: 60 }),
+      (units, maxLength) => {
+        const text = units.join('')
+
+        const pieces = splitLongText(text, maxLength)
+
+        expect(pieces.join('')).toBe(text)
+        expect(pieces.every((piece) => piece.length <= maxLength)).toBe(true)
+        const findUnits = (piece: string) =>
+          piece.match(/\[ADDRESS12]|𠮷/g) ?? []
+        expect(pieces.flatMap(findUnits)).toEqual(findUnits(text))
+      }
+    ),
+    { seed: 1 }
+  )
+})

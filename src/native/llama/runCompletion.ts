@@ -1,6 +1,8 @@
 import type { Completion, CompletionRequest } from '@/services/languageModel'
 import type { LlamaContext, LlamaResult } from './llamaLibrary'
 
+const TEMPERATURE = 0.2
+
 /** llama.rn throws this for a prompt that is longer than the context. */
 const CONTEXT_FULL_MESSAGE = 'Context is full'
 
@@ -35,7 +37,7 @@ export async function runCompletion(
   let text = ''
   try {
     const result = await context.completion(
-      { prompt, grammar, n_predict: maxTokenCount, temperature: 0 },
+      { prompt, grammar, n_predict: maxTokenCount, temperature: TEMPERATURE },
       ({ token }) => {
         text += token
         onText?.(text)

@@ -37,8 +37,11 @@ function assertSuccess(result: AudioResult, operationName: string): void {
 
 /** For steps whose failure must not end a recording or lose its audio. */
 function warnOfFailure(operationName: string): (error: unknown) => void {
-  return (error) =>
-    console.warn(toAppError(error, 'microphoneFailed', operationName).message)
+  return (error) => {
+    const { message } = toAppError(error, 'microphoneFailed', operationName)
+    // eslint-disable-next-line no-console -- the message holds only a name and a code
+    console.warn(message)
+  }
 }
 
 /** Returns a function that notifies `listener` the first time it finds Bluetooth. */

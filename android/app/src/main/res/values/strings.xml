@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">Shinroku</string>
+    <string name="app_name" translatable="false">Shinroku</string>
+    <string name="visit_channel_name">Visit in progress</string>
 </resources>

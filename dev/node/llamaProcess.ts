@@ -34,8 +34,9 @@ function getStopReason(
   if (result.interrupted) return 'cancelled'
   if (result.context_full || result.truncated) return 'contextFull'
   if (result.stopped_eos) return 'endOfText'
-  // `stopped_limited` stays false when the last token ends inside a UTF-8 character.
-  return result.tokens_predicted >= maxTokenCount ? 'tokenLimit' : 'failed'
+  // `stopped_limited` stays false when the last token ends inside a UTF-8 character,
+  // and `tokens_predicted` leaves out the first token.
+  return result.tokens_predicted + 1 >= maxTokenCount ? 'tokenLimit' : 'failed'
 }
 
 const methods: LlamaMethods = {

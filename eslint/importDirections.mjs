@@ -18,7 +18,7 @@ const LAYER_IMPORTS = {
     'services',
     'navigation',
   ],
-  navigation: ['screens', 'components', 'theme', 'stores'],
+  navigation: ['screens', 'components', 'theme', 'stores', 'features'],
 }
 
 /** A feature imports only the features before it, so they form no cycle. */

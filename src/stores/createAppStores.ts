@@ -28,6 +28,10 @@ import { createVoiceprintStore } from '@/features/speakers/voiceprintStore'
 import { createSummaryRouter } from '@/features/summary/summaryRouter'
 import type { Services } from '@/services'
 import { openRecordStore } from '@/storage/recordStore'
+import {
+  createRecordDamageStore,
+  type RecordDamageStore,
+} from './recordDamageStore'
 import { startBackgroundWork } from './startBackgroundWork'
 
 export interface AppStores extends PipelineDependencies {
@@ -36,8 +40,7 @@ export interface AppStores extends PipelineDependencies {
   pipeline: PipelineStore
   recorder: RecorderStore
   retention: Retention
-  /** Types of the records that were damaged at launch, and are back at their defaults. */
-  damagedRecordTypes: string[]
+  recordDamage: RecordDamageStore
 }
 
 /** Resolves as soon as a visit can be recorded; the stored notes load afterwards. */
@@ -87,7 +90,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
       beginVisit: pipeline.getState().beginVisit,
     }),
     retention: createRetention({ clock, notes, settings }),
-    damagedRecordTypes: recordStore.getDamagedTypes(),
+    recordDamage: createRecordDamageStore(recordStore.getDamagedTypes()),
   }
   startBackgroundWork(appStores)
   return appStores

@@ -27,5 +27,5 @@ export function useAppState<Name extends StoreName, Selection>(
   const store = useAppStores()[storeName] as unknown as StoreApi<
     ExtractState<AppStores[Name]>
   >
-  return useStore(store, selector)
+  return useStore<typeof store, Selection>(store, selector)
 }

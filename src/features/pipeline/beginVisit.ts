@@ -48,12 +48,10 @@ export async function beginVisit(
     flush: audio.flush,
     countUnwrittenSamples: audio.countUnwrittenSamples,
     addGap: (gap) =>
-      notes
-        .getState()
-        .forceUpdateNote(noteId, (note) => ({
-          ...note,
-          gaps: [...note.gaps, gap],
-        })),
+      notes.getState().forceUpdateNote(noteId, (note) => ({
+        ...note,
+        gaps: [...note.gaps, gap],
+      })),
 
     async finish() {
       await finishVisit(context, noteId, audio)
@@ -80,13 +78,11 @@ async function finishVisit(
 
   const durationSec = Math.round(audio.getSampleCount() / SAMPLE_RATE_HZ)
   const writes = [
-    notes
-      .getState()
-      .forceUpdateNote(noteId, (note) => ({
-        ...note,
-        status: 'transcribing',
-        durationSec,
-      })),
+    notes.getState().forceUpdateNote(noteId, (note) => ({
+      ...note,
+      status: 'transcribing',
+      durationSec,
+    })),
     audio.flush(),
   ]
   // The updates of a note run in order, so transcription can finish while these write.

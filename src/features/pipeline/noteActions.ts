@@ -70,12 +70,10 @@ export function createNoteActions(context: PipelineDependencies): NoteActions {
         )
       }
       await deleteAudio(context, noteId)
-      await notes
-        .getState()
-        .updateNote(noteId, (note) => ({
-          ...maskNewTurns(note, note.transcript),
-          ...READY_FIELDS,
-        }))
+      await notes.getState().updateNote(noteId, (note) => ({
+        ...maskNewTurns(note, note.transcript),
+        ...READY_FIELDS,
+      }))
     },
 
     async createDocumentNote(text) {

@@ -20,7 +20,7 @@ const MAX_SWEEP_INTERVAL_MS = 60_000
 export interface Retention {
   /** Hides every note that is due before it returns, then deletes them. Never rejects. */
   sweepNotes(): Promise<void>
-  countNotesDeletedBy(retentionHours: RetentionHours): number
+  countNotesDeletedBy(retentionHours: RetentionHours): Promise<number>
   changeRetention(retentionHours: RetentionHours): Promise<void>
 }
 
@@ -88,10 +88,12 @@ export function createRetention({
   return {
     sweepNotes,
 
-    countNotesDeletedBy: (retentionHours) =>
-      findDueNotes(
+    async countNotesDeletedBy(retentionHours) {
+      await notes.getState().loadNotes()
+      return findDueNotes(
         listNotes().map((note) => applyRetentionHours(note, retentionHours))
-      ).length,
+      ).length
+    },
 
     async changeRetention(retentionHours) {
       await notes.getState().loadNotes()

@@ -1,0 +1,92 @@
+import Eye from 'lucide-react-native/icons/eye'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Card } from '@/components/Card'
+import { IconButton } from '@/components/IconButton'
+import type { LiveTranscript } from '@/features/pipeline/progressStore'
+import { useSettings } from '@/screens/shared/useSettings'
+import { useAppState } from '@/stores/useAppStores'
+import { sizes, spacing } from '@/theme/metrics'
+import { LiveTurnList } from './LiveTurnList'
+
+/** Returns why no text is shown, or null when the text is shown. */
+function findEmptyReason(
+  transcript: LiveTranscript | null,
+  isWaiting: boolean,
+  isHidden: boolean
+): 'off' | 'waiting' | 'failed' | 'hidden' | 'listening' | null {
+  if (isWaiting) return 'waiting'
+  if (transcript === null) return 'off'
+  if (transcript.hasFailed) return 'failed'
+  if (isHidden) return 'hidden'
+  return transcript.segments.length === 0 && transcript.partialText === ''
+    ? 'listening'
+    : null
+}
+
+export function LiveTranscriptCard(): ReactElement {
+  const { t } = useTranslation()
+  const { settings, saveSettings } = useSettings()
+  const isHidden = settings.isLiveTranscriptHidden
+  const transcript = useAppState('pipeline', (state) => state.liveTranscript)
+  const isWaiting = useAppState(
+    'pipeline',
+    ({ progressByNoteId }) =>
+      progressByNoteId[transcript?.noteId ?? '']?.isWaiting ?? false
+  )
+  const emptyReason = findEmptyReason(transcript, isWaiting, isHidden)
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="secondary"
+          weight="semibold"
+          color="textMuted"
+          style={styles.title}
+        >
+          {t('record.live.title')}
+        </AppText>
+        {transcript !== null && (
+          <IconButton
+            variant="inline"
+            icon={isHidden ? Eye : EyeOff}
+            label={t(isHidden ? 'record.live.show' : 'record.live.hide')}
+            onPress={() => saveSettings({ isLiveTranscriptHidden: !isHidden })}
+          />
+        )}
+      </View>
+      {emptyReason === null && transcript !== null ? (
+        <LiveTurnList transcript={transcript} />
+      ) : (
+        <View style={styles.message}>
+          <AppText variant="secondary" color="textMuted" align="center">
+            {t(`record.live.${emptyReason ?? 'off'}`)}
+          </AppText>
+        </View>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, minHeight: sizes.control },
+  header: {
+    minHeight: sizes.control - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+  },
+  title: { flex: 1 },
+  message: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+})

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { PageTitle } from '@/screens/shared/PageTitle'
+import { ReadinessBanner } from '@/screens/shared/ReadinessBanner'
+import { UnreadableNotesBanner } from '@/screens/shared/UnreadableNotesBanner'
+import { useReadinessIssues } from '@/screens/shared/useReadinessIssues'
+import { DamagedRecordsBanner } from './DamagedRecordsBanner'
+import { LastVisitNotices } from './LastVisitNotices'
+import { LatestNotes, PendingNotes } from './RecentNotes'
+import { RouteLine } from './RouteLine'
+import {
+  VisitOptionsCard,
+  type VisitOptionsCardProps,
+} from './VisitOptionsCard'
+
+export function NewVisitView(props: VisitOptionsCardProps): ReactElement {
+  const { t } = useTranslation()
+  const readinessIssues = useReadinessIssues()
+  return (
+    <>
+      <PageTitle title={t('record.newVisit')}>
+        <RouteLine />
+      </PageTitle>
+      <LastVisitNotices />
+      <DamagedRecordsBanner />
+      <UnreadableNotesBanner />
+      <ReadinessBanner issues={readinessIssues} />
+      <PendingNotes />
+      <VisitOptionsCard {...props} />
+      <LatestNotes />
+    </>
+  )
+}

@@ -1,0 +1,33 @@
+import Mic from 'lucide-react-native/icons/mic'
+import { useEffect, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { FloatingCard } from '@/components/FloatingCard'
+
+/** The button appears where Stop was, so a double tap must not start a visit. */
+const DOUBLE_TAP_INTERVAL_MS = 400
+
+export function NextVisitCard({ onStart }: { onStart(): void }): ReactElement {
+  const { t } = useTranslation()
+  const [isEnabled, setIsEnabled] = useState(false)
+  useEffect(() => {
+    const timerId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS)
+    return () => clearTimeout(timerId)
+  }, [])
+
+  return (
+    <FloatingCard>
+      <Button
+        variant="tinted"
+        icon={Mic}
+        label={t('record.processing.next')}
+        isDisabled={!isEnabled}
+        onPress={onStart}
+      />
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('record.processing.nextHint')}
+      </AppText>
+    </FloatingCard>
+  )
+}

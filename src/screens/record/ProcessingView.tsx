@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { ButtonRow } from '@/components/ButtonRow'
+import { joinDetails } from '@/i18n/formatters'
+import { useFormatters } from '@/i18n/useFormatters'
+import { PageTitle } from '@/screens/shared/PageTitle'
+import { ReadinessBanner } from '@/screens/shared/ReadinessBanner'
+import { useReadinessIssues } from '@/screens/shared/useReadinessIssues'
+import { useAppState, useAppStores } from '@/stores/useAppStores'
+import type { Note } from '@/types/note'
+import { LastVisitNotices } from './LastVisitNotices'
+import { StepList } from './StepList'
+import { StreamingSection } from './StreamingSection'
+
+export function ProcessingView({ note }: { note: Note }): ReactElement | null {
+  const { t } = useTranslation()
+  const { formatExactDuration } = useFormatters()
+  const { cancelSummary, stopAwaitingNote } = useAppStores().pipeline.getState()
+  const progress = useAppState(
+    'pipeline',
+    (state) => state.progressByNoteId[note.id]
+  )
+  const readinessIssues = useReadinessIssues()
+  if (progress === undefined) return null
+
+  const isSummarising = progress.step === 'summarising'
+  return (
+    <>
+      <PageTitle title={t('record.processing.title')}>
+        <AppText variant="secondary" color="textMuted">
+          {joinDetails([note.label, formatExactDuration(note.durationSec)])}
+        </AppText>
+      </PageTitle>
+      <LastVisitNotices />
+      {progress.isWaiting && <ReadinessBanner issues={readinessIssues} />}
+      <StepList note={note} progress={progress} />
+      {isSummarising && (
+        <StreamingSection note={note} partialSoap={progress.partialSoap} />
+      )}
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="plain"
+          label={t('record.processing.later')}
+          onPress={stopAwaitingNote}
+        />
+        {isSummarising && (
+          <Button
+            isCompact
+            variant="plain"
+            label={t('record.processing.cancel')}
+            onPress={() => cancelSummary(note.id)}
+          />
+        )}
+      </ButtonRow>
+    </>
+  )
+}

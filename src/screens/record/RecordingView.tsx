@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { LevelMeter } from '@/components/LevelMeter'
+import { getElapsedSec } from '@/features/recording/recordingMeter'
+import { formatElapsedTime } from '@/i18n/formatters'
+import { useAppState } from '@/stores/useAppStores'
+import { spacing } from '@/theme/metrics'
+import { LiveTranscriptCard } from './LiveTranscriptCard'
+import { RecordingBanners } from './RecordingBanners'
+import { RecordingStatus } from './RecordingStatus'
+
+/** Each part subscribes by itself, so the meter's ten updates a second render nothing else. */
+export function RecordingView(): ReactElement {
+  return (
+    <>
+      <ScrollView
+        style={styles.status}
+        contentContainerStyle={styles.statusContent}
+      >
+        <RecordingStatus />
+        <ElapsedTime />
+        <RecordingLevel />
+        <RecordingBanners />
+      </ScrollView>
+      <LiveTranscriptCard />
+    </>
+  )
+}
+
+function ElapsedTime(): ReactElement {
+  const { t } = useTranslation()
+  const time = formatElapsedTime(
+    useAppState('recorder', ({ meter }) => getElapsedSec(meter)) * 1000
+  )
+  return (
+    <AppText
+      role="timer"
+      aria-label={t('record.elapsed', { time })}
+      variant="timer"
+      align="center"
+    >
+      {time}
+    </AppText>
+  )
+}
+
+function RecordingLevel(): ReactElement {
+  const levels = useAppState('recorder', ({ meter }) => meter.levels)
+  const isCapturing = useAppState(
+    'recorder',
+    ({ status }) => status === 'recording'
+  )
+  return (
+    <LevelMeter
+      levels={isCapturing ? levels : []}
+      color={isCapturing ? 'danger' : 'outline'}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 0, flexShrink: 1 },
+  statusContent: { gap: spacing.xs },
+})

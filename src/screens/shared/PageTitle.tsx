@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { spacing } from '@/theme/metrics'
+
+interface PageTitleProps {
+  title: string
+  /** The line below the title. */
+  children: ReactNode
+}
+
+export function PageTitle({ title, children }: PageTitleProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6, padding: spacing.xs },
+})

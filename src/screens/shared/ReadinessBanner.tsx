@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import type { ReadinessIssue } from '@/features/pipeline/readiness'
+
+/** The screen that resolves each issue, and whether the issue is resolving by itself. */
+const REMEDIES = {
+  speechModelMissing: { route: 'ModelManager', tone: 'caution' },
+  speechModelOffline: { route: 'ModelManager', tone: 'caution' },
+  speechModelDownloading: { route: 'ModelManager', tone: 'accent' },
+  systemSpeechUnavailable: { route: 'SpeechEngine', tone: 'caution' },
+  languageModelMissing: { route: 'ModelManager', tone: 'caution' },
+  languageModelDownloading: { route: 'ModelManager', tone: 'accent' },
+  serverNotConfigured: { route: 'SummaryAi', tone: 'caution' },
+  serverOffline: { route: 'SummaryAi', tone: 'caution' },
+  fullAccessRequired: { route: 'SummaryAi', tone: 'caution' },
+} as const satisfies Record<ReadinessIssue, unknown>
+
+/** Names every issue, and links to the screen that resolves the first. */
+export function ReadinessBanner({
+  issues,
+}: {
+  issues: ReadinessIssue[]
+}): ReactElement | null {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [firstIssue] = issues
+  if (firstIssue === undefined) return null
+
+  const { route } = REMEDIES[firstIssue]
+  return (
+    <Banner
+      tone={
+        issues.some((issue) => REMEDIES[issue].tone === 'caution')
+          ? 'caution'
+          : 'accent'
+      }
+      title={issues.map((issue) => t(`record.readiness.${issue}`)).join('\n')}
+      message={t('record.readiness.canRecord')}
+      action={{
+        label: t(`record.readiness.open.${route}`),
+        onPress: () => navigation.navigate(route),
+      }}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { useAsyncAction } from '@/components/useAsyncAction'
+import { useAppState, useAppStores } from '@/stores/useAppStores'
+
+export function UnreadableNotesBanner(): ReactElement | null {
+  const { t } = useTranslation()
+  const { reloadUnreadableNotes, deleteNote } = useAppStores().notes.getState()
+  const unreadableNotes = useAppState('notes', (state) => state.unreadableNotes)
+  const reload = useAsyncAction(reloadUnreadableNotes)
+  const deleteDamagedNotes = useAsyncAction(() =>
+    Promise.all(unreadableNotes.map(({ id }) => deleteNote(id)))
+  )
+  if (unreadableNotes.length === 0) return null
+
+  // A keychain or storage error can pass, so deletion is offered only when every note is damaged.
+  const errorCode =
+    unreadableNotes.find((note) => note.errorCode !== 'recordDamaged')
+      ?.errorCode ?? 'recordDamaged'
+  return (
+    <Banner
+      tone="caution"
+      title={t('history.unreadable.title', { count: unreadableNotes.length })}
+      message={`${t(`errors.${errorCode}.title`)}\n${t(`errors.${errorCode}.message`)}`}
+      action={
+        errorCode === 'recordDamaged'
+          ? { label: t('common.delete'), onPress: deleteDamagedNotes.run }
+          : { label: t('common.retry'), onPress: reload.run }
+      }
+    />
+  )
+}

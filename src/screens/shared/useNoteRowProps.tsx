@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native'
+import type { TFunction } from 'i18next'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import type { ListRowProps } from '@/components/ListRow'
+import { getFirstLine } from '@/features/notes/noteLists'
+import { isWaitingForSpeechModel } from '@/features/pipeline/restoreNote'
+import { joinDetails } from '@/i18n/formatters'
+import { useFormatters } from '@/i18n/useFormatters'
+import type { Note } from '@/types/note'
+import { NoteStatusTag } from './NoteStatusTag'
+
+export function getNoteTitle(note: Note, t: TFunction): string {
+  return joinDetails([note.label, getFirstLine(note)]) || t('history.untitled')
+}
+
+/** Returns null for a ready note, whose row gives its preset and length. */
+function describeStatus(note: Note, t: TFunction): string | null {
+  if (note.status === 'ready') return null
+  if (isWaitingForSpeechModel(note)) return t('history.status.waiting')
+  if (note.status !== 'failed') return t(`history.status.${note.status}`)
+  return t(
+    note.transcript.length > 0
+      ? 'history.status.transcriptKept'
+      : 'history.status.audioKept'
+  )
+}
+
+/** The row of a note on Record and in History; `expiry` ends its second line. */
+export function useNoteRowProps(
+  note: Note,
+  expiry?: string
+): ListRowProps & { onPress(): void } {
+  const { t } = useTranslation()
+  const { formatDuration, formatTime } = useFormatters()
+  const navigation = useNavigation()
+  const source =
+    note.durationSec > 0
+      ? formatDuration(note.durationSec)
+      : t('history.document')
+  return {
+    title: getNoteTitle(note, t),
+    titleWeight: 'medium',
+    titleLineLimit: 1,
+    subtitle: joinDetails([
+      describeStatus(note, t) ?? joinDetails([note.preset.name, source]),
+      expiry,
+    ]),
+    leading: (
+      <AppText variant="secondary" color="textMuted" isTabular>
+        {formatTime(note.createdAt)}
+      </AppText>
+    ),
+    trailing: <NoteStatusTag note={note} />,
+    onPress: () =>
+      note.status === 'recording'
+        ? navigation.goBack()
+        : navigation.navigate('NoteResult', { noteId: note.id }),
+  }
+}

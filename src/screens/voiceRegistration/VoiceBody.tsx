@@ -1,0 +1,64 @@
+import UserCheck from 'lucide-react-native/icons/user-check'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
+import { StatusCard } from '@/components/EmptyState'
+import { SPEAKER_MODEL_ID } from '@/features/models/modelCatalogue'
+import { useFormatters } from '@/i18n/useFormatters'
+import { ModelRow } from '@/screens/modelManager/ModelRow'
+import { MicrophoneDeniedBanner } from '@/screens/shared/MicrophoneDeniedBanner'
+import { useSettings } from '@/screens/shared/useSettings'
+import { useAppState } from '@/stores/useAppStores'
+import type { VoiceRegistration } from './useVoiceRegistration'
+
+export function VoiceBody({
+  phase,
+  isMicrophoneDenied,
+  hadTooLittleSpeech,
+}: VoiceRegistration): ReactElement {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatters()
+  const { visitLanguage } = useSettings()
+  const voiceProfile = useAppState('voiceprint', (state) => state.voiceProfile)
+
+  if (phase === 'needsModel') {
+    return (
+      <>
+        <Banner message={t('voice.needsModel')} />
+        <Card>
+          <ModelRow modelId={SPEAKER_MODEL_ID} />
+        </Card>
+      </>
+    )
+  }
+  return (
+    <>
+      {isMicrophoneDenied && <MicrophoneDeniedBanner />}
+      {hadTooLittleSpeech && (
+        <Banner
+          tone="caution"
+          title={voiceProfile ? t('voice.earlierKept') : undefined}
+          message={t('voice.tooLittleSpeech')}
+        />
+      )}
+      {phase === 'registered' && voiceProfile ? (
+        <StatusCard
+          icon={UserCheck}
+          tone="success"
+          title={t('voice.registered')}
+          message={t('voice.registeredMessage', {
+            date: formatDate(voiceProfile.createdAt),
+          })}
+        />
+      ) : (
+        <Card isPadded>
+          <AppText variant="large">
+            {t('voice.prompt', { lng: visitLanguage })}
+          </AppText>
+        </Card>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { Screen } from '@/components/Screen'
+import { useAsyncAction } from '@/components/useAsyncAction'
+import { useAppState } from '@/stores/useAppStores'
+import { useVoiceRegistration } from './useVoiceRegistration'
+import { VoiceActions } from './VoiceActions'
+import { VoiceBody } from './VoiceBody'
+
+export function VoiceRegistrationScreen(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const registration = useVoiceRegistration()
+  const { voiceProfile, deleteVoiceprint } = useAppState(
+    'voiceprint',
+    (state) => state
+  )
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
+  const deletion = useAsyncAction(async () => {
+    await deleteVoiceprint()
+    setIsConfirmingDeletion(false)
+  })
+  const { phase } = registration
+  const canDelete =
+    voiceProfile !== null && (phase === 'registered' || phase === 'needsModel')
+
+  return (
+    <Screen
+      title={t('settings.voice')}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <VoiceActions {...registration} />
+          {canDelete && (
+            <Button
+              variant="dangerTinted"
+              label={t('common.delete')}
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )}
+        </>
+      }
+    >
+      {phase !== 'registered' && (
+        <AppText color="textMuted">{t('voice.intro')}</AppText>
+      )}
+      <VoiceBody {...registration} />
+      <ConfirmDialog
+        isVisible={isConfirmingDeletion}
+        isDestructive
+        icon={Trash}
+        title={t('voice.deleteDialog.title')}
+        message={t('voice.deleteDialog.message')}
+        confirmLabel={t('common.delete')}
+        isPending={deletion.isPending}
+        onConfirm={deletion.run}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+    </Screen>
+  )
+}

@@ -97,7 +97,7 @@ describe('accepted files', () => {
 describe('refused files', () => {
   it.each([
     ['notJson', CLEAN_TEXT.slice(0, 40)],
-    ['notJson', ''],
+    ['empty', ''],
     ['notUtf8', CLEAN_TEXT.replace('新', '\ufffd')],
     ['notExport', { name: 'a package' }],
     ['notExport', [TERM]],

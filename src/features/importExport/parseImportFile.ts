@@ -20,9 +20,11 @@ function parseJson(text: string): unknown {
   if (UNDECODED_CHARACTERS.some((character) => text.includes(character))) {
     throw new ImportError({ kind: 'notUtf8' })
   }
+  // `trim` removes a byte-order mark too.
+  const json = text.trim()
+  if (json === '') throw new ImportError({ kind: 'empty' })
   try {
-    // `trim` removes a byte-order mark too.
-    return JSON.parse(text.trim())
+    return JSON.parse(json)
   } catch {
     throw new ImportError({ kind: 'notJson' })
   }

@@ -1,0 +1,68 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { expect, it, vi } from 'vitest'
+import { renderApp } from '../../../test/renderApp'
+import { SLOW_STORE_MS } from './StoreNotice'
+
+vi.mock('@/features/billing/storeLinks', async (importOriginal) => ({
+  ...(await importOriginal()),
+  LEGAL_URLS: { terms: 'https://clinic.example/terms', privacy: null },
+}))
+
+async function openPaywall() {
+  const app = await renderApp()
+  await app.navigate('Subscription', { reason: 'dailyLimit' })
+  await screen.findByText('$16.58 a month')
+  return app
+}
+
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }))
+
+it('buys the chosen plan after a failed attempt, and closes', async () => {
+  const { services, navigation } = await openPaywall()
+  const buy = vi.spyOn(services.billing, 'buy')
+  services.billing.setBehaviour('failing')
+  fireEvent.press(screen.getByRole('radio', { name: /Monthly/ }))
+  await pressButton('Buy full access')
+  await screen.findByText(/your plan hasn’t changed/)
+
+  services.billing.setBehaviour('succeeding')
+  await pressButton('Buy full access')
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Record'))
+  expect(buy).toHaveBeenLastCalledWith('monthly')
+})
+
+it('says that the store is slow', async () => {
+  const { services } = await openPaywall()
+  services.billing.buy = () => new Promise(() => {})
+
+  await pressButton('Buy full access')
+  act(() => services.clock.advance(SLOW_STORE_MS))
+
+  expect(
+    screen.getByText('The app store is taking longer than usual.')
+  ).toBeTruthy()
+})
+
+it('says when there is nothing to restore', async () => {
+  const { services } = await openPaywall()
+  services.billing.restore = async () => 'free'
+
+  await pressButton('Restore purchases')
+
+  expect(await screen.findByText(/no active subscription/)).toBeTruthy()
+})
+
+it('links only the legal pages that are set', async () => {
+  const { services } = await openPaywall()
+
+  await pressButton('Terms of use')
+
+  await waitFor(() =>
+    expect(services.appLifecycle.openedUrls).toEqual([
+      'https://clinic.example/terms',
+    ])
+  )
+  expect(screen.queryByText('Privacy policy')).toBeNull()
+})

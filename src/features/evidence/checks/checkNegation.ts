@@ -11,6 +11,8 @@ import type { Fault } from './fault'
 const UNPROMPTED_MENTION_WEIGHT = 0.4
 /** Each neighbouring word that a mention shares with the line multiplies its weight by this. */
 const SHARED_CONTEXT_FACTOR = 3
+/** In content tokens. */
+const MAX_SHORT_LINE_LENGTH = 4
 
 /** `No other rash` does not deny a rash. */
 function isDecided({ polarity, isDefinite }: Mention): boolean {
@@ -26,18 +28,28 @@ function isSameFinding(mention: Mention, spoken: Mention): boolean {
     : countSharedContext(mention, spoken) > 0
 }
 
+function isHistorical({ context }: Mention): boolean {
+  return context.some(({ kind }) => kind === 'history')
+}
+
 function getWeight(mention: Mention, spoken: SpokenMention): number {
   const { speaker, questionType } = spoken.sentence
   const isDeliberate =
     spoken.polarity === 'negated' || speaker === 'patient' || questionType
+  // `I've never had it before` says little about today.
+  const isOfOtherTime =
+    spoken.polarity === 'negated' &&
+    isHistorical(spoken) &&
+    !isHistorical(mention)
   return (
     (isDeliberate ? 1 : UNPROMPTED_MENTION_WEIGHT) *
-    SHARED_CONTEXT_FACTOR ** countSharedContext(mention, spoken)
+    SHARED_CONTEXT_FACTOR **
+      (isOfOtherTime ? -1 : countSharedContext(mention, spoken))
   )
 }
 
 /** Returns the strongest contradiction, when the contradictions outweigh the agreements. */
-function findFindingConflict(
+function findMajorityConflict(
   mention: Mention,
   spokenMentions: SpokenMention[]
 ): SpokenMention | undefined {
@@ -54,8 +66,8 @@ function findFindingConflict(
   return balance < 0 ? strongest.spoken : undefined
 }
 
-/** A treatment can be denied and then planned, so one agreement or proposal is enough. */
-function findTreatmentConflict(
+/** Returns a contradiction when nothing agrees: a treatment can be denied and then proposed. */
+function findUnanimousConflict(
   mention: Mention,
   spokenMentions: SpokenMention[]
 ): SpokenMention | undefined {
@@ -66,23 +78,40 @@ function findTreatmentConflict(
   return hasAgreement ? undefined : spokenMentions.find(isDecided)
 }
 
+/** In a short line with no listed finding, such as `Lachman negative`, the words are the finding. */
+function isUnlistedFinding(mention: Mention, lineMentions: Mention[]): boolean {
+  return (
+    mention.kind === 'word' &&
+    mention.text.length > 1 &&
+    lineMentions.length <= MAX_SHORT_LINE_LENGTH &&
+    !lineMentions.some(isFinding)
+  )
+}
+
 function findConflict(
   mention: Mention,
-  index: TranscriptIndex
+  index: TranscriptIndex,
+  lineMentions: Mention[]
 ): SpokenMention | undefined {
   const spokenMentions = findSpokenMentions(index, mention)
-  if (isFinding(mention)) return findFindingConflict(mention, spokenMentions)
-  return mention.kind === 'drug' || mention.kind === 'intervention'
-    ? findTreatmentConflict(mention, spokenMentions)
-    : undefined
+  if (isFinding(mention)) return findMajorityConflict(mention, spokenMentions)
+  if (mention.kind === 'drug' || mention.kind === 'intervention') {
+    return findUnanimousConflict(mention, spokenMentions)
+  }
+  if (!isUnlistedFinding(mention, lineMentions)) return undefined
+  // An answer is about the point of a question, which an everyday word seldom is.
+  const spoken = findUnanimousConflict(mention, spokenMentions)
+  return spoken?.sentence.questionType ? undefined : spoken
 }
 
 /** Finds what the line denies and the visit reported, or the reverse. */
 export function checkNegation(
   mention: Mention,
-  index: TranscriptIndex
+  index: TranscriptIndex,
+  lineMentions: Mention[]
 ): Fault | null {
-  const spoken = isDecided(mention) && findConflict(mention, index)
+  const spoken =
+    isDecided(mention) && findConflict(mention, index, lineMentions)
   if (!spoken) return null
   return {
     flag: {

@@ -1,3 +1,4 @@
+import { findKanji } from '../text/lexemes'
 import type { Mention } from '../text/mentions'
 import { isClinical, type TokenKind } from '../text/token'
 import {
@@ -20,10 +21,27 @@ function getWeight(mention: Mention): number {
   return WEIGHT_BY_KIND[mention.kind] ?? defaultWeight
 }
 
+/** `Pain` and `left` give no support to `left knee pain` when nobody spoke of a knee. */
 function isSpoken(mention: Mention, index: TranscriptIndex): boolean {
+  const isSiteSpoken = !mention.site || index.mentionsByKey.has(mention.site)
+  return isSiteSpoken && findSpokenMentions(index, mention).length > 0
+}
+
+/** Whether its topic was spoken, or half of its kanji, as 硬い has of 硬直. */
+function isPossibleParaphrase(
+  mention: Mention,
+  index: TranscriptIndex
+): boolean {
+  if (getTopicKeys(mention.key).some((key) => index.mentionsByKey.has(key)))
+    return true
+  const kanji = findKanji(mention.text)
+  const spokenCount = kanji.filter((character) =>
+    index.kanji.has(character)
+  ).length
   return (
-    findSpokenMentions(index, mention).length > 0 ||
-    getTopicKeys(mention.key).some((key) => index.mentionsByKey.has(key))
+    spokenCount > 0 &&
+    spokenCount >= kanji.length / 2 &&
+    mention.kind !== 'condition'
   )
 }
 
@@ -36,7 +54,8 @@ export function isUnsupported(
   let missingWeight = 0
   for (const mention of mentions) {
     if (isSpoken(mention, index)) spokenWeight += getWeight(mention)
-    else missingWeight += getWeight(mention)
+    else if (!isPossibleParaphrase(mention, index))
+      missingWeight += getWeight(mention)
   }
   // A paraphrase changes a few everyday words, but seldom all of them.
   const minMissingWeight = spokenWeight > 0 ? CLINICAL_WEIGHT : 3 * WORD_WEIGHT

@@ -60,6 +60,7 @@ function isMeasuredInVisit({
     !tokens.some(
       ({ kind, quantity }) =>
         kind === 'pastTime' ||
+        kind === 'history' ||
         (isDuration(quantity) && quantity?.unit !== 'minute')
     )
   )

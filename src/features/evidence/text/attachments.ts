@@ -5,7 +5,13 @@ import { isContent, isFinding, type Token, type TokenKind } from './token'
 const MAX_SITE_DISTANCE = 4
 const CONTEXT_RADIUS = 6
 const MAX_SUBJECT_DISTANCE = 8
-const CLAUSE_BREAKS = new Set<TokenKind>(['comma', 'contrast'])
+const CLAUSE_BREAKS = new Set<TokenKind>([
+  'comma',
+  'contrast',
+  'denial',
+  'conjunction',
+  'slash',
+])
 const PERSON_KINDS = new Set<TokenKind>([
   'relative',
   'firstPerson',
@@ -28,12 +34,14 @@ function getNeighbours(
   return boundaryIndex < 0 ? neighbours : neighbours.slice(0, boundaryIndex)
 }
 
-/** Returns the other content tokens near `index`, up to a `but`. */
+/** Returns the other content tokens and history cues near `index`, up to a `but` or `no`. */
 export function findContext(tokens: Token[], index: number): Token[] {
-  const isBoundary = ({ kind }: Token): boolean => kind === 'contrast'
+  const isBoundary = ({ kind }: Token): boolean =>
+    kind === 'contrast' || kind === 'denial'
   return [-CONTEXT_RADIUS, CONTEXT_RADIUS]
     .flatMap((offset) => getNeighbours(tokens, index, offset, isBoundary))
-    .filter((token) => isContent(token) && token.key !== tokens[index]?.key)
+    .filter((token) => isContent(token) || token.kind === 'history')
+    .filter(({ key }) => key !== tokens[index]?.key)
 }
 
 function isBodyPart(token: Token | undefined): token is Token {
@@ -45,10 +53,7 @@ export function findFindingSite(tokens: Token[], index: number): Token | null {
   const previous = tokens[index - 1]
   if (isBodyPart(previous)) return previous
   const isBoundary = (token: Token): boolean =>
-    CLAUSE_BREAKS.has(token.kind) ||
-    token.kind === 'conjunction' ||
-    token.kind === 'slash' ||
-    isFinding(token)
+    CLAUSE_BREAKS.has(token.kind) || isFinding(token)
   return (
     [MAX_SITE_DISTANCE, -MAX_SITE_DISTANCE]
       .flatMap((offset) => getNeighbours(tokens, index, offset, isBoundary))

@@ -10,6 +10,7 @@ export interface Lexeme {
 
 const LETTER = '[A-Za-zＡ-Ｚａ-ｚµμ]'
 const DIGIT = '[0-9０-９₂]'
+const KANJI = '[一-鿿々]'
 /** `[NAME1]` */
 const PLACEHOLDER = String.raw`\[[A-Z]+\d+\]`
 /** `cough`, `don't` */
@@ -22,9 +23,10 @@ const BARE_FRACTION = String.raw`(?<!\S)\.\d+`
 const CHARACTER = String.raw` - |[^\s-]`
 
 const LEXEME_PATTERN = new RegExp(
-  `(${PLACEHOLDER})|(${LATIN_WORD})|(${DECIMAL}|${BARE_FRACTION})|([ァ-ヺー])|([一-鿿々])|${CHARACTER}`,
+  `(${PLACEHOLDER})|(${LATIN_WORD})|(${DECIMAL}|${BARE_FRACTION})|([ァ-ヺー])|(${KANJI})|${CHARACTER}`,
   'g'
 )
+const KANJI_PATTERN = new RegExp(KANJI, 'g')
 const TYPE_BY_GROUP = [
   'placeholder',
   'latin',
@@ -59,16 +61,28 @@ function normaliseWord(text: string): string {
   return /n['’]t$/.test(word) ? 'not' : word.replace(/(.)['’].*/, '$1')
 }
 
+/** After a noun, は and も stand for が, so that `食欲はない` matches `食欲がない`. */
+function stemCharacter(
+  character: string,
+  previous: Lexeme | undefined
+): string {
+  const isParticle = character === 'は' || character === 'も'
+  return isParticle && previous?.type === 'kanji' ? 'が' : character
+}
+
 export function splitLexemes(text: string): Lexeme[] {
-  return Array.from(text.matchAll(LEXEME_PATTERN), (match) => {
+  const lexemes: Lexeme[] = []
+  for (const match of text.matchAll(LEXEME_PATTERN)) {
     const type = TYPE_BY_GROUP.find((_, index) => match[index + 1]) ?? 'other'
     const word = normaliseWord(match[0])
-    return {
-      type,
-      word,
-      stem: type === 'latin' ? stemWord(word) : word,
-      start: match.index,
-      end: match.index + match[0].length,
-    }
-  })
+    const stem =
+      type === 'latin' ? stemWord(word) : stemCharacter(word, lexemes.at(-1))
+    const start = match.index
+    lexemes.push({ type, word, stem, start, end: start + match[0].length })
+  }
+  return lexemes
+}
+
+export function findKanji(text: string): string[] {
+  return text.match(KANJI_PATTERN) ?? []
 }

@@ -15,7 +15,7 @@ export interface Mention extends Term {
   /** `text` with its body part: `chest pain`. */
   phrase: string
   polarity: Polarity
-  /** The other content tokens near a finding or a side, within its clause. */
+  /** The tokens near a finding or a side that tell it from another mention of the same. */
   context: Token[]
   /** Whether `the`, `your` or a similar word presupposes it. */
   isDefinite: boolean
@@ -56,8 +56,10 @@ function findSite(tokens: Token[], index: number): Token | null {
 }
 
 function isDefinite(tokens: Token[], index: number): boolean {
-  const offset = tokens[index - 1]?.kind === 'bodyPart' ? 2 : 1
-  return tokens[index - offset]?.kind === 'definite'
+  const previousKind = tokens[index - 1]?.kind
+  // `the chest pain` presupposes the pain, and `your chest hurts` only the chest.
+  if (previousKind === 'bodyPart') return tokens[index - 2]?.kind === 'definite'
+  return previousKind === 'definite' || previousKind === 'possessive'
 }
 
 function buildMentions(

@@ -55,6 +55,14 @@ function canAppend(total: number, value: number): boolean {
   return value > 0 && total % (value < 10 ? 10 : 100) === 0 && total >= 10
 }
 
+/** Whether digits are part of a mixed number such as `1万2千`. */
+function hasMultiplier(lexemes: Lexeme[], index: number): boolean {
+  return (
+    /^\d+$/.test(lexemes[index]?.word ?? '') &&
+    MULTIPLIER_BY_WORD.has(lexemes[index + 1]?.word ?? '')
+  )
+}
+
 /** Reads `two hundred and fifty` or `二百五十`. */
 function readCardinal(lexemes: Lexeme[], startIndex: number): Reading | null {
   let value = 0
@@ -63,7 +71,9 @@ function readCardinal(lexemes: Lexeme[], startIndex: number): Reading | null {
     const word = lexemes[index]?.word ?? ''
     if (word === 'and' && value >= 100 && index === endIndex) continue
     const multiplier = MULTIPLIER_BY_WORD.get(word)
-    const addend = VALUE_BY_WORD.get(word)
+    const addend = hasMultiplier(lexemes, index)
+      ? Number(word)
+      : VALUE_BY_WORD.get(word)
     if (multiplier) {
       const multiplicand = value % multiplier
       value += (multiplicand || 1) * multiplier - multiplicand
@@ -109,7 +119,7 @@ function readFraction(lexemes: Lexeme[], index: number): Reading | null {
 
 function readInteger(lexemes: Lexeme[], index: number): NumberMatch | null {
   const lexeme = lexemes[index]
-  if (lexeme?.type === 'digits') {
+  if (lexeme?.type === 'digits' && !hasMultiplier(lexemes, index)) {
     return { values: [Number(lexeme.word.replaceAll(',', ''))], lexemeCount: 1 }
   }
   const head = readCardinal(lexemes, index)

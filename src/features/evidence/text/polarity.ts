@@ -1,4 +1,4 @@
-import { isClinical, isContent, type Token, type TokenKind } from './token'
+import { isContent, type Token, type TokenKind } from './token'
 
 /** `hypothetical` is a condition, a warning or a doubt; `unclear` is an ambiguous scope. */
 export type Polarity = 'affirmed' | 'negated' | 'hypothetical' | 'unclear'
@@ -16,21 +16,26 @@ const AFFIRMED_SCOPE: Scope = {
   hasContent: false,
 }
 
-/** `no acute bony fracture` reaches over adjectives; `not helping the pain` stops at its verb. */
+/** `no acute bony fracture` reaches over adjectives. */
+const DENIAL_SCOPE: Scope = {
+  polarity: 'negated',
+  remainingWordCount: 3,
+  hasContent: false,
+}
+/** `not helping the pain` stops at its verb. */
+const VERB_NEGATION_SCOPE: Scope = { ...DENIAL_SCOPE, remainingWordCount: 0 }
+
 const SCOPE_BY_CUE: Partial<Record<TokenKind, Scope>> = {
-  denial: { polarity: 'negated', remainingWordCount: 3, hasContent: false },
-  verbNegation: {
-    polarity: 'negated',
-    remainingWordCount: 0,
-    hasContent: false,
-  },
+  denial: DENIAL_SCOPE,
+  verbNegation: VERB_NEGATION_SCOPE,
   hypothesis: { ...AFFIRMED_SCOPE, polarity: 'hypothetical' },
 }
-const POLARITY_BY_TRAILING_CUE: Partial<Record<TokenKind, Polarity>> = {
-  trailingNegation: 'negated',
-  trailingAffirmation: 'affirmed',
-  trailingHypothesis: 'hypothetical',
-}
+const TRAILING_CUES = new Set<TokenKind>([
+  'trailingNegation',
+  'trailingAffirmation',
+  'trailingHypothesis',
+  'contrast',
+])
 
 /** How many tokens a list or a Japanese clause may span. */
 const MAX_LOOKAHEAD = 12
@@ -58,13 +63,15 @@ function advanceNegatedScope(
     case 'participant':
     case 'thirdPerson':
       // `I don't feel like I have a fever` is not `no I have a fever`.
-      return scope === SCOPE_BY_CUE.verbNegation ? unclearScope : AFFIRMED_SCOPE
+      return scope === VERB_NEGATION_SCOPE ? unclearScope : AFFIRMED_SCOPE
     case 'affirmation':
       return scope.hasContent ? AFFIRMED_SCOPE : scope
+    case 'indefinite':
+      return scope === VERB_NEGATION_SCOPE ? DENIAL_SCOPE : scope
     case 'circumstance':
       return scope.hasContent ? unclearScope : scope
     case 'comma':
-      if (scope === SCOPE_BY_CUE.denial) return AFFIRMED_SCOPE
+      if (scope === DENIAL_SCOPE) return AFFIRMED_SCOPE
       if (!scope.hasContent) return scope
       return isListContinued(following) ? scope : unclearScope
     case 'word':
@@ -91,32 +98,56 @@ function advanceScope(scope: Scope, token: Token, following: Token[]): Scope {
     : advanceNegatedScope(scope, token, following)
 }
 
+/** `抗原` in `コロナ抗原陰性` extends the finding's name, while `改善` in `咳の改善なし` is what is denied. */
+function canNegateAcross(token: Token, negation: Token): boolean {
+  if (token.kind === 'comma' || token.kind === 'number') return false
+  if (token.kind !== 'word' || token.key === 'test') return true
+  return negation.key === 'negative' && !/^[a-z]/.test(token.key)
+}
+
 /** Returns the polarity that a later cue gives: `strep test is negative`, `咳や鼻水はない`. */
 function findTrailingPolarity(following: Token[]): Polarity | null {
-  let isAdjacent = true
-  for (const [index, token] of following.entries()) {
-    const polarity = POLARITY_BY_TRAILING_CUE[token.kind]
-    if (polarity === 'negated') return isAdjacent ? polarity : 'unclear'
-    if (polarity === 'affirmed') {
-      const isConditional = following[index + 1]?.kind === 'trailingHypothesis'
-      return isConditional ? 'hypothetical' : null
-    }
-    if (polarity) return polarity
-    if (token.kind === 'contrast') return null
-    if (token.kind === 'comma' || token.kind === 'number') isAdjacent = false
-    if (token.kind === 'word' && token.key !== 'test') isAdjacent = false
+  const cueIndex = following.findIndex(({ kind }) => TRAILING_CUES.has(kind))
+  const cue = following[cueIndex]
+  if (cue?.kind === 'trailingNegation') {
+    const isReached = following
+      .slice(0, cueIndex)
+      .every((token) => canNegateAcross(token, cue))
+    return isReached ? 'negated' : 'unclear'
   }
-  return null
+  const isConditional =
+    cue?.kind === 'trailingHypothesis' ||
+    (cue?.kind === 'trailingAffirmation' &&
+      following[cueIndex + 1]?.kind === 'trailingHypothesis')
+  return isConditional ? 'hypothetical' : null
+}
+
+/** Turns round the cues of `negative strep test` and `fever: none`. */
+function orientCue(token: Token, index: number, tokens: Token[]): Token {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]]
+  const isAfterContent = previous !== undefined && isContent(previous)
+  if (
+    token.kind === 'trailingNegation' &&
+    !isAfterContent &&
+    next &&
+    isContent(next)
+  ) {
+    return { ...token, kind: 'denial' }
+  }
+  const isLast = !next || next.kind === 'sentenceEnd'
+  return token.kind === 'denial' && isAfterContent && isLast
+    ? { ...token, kind: 'trailingNegation' }
+    : token
 }
 
 /** Returns the polarity of each token of one sentence. */
-export function getPolarities(tokens: Token[]): Polarity[] {
+export function getPolarities(sentenceTokens: Token[]): Polarity[] {
+  const tokens = sentenceTokens.map(orientCue)
   let scope = AFFIRMED_SCOPE
   return tokens.map((token, index) => {
     const following = getFollowingTokens(tokens, index)
     scope = advanceScope(scope, token, following)
-    const canBeFollowed = isClinical(token) || token.kind === 'number'
-    return scope.polarity === 'affirmed' && canBeFollowed
+    return scope.polarity === 'affirmed' && isContent(token)
       ? (findTrailingPolarity(following) ?? 'affirmed')
       : scope.polarity
   })

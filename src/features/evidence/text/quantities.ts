@@ -8,8 +8,8 @@ const UNIT_BY_DENOMINATOR: Partial<Record<string, string>> = {
   52: 'week',
   12: 'month',
 }
-/** The top of a scale, as in `pain 8/10` or `2/6 murmur`, is often left unsaid. */
-const SCALE_MAXIMA = ['5', '6', '10']
+/** The top of a scale (`pain 8/10`, `2/6 murmur`) and the year of a date are often left unsaid. */
+const UNSAID_DENOMINATOR_PATTERN = /^(?:5|6|10|20\d\d)$/
 /** What may stand between a number and its unit: `3-day`, `couple of weeks`. */
 const UNIT_GAP_PATTERN = /^[\s-]*(?:of |more |a |an )?$/i
 
@@ -34,7 +34,12 @@ function addImpliedQuantity(token: Token): Token {
     const values = [Number(key)]
     return buildNumberToken(token, { values, unit: null, isInDigits: false })
   }
-  if (kind === 'unit' && SCALE_BY_UNIT[key]?.dimension === 'duration') {
+  // A lone 分 is seldom a minute.
+  if (
+    kind === 'unit' &&
+    key !== 'minute' &&
+    SCALE_BY_UNIT[key]?.dimension === 'duration'
+  ) {
     return buildNumberToken(token, {
       values: [1],
       unit: key,
@@ -52,7 +57,10 @@ function extendQuantity(
 ): [Quantity, number] {
   if (first?.kind === 'slash' && second?.quantity && third?.kind !== 'slash') {
     const unit = UNIT_BY_DENOMINATOR[second.key] ?? null
-    if (third?.kind !== 'unit' && (unit || SCALE_MAXIMA.includes(second.key))) {
+    if (
+      third?.kind !== 'unit' &&
+      (unit || UNSAID_DENOMINATOR_PATTERN.test(second.key))
+    ) {
       return [{ ...quantity, unit }, 2]
     }
   }

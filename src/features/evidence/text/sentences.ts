@@ -10,8 +10,8 @@ export interface Sentence {
 
 /** `right?` after a statement does not make it a question. */
 const TAG_QUESTION_PATTERN = /\b(?:right|you know)\s*\?$/i
-/** 吐き気は。 asks about its topic. */
-const TOPIC_QUESTION_PATTERN = /(?:は|とか)。?$/
+/** `吐き気は。` and `お薬は何か。` are questions. */
+const TOPIC_QUESTION_PATTERN = /[はか]。?$/
 /** A polite verb ending that no connective follows ends an unpunctuated Japanese sentence. */
 const POLITE_ENDING_PATTERN =
   /(?<=ます|です|ました|でした|ません|ください|ましょう)(?![がしけのかでらねよ、。？?])/y

@@ -5,12 +5,18 @@ import { matchNumber } from './numbers'
 import { mergeQuantities } from './quantities'
 import type { Quantity, Token, TokenKind } from './token'
 
+interface TokenConcept {
+  kind: TokenKind
+  key: string
+  quantity?: Quantity
+}
+
 interface TokenMatch {
-  concepts: { kind: TokenKind; key: string; quantity?: Quantity }[]
+  concepts: TokenConcept[]
   lexemeCount: number
 }
 
-const COMMAS = new Set([',', '、', ':', '(', ')', ' - ', '–', '—'])
+const COMMAS = new Set([',', '、', '(', ')', ' - ', '–', '—'])
 /** At least two characters before a stem, so that `April` is not a drug. */
 const DRUG_NAME_PATTERN = new RegExp(
   `..(?:${DRUG_SUFFIXES.trim().split(/\s+/).join('|')})$`
@@ -31,20 +37,32 @@ function matchNumberToken(lexemes: Lexeme[], index: number): TokenMatch | null {
   }
 }
 
-function getWordConcepts(word: string, stem: string): TokenMatch['concepts'] {
-  if (word.length < 2) return []
+function getWordConcept(word: string, stem: string): TokenConcept {
   return DRUG_NAME_PATTERN.test(word)
-    ? [{ kind: 'drug', key: word }]
-    : [{ kind: 'word', key: stem.slice(0, WORD_KEY_LENGTH) }]
+    ? { kind: 'drug', key: word }
+    : { kind: 'word', key: stem.slice(0, WORD_KEY_LENGTH) }
 }
 
-function matchKatakanaRun(lexemes: Lexeme[], index: number): TokenMatch | null {
+/** Matches a run of katakana, or a run of kanji up to the next listed term or number. */
+function matchJapaneseWord(
+  lexemes: Lexeme[],
+  startIndex: number
+): TokenMatch | null {
+  const type = lexemes[startIndex]?.type
+  if (type !== 'katakana' && type !== 'kanji') return null
   let word = ''
-  while (lexemes[index + word.length]?.type === 'katakana') {
-    word += lexemes[index + word.length]?.word
+  let index = startIndex
+  do {
+    word += lexemes[index++]?.word
+  } while (
+    lexemes[index]?.type === type &&
+    (type === 'katakana' ||
+      !(matchLexicon(lexemes, index) ?? matchNumber(lexemes, index)))
+  )
+  return {
+    concepts: [getWordConcept(word, word)],
+    lexemeCount: index - startIndex,
   }
-  if (word === '') return null
-  return { concepts: getWordConcepts(word, word), lexemeCount: word.length }
 }
 
 /** Matches `B12`, `T4` or `C5-6`, whose digits are not a quantity, unlike those of `T37` or `q6h`. */
@@ -60,13 +78,9 @@ function matchCode(
   return { concepts, lexemeCount: rangeEnd ? 3 : 2 }
 }
 
-function getUnlistedConcepts({
-  type,
-  word,
-  stem,
-}: Lexeme): TokenMatch['concepts'] {
-  if (type === 'latin') return getWordConcepts(word, stem)
-  if (type === 'kanji') return [{ kind: 'word', key: word }]
+function getUnlistedConcepts({ type, word, stem }: Lexeme): TokenConcept[] {
+  if (type === 'latin')
+    return word.length > 1 ? [getWordConcept(word, stem)] : []
   if (type === 'placeholder') return [{ kind: 'placeholder', key: word }]
   if (word === ';') return [{ kind: 'contrast', key: word }]
   return COMMAS.has(word) ? [{ kind: 'comma', key: word }] : []
@@ -81,7 +95,7 @@ export function tokenise(text: string): Token[] {
     const match: TokenMatch = matchLexicon(lexemes, index) ??
       matchNumberToken(lexemes, index) ??
       matchCode(lexemes, index, text) ??
-      matchKatakanaRun(lexemes, index) ?? {
+      matchJapaneseWord(lexemes, index) ?? {
         concepts: getUnlistedConcepts(lexeme),
         lexemeCount: 1,
       }

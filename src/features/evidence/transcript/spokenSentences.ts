@@ -54,15 +54,31 @@ function getAnswer({ tokens, replies }: SpokenSentence): Polarity {
   return answer
 }
 
+/** Whether the reply to a list of findings reports others of them, and not this one. */
+function isPassedOver(mention: Mention, question: SpokenSentence): boolean {
+  const reports = question.replies
+    .flatMap(({ mentions }) => mentions)
+    .filter(isFinding)
+  const isReported = ({ key }: Mention): boolean =>
+    reports.some(
+      (report) => report.key === key && report.polarity === 'affirmed'
+    )
+  return (
+    isFinding(mention) &&
+    !isReported(mention) &&
+    question.mentions.some(isReported)
+  )
+}
+
 function getAskedPolarity(
   mention: Mention,
   question: SpokenSentence
 ): Polarity {
-  if (mention.polarity === 'hypothetical') return mention.polarity
   if (isAllergy(mention) && findRepliedAllergens(question).length > 0) {
     return 'affirmed'
   }
   if (question.questionType === 'open' || mention.isDefinite) return 'unclear'
+  if (isPassedOver(mention, question)) return 'negated'
   const answer = getAnswer(question)
   // `Yes` to a list or to a negative question does not say what is present.
   const isAmbiguous =

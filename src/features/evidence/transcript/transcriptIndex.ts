@@ -1,4 +1,5 @@
 import type { Turn } from '@/types/segment'
+import { findKanji } from '../text/lexemes'
 import type { Mention } from '../text/mentions'
 import { getAmountKeys } from '../text/quantities'
 import { parseTurns, type SpokenSentence } from './spokenSentences'
@@ -12,6 +13,7 @@ export interface TranscriptIndex {
   mentionsByKey: Map<string, SpokenMention[]>
   /** Distinct, in lower case. */
   unlistedWords: string[]
+  kanji: Set<string>
 }
 
 /** A number is found by each of its readings, and by its amount in any unit. */
@@ -39,7 +41,8 @@ export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
     .filter(({ kind }) => kind === 'word')
     .map(({ text }) => text.toLowerCase())
   const unlistedWords = [...new Set(words)]
-  return { sentences, mentionsByKey, unlistedWords }
+  const kanji = new Set(maskedTurns.flatMap(({ text }) => findKanji(text)))
+  return { sentences, mentionsByKey, unlistedWords, kanji }
 }
 
 /** Returns the mentions of the same concept, word or value. */

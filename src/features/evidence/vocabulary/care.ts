@@ -55,6 +55,8 @@ export const SYNONYMS = `
   topical, topically, cream, ointment, gel, lotion, apply, 外用, 軟膏, 塗; otc, over the counter, pharmacy, pharmacist, chemist, 市販, 薬局
   prn, as needed, as required, when needed, 頓服, 頓用, 屯用; morning, mane, waking, wake, woke, 朝, 起床, 起き; evening, nocte, nightly, tonight, 夜, 晩, 夕
   compliant, compliance, adherent, adherence, regular, regularly, 定期; stable, steady, unchanged, controlled, control, 安定, 落ち着, コントロール
+  change, alter, 変化, 変わ, 著変; forget, forgot, 忘れ; measure, 測定, 測; reflex, 反射; neurological, neuro, nerve, 神経
+  stairs, 階段; stand, standing, stood, 立位, 起立, 立; sit, sitting, 座位, 座; snack, 間食, おやつ; school, 学校, 登校, 登園, 保育園, 幼稚園
   medial, inner, inside, 内側; lateral, outer, outside, 外側; viral, virus, ウイルス; bacterial, bacteria, 細菌`
 
 /**
@@ -65,7 +67,7 @@ export const EXPANSIONS = `
   headache, cephalgia = head pain; earache, otalgia = ear pain; backache, lumbago, lbp = back pain
   stomachache, bellyache = abdomen pain; toothache = tooth pain; cp = chest pain; odynophagia = throat pain
   myalgia = muscle pain; arthralgia = joint pain; dysuria = urine pain
-  haematuria = urine blood; haematochezia, melaena, 下血 = stool blood; epistaxis, nosebleed = nose blood
+  haematuria, 血尿 = urine blood; haematochezia, melaena, 下血, 血便 = stool blood; epistaxis, nosebleed = nose blood
   鼻閉 = nose congestion
   llq, luq, lif = left abdomen; rlq, ruq, rif = right abdomen
   lle = left leg; rle = right leg; lue = left arm; rue = right arm
@@ -75,4 +77,5 @@ export const EXPANSIONS = `
   thrice, tid, tds, t.i.d, 毎食後, 朝昼晩, 朝昼夕 = 3 time; qid, qds, q.i.d = 4 time
   yesterday, last night, 昨日, きのう, 昨夜, 昨晩, ゆうべ, 前日 = 1 day
   day before yesterday, おととい, 一昨日, あさって, 明後日 = 2 day
-  fortnight, 再来週, 半月 = 2 week; 半年 = 6 month; half an hour = 30 minute; decade = 10 year`
+  fortnight, 再来週, 半月 = 2 week; 半年 = 6 month; ひと月, 来月 = 1 month; ふた月 = 2 month; 来週 = 1 week; 来年 = 1 year
+  ひとつ = 1; ふたつ = 2; みっつ = 3; よっつ = 4; いつつ = 5; half an hour = 30 minute; decade = 10 year`

@@ -2,14 +2,14 @@
 
 /** Findings that need a body part to be compared: chest pain is not knee pain. */
 export const LOCAL_FINDINGS = `
-  pain, painful, ache, aches, aching, achy, hurt, sore, soreness, discomfort, 痛, 疼痛
-  tenderness, tender, pain to palpation, pain on palpation, pain with palpation, 圧痛
+  pain, painful, ache, aches, aching, achy, hurt, sore, soreness, discomfort, 痛, 疼痛, ずきずき, ズキズキ, ガンガン, キリキリ, ヒリヒリ, ひりひり, シクシク
+  tenderness, tender, pain to palpation, pain on palpation, pain with palpation, 圧痛, 押すと痛, 押して痛, 押されると痛
   swelling, swollen, swell, oedema, oedematous, puffy, puffiness, enlarged, enlargement, 腫れ, 腫脹, 腫大, 浮腫, むくみ, むくん, むくむ
   redness, red, erythema, erythematous, inflamed, 発赤, 赤, 充血, 紅斑
   bleeding, bleed, bled, blood, bloody, haemorrhage, spotting, 出血, 血
   bruising, bruise, ecchymosis, contusion, haematoma, あざ, 皮下出血, 打撲
-  numbness, numb, loss of sensation, loss of feeling, しびれ, 痺れ, 感覚障害
-  tingling, tingly, pins and needles, paraesthesia, ピリピリ
+  numbness, numb, loss of sensation, loss of feeling, しびれ, 痺れ, 感覚障害, じんじん, ジンジン, 感覚が鈍, 感覚鈍麻, 知覚鈍麻
+  tingling, tingly, pins and needles, paraesthesia, ピリピリ, ぴりぴり, チクチク, ちくちく
   weakness, weak, paralysis, 脱力, 麻痺, 筋力低下, 力が入らない
   stiffness, stiff, rigidity, こわばり, 硬直, 凝り, こり
   tightness, tight, 圧迫感, 絞扼感, 締め付け
@@ -28,14 +28,14 @@ export const LOCAL_FINDINGS = `
 export const GENERAL_FINDINGS = `
   fever, feverish, febrile, pyrexia, pyrexial, high temperature, high temp, a temperature, temperatures, 熱, 発熱, 微熱, 高熱
   chills, shiver, shivery, rigor, 悪寒, 寒気
-  sweat, sweaty, diaphoresis, clammy, 汗, 発汗, 寝汗, 盗汗
+  sweat, sweaty, diaphoresis, clammy, 汗, 発汗, 寝汗, 盗汗, 冷汗, 冷や汗
   fatigue, tired, tiredness, lethargy, lethargic, exhausted, exhaustion, malaise, run down, low energy, no energy, worn out, 倦怠, だる, 疲れ, 疲労
   cough, 咳, せき, 咳嗽
   haemoptysis, cough blood, cough up blood, cough up any blood, 喀血, 血痰
   sputum, phlegm, mucus, productive, 痰, 喀痰
-  breathlessness, breathless, shortness of breath, short of breath, out of breath, sob, soboe, dib, dyspnoea, difficulty breathing, difficulty in breathing, trouble breathing, problems breathing, breathing difficulty, breathing difficulties, breathing problem, hard to breathe, catch my breath, catching my breath, catching your breath, winded, 息切れ, 息苦し, 呼吸困難, 呼吸苦, 息が切れ, 息が苦し
+  breathlessness, breathless, shortness of breath, short of breath, out of breath, sob, soboe, dib, dyspnoea, difficulty breathing, difficulty in breathing, trouble breathing, problems breathing, breathing difficulty, breathing difficulties, breathing problem, hard to breathe, catch my breath, catching my breath, catching your breath, winded, 息切れ, 息苦し, 呼吸困難, 呼吸苦, 息が上が, 息があが, 息がしにく, 息がしづら, 息が切れ, 息が苦し
   wheeze, wheezy, 喘鳴, ゼーゼー, ヒューヒュー
-  crackles, rales, crepitations, creps, ラ音, 水泡音, 捻髪音; rhonchi; stridor
+  crackles, rales, crepitations, creps, ラ音, 水泡音, 捻髪音, 副雑音, 肺雑音, クラックル; rhonchi; stridor
   rhinorrhoea, runny nose, running nose, coryza, coryzal, nasal drip, 鼻水, 鼻汁
   sneeze, くしゃみ; hoarseness, hoarse, 嗄声, 声がかれ, 声がれ; snoring, snore, いびき
   palpitations, heart racing, racing heart, heart pounding, flutter, 動悸, ドキドキ
@@ -52,12 +52,12 @@ export const GENERAL_FINDINGS = `
   bloating, bloated, distension, distention, distended, 膨満, 張り, 張っ
   heartburn, reflux, indigestion, dyspepsia, gerd, gord, 胸やけ, 胸焼け, 胃もたれ, 逆流
   dysphagia, difficulty swallowing, trouble swallowing, hard to swallow, 嚥下困難, 嚥下障害
-  jaundice, 黄疸; rebound, 反跳痛; guarding, 筋性防御; percussion tenderness, 叩打痛
+  jaundice, 黄疸; rebound, 反跳痛; guarding, 筋性防御, 板状硬; percussion tenderness, 叩打痛
   weight loss, lost weight, losing weight, lose weight, lost any weight, lost some weight, wt loss, 体重減少, 体重が減, 痩せ, やせ
   weight gain, gained weight, gaining weight, put on weight, 体重増加, 体重が増, 太っ
-  loss of appetite, poor appetite, no appetite, reduced appetite, decreased appetite, anorexia, 食欲不振, 食欲低下, 食欲がない, 食欲がなく, 食欲がありません
+  loss of appetite, poor appetite, no appetite, reduced appetite, decreased appetite, anorexia, 食欲不振, 食欲低下, 食欲がない, 食欲がなく, 食欲がありません, 食欲があまりな, 食欲が落ち, 食欲がわかな, 食欲が出な, 食思不振
   thirst, thirsty, polydipsia, 口渇, 喉が渇, のどが渇
-  urinary frequency, polyuria, 頻尿, 多尿; urgency, 尿意切迫; nocturia; incontinence, 失禁, 尿漏れ; retention, 尿閉, 残尿
+  urinary frequency, polyuria, 頻尿, 多尿, トイレが近, おしっこが近, 尿が近; urgency, 尿意切迫; nocturia, 夜間尿, 夜間頻尿; incontinence, 失禁, 尿漏れ; retention, 尿閉, 残尿
   rash, eruption, 発疹, 皮疹, 湿疹, ぶつぶつ, ブツブツ
   hives, urticaria, welts, 蕁麻疹, じんましん, じん麻疹; anaphylaxis, anaphylactic, アナフィラキシー
   photophobia, sensitivity to light, sensitive to light, light sensitivity, 羞明, 光過敏, まぶし, 眩し
@@ -65,14 +65,20 @@ export const GENERAL_FINDINGS = `
   blurred vision, blurry, blurred, blurring, visual disturbance, vision change, visual change, change in vision, changes in your vision, 霧視, かすみ, かすん, ぼやけ
   diplopia, double vision, 複視, 二重に見; floaters, 飛蚊症
   tinnitus, ringing, 耳鳴; hearing loss, deaf, deafness, 難聴, 聞こえにく, 聞こえが悪; otorrhoea, 耳漏, 耳だれ
-  insomnia, not sleep, trouble sleeping, difficulty sleeping, poor sleep, 不眠, 眠れない, 眠れません, 眠れなく, 寝つけ
+  insomnia, not sleep, trouble sleeping, difficulty sleeping, poor sleep, 不眠, 眠れない, 眠れません, 眠れなく, 寝つけ, 寝付け, 寝つきが悪, 入眠困難, 入眠障害, 中途覚醒, 早朝覚醒, 目が覚め
   suicidal, suicide, ending your life, end your life, ending my life, killing yourself, kill myself, taking your own life, 希死念慮, 自殺, 死にたい
   self harm, harming yourself, harm yourself, hurting yourself, harm myself, dsh, 自傷
   panic, パニック; hallucination, 幻覚, 幻聴
   lymphadenopathy, adenopathy, swollen gland, swollen lymph node; thyromegaly, goitre, goiter
-  hepatomegaly; splenomegaly; hepatosplenomegaly; orthopnoea, 起坐呼吸
+  pleural effusion, 胸水; ascites, 腹水; pneumothorax, 気胸; cardiomegaly, 心拡大; infiltrate, consolidation, opacity, 浸潤影, 陰影, 影
+  proteinuria, protein, 蛋白, タンパク, たんぱく; ketone, ケトン; nitrite, 亜硝酸; pallor, pale, 蒼白, 顔色が悪
+  nystagmus, 眼振; ataxia, 失調; eye discharge, 眼脂, 目やに; watery eyes, epiphora, 流涙, 涙
+  belching, burp, げっぷ, ゲップ; acid taste, 呑酸, 酸っぱい; scaling, scaly, flaky, 落屑, 鱗屑, カサカサ; papule, 丘疹; pustule, 膿疱
+  hot flush, hot flash, ほてり, のぼせ; hair loss, alopecia, 脱毛, 抜け毛; loss of smell, anosmia, 嗅覚障害; loss of taste, 味覚障害
+  anhedonia, loss of interest, 意欲低下, やる気が出な, 興味の喪失; irritability, irritable, イライラ, いらいら, 焦燥; claudication, 間欠性跛行
+  hepatomegaly, 肝腫大; splenomegaly, 脾腫; hepatosplenomegaly; orthopnoea, 起坐呼吸
   crepitus; locking, ロッキング; instability, unstable, giving way, give way, 不安定; limp, 跛行
-  smoking, smoke, smoker, cigarette, cigs, tobacco, vape, 喫煙, タバコ, たばこ, 煙草, 吸い, 吸っ
+  smoking, smoke, smoker, cigarette, cigs, tobacco, vape, 喫煙, タバコ, たばこ, 煙草, 吸い, 吸っ, 吸わ, 吸う
   alcohol, etoh, beer, wine, liquor, spirits, booze, drinker, 飲酒, 酒, アルコール, ビール, 晩酌
   recreational drug, illicit drug, street drug, cannabis, marijuana, cocaine
   pregnancy, pregnant, preg, 妊娠; breastfeeding, 授乳
@@ -115,6 +121,6 @@ export const CONDITIONS = `
   sprain, strain, 捻挫, 肉離れ; tendinitis, tendonitis, tendinopathy, 腱鞘炎; bursitis; sciatica, radiculopathy, 坐骨神経痛; lupus; fibromyalgia
   migraine, 片頭痛, 偏頭痛; epilepsy, epileptic, てんかん; dementia, alzheimer, 認知症; parkinson, パーキンソン病
   multiple sclerosis; neuropathy, 神経障害; meningitis, 髄膜炎; concussion, 脳震盪; labyrinthitis
-  depression, depressed, depressive, low mood, うつ, 鬱, 抑うつ; anxiety, anxious, 不安; bipolar, 双極性障害; schizophrenia, psychosis, 統合失調症; adhd; ptsd
+  depression, depressed, depressive, low mood, うつ, 鬱, 抑うつ, 気分が落ち込, 気分が沈, 落ち込, 憂うつ; anxiety, anxious, 不安; bipolar, 双極性障害; schizophrenia, psychosis, 統合失調症; adhd; ptsd
   eczema, dermatitis, アトピー, 皮膚炎; psoriasis, 乾癬; acne, にきび, ニキビ; cellulitis, 蜂窩織炎; abscess, 膿瘍; tinea, ringworm, 白癬, 水虫
   endometriosis, 子宮内膜症; fibroid, 筋腫; pcos; menopause, menopausal, 更年期, 閉経; miscarriage, 流産; cyst, 嚢胞`

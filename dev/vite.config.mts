@@ -19,6 +19,8 @@ export default defineConfig({
   cacheDir: resolvePath('../node_modules/.vite/preview'),
   plugins: [react(), createWorkletsPlugin(), createEnginePlugin()],
   define: { global: 'globalThis', __DEV__: 'true', 'process.env': '{}' },
+  // The engines run in Node, and read the real environment.
+  environments: { ssr: { define: { 'process.env': 'process.env' } } },
   resolve: {
     extensions,
     alias: { '@': resolvePath('../src'), 'react-native': 'react-native-web' },

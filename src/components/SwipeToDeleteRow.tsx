@@ -24,10 +24,17 @@ export function SwipeToDeleteRow({
   const styles = useStyles()
   const swipeableRef = useRef<SwipeableMethods>(null)
   const [isRevealed, setIsRevealed] = useState(false)
+  const isDeletePendingRef = useRef(false)
 
-  function handleDelete(): void {
+  // `close` runs later on the UI thread, and throws if the deletion has unmounted the row.
+  function closeBeforeDelete(): void {
+    isDeletePendingRef.current = true
     swipeableRef.current?.close()
-    onDelete()
+  }
+
+  function runPendingDelete(): void {
+    if (isDeletePendingRef.current) onDelete()
+    isDeletePendingRef.current = false
   }
 
   return (
@@ -36,13 +43,14 @@ export function SwipeToDeleteRow({
       overshootRight={false}
       childrenContainerStyle={styles.row}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableWillClose={runPendingDelete}
       onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={() => (
         <Touchable
           aria-label={t('common.delete')}
           aria-hidden={!isRevealed}
           disabled={!isRevealed}
-          onPress={handleDelete}
+          onPress={closeBeforeDelete}
           style={styles.deleteButton}
         >
           <Icon icon={Trash} color="danger" />
@@ -56,7 +64,7 @@ export function SwipeToDeleteRow({
         }}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') handleDelete()
+          if (nativeEvent.actionName === 'delete') onDelete()
         }}
       />
     </ReanimatedSwipeable>

@@ -32,3 +32,9 @@ export const SYMBOL_SOAP: Soap = {
   a: '',
   p: '50 µg × 2',
 }
+
+/** Several codes long. The second byte of 表, 能 and ソ is that of a backslash. */
+export const SHIFT_JIS_SECTION = Array.from(
+  { length: 40 },
+  (_, index) => `${index + 1}日目：表情良好、肝機能正常、ﾌﾟﾚﾄﾞﾆｿﾞﾛﾝとソルデム。`
+).join('\n')

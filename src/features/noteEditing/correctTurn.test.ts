@@ -2,10 +2,12 @@ import { describe, expect, it } from 'vitest'
 import { toMaskedText } from '@/features/masking/maskedText'
 import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
 import { correctTurn } from './correctTurn'
+import { maskNewTurns } from './noteMasking'
 
 describe('correctTurn', () => {
   it('changes the speaker and keeps the text and times', () => {
-    const note = buildVisitNote({ copyStatus: 'copied' })
+    const visitNote = buildVisitNote({ copyStatus: 'copied' })
+    const note = maskNewTurns(visitNote, visitNote.transcript)
 
     const correctedNote = correctTurn(note, 1, {
       speaker: 'clinician',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import ListPlus from 'lucide-react-native/icons/list-plus'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Undo2 from 'lucide-react-native/icons/undo-2'
@@ -54,6 +55,16 @@ export function NoteChips({
           icon={TriangleAlert}
           label={t('note.flagCount', { count: flaggedPositions.length })}
           onPress={() => showSheet({ kind: 'evidence', position })}
+        />
+      )}
+      {isEditable && evidence.omissions.length > 0 && (
+        <Chip
+          tone="caution"
+          icon={ListPlus}
+          label={t('note.omissions.count', {
+            count: evidence.omissions.length,
+          })}
+          onPress={() => showSheet({ kind: 'omissions' })}
         />
       )}
       <Chip

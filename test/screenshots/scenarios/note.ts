@@ -66,6 +66,11 @@ export const scenarios: Scenario[] = [
     run: ({ scrollToText, t }) => scrollToText(t('note.omissions.title')),
   }),
   createScenario({
+    name: 'omissions-sheet',
+    note: (note) => ({ ...note, soap: { ...note.soap, p: '' } }),
+    run: ({ press, t }) => press(t('note.omissions.count', { count: 1 })),
+  }),
+  createScenario({
     name: 'notices',
     setup: { settings: { appOnlyStorage: false } },
     note: (note) => ({

@@ -1,6 +1,12 @@
 import { setSpanUnmasked } from '@/features/noteEditing/editMasking'
+import { DEFAULT_PRESET } from '@/types/preset'
 import { STANDARD_SCANNER_PROFILE } from '@/types/scannerProfile'
-import { buildLongSoap, SYMBOL_SOAP } from '../../fakes/qrNotes'
+import { EMPTY_SOAP } from '@/types/soap'
+import {
+  buildLongSoap,
+  SHIFT_JIS_SECTION,
+  SYMBOL_SOAP,
+} from '../../fakes/qrNotes'
 import { createNoteScenario } from '../noteScenario'
 import type { Scenario } from '../scenario'
 
@@ -20,7 +26,7 @@ export const scenarios: Scenario[] = [
   createScenario({
     name: 'long',
     note: (note) => ({
-      ...setSpanUnmasked(note, '[NAME1]', true),
+      ...setSpanUnmasked(note, '[NAME2]', true),
       soap: buildLongSoap(note.language),
       flagCount: 0,
     }),
@@ -32,6 +38,23 @@ export const scenarios: Scenario[] = [
       soap: SYMBOL_SOAP,
       flagCount: 1,
     }),
+  }),
+  createScenario({
+    name: 'shift-jis',
+    note: {
+      soap: { ...EMPTY_SOAP, s: SHIFT_JIS_SECTION },
+      preset: { ...DEFAULT_PRESET, sections: ['S'] },
+      flagCount: 0,
+    },
+    setup: {
+      settings: {
+        scannerProfile: {
+          encoding: 'shiftJis',
+          lineSeparator: 'crlf',
+          hasHeader: false,
+        },
+      },
+    },
   }),
   createScenario({
     name: 'unsupported',

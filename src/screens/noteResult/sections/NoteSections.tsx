@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
+import { SectionHeader } from '@/components/SectionHeader'
 import { findKeptMaskedSpans } from '@/features/noteOutput/formatNote'
 import { getSectionKeys } from '@/features/noteOutput/noteSections'
 import { KeptMaskedCard } from '@/screens/noteShared/KeptMaskedCard'
@@ -63,7 +64,12 @@ export function NoteSections({
           spans={findKeptMaskedSpans(note)}
         />
       )}
-      <OmissionsCard note={note} omissions={evidence.omissions} />
+      {evidence.omissions.length > 0 && (
+        <>
+          <SectionHeader title={t('note.omissions.title')} />
+          <OmissionsCard note={note} omissions={evidence.omissions} />
+        </>
+      )}
     </>
   )
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
-import { SectionHeader } from '@/components/SectionHeader'
 import type { Omission } from '@/features/evidence/evidenceTypes'
 import { toDisplayText } from '@/features/masking/displayText'
 import { addOmission } from '@/features/noteEditing/editSection'
@@ -20,22 +19,17 @@ interface OmissionsCardProps {
 export function OmissionsCard({
   note,
   omissions,
-}: OmissionsCardProps): ReactElement | null {
-  const { t } = useTranslation()
-  if (omissions.length === 0) return null
+}: OmissionsCardProps): ReactElement {
   return (
-    <>
-      <SectionHeader title={t('note.omissions.title')} />
-      <Card hasDividers>
-        {omissions.map((omission) => (
-          <OmissionRow
-            key={`${omission.segmentIndex} ${omission.text}`}
-            note={note}
-            omission={omission}
-          />
-        ))}
-      </Card>
-    </>
+    <Card hasDividers>
+      {omissions.map((omission) => (
+        <OmissionRow
+          key={`${omission.segmentIndex} ${omission.text}`}
+          note={note}
+          omission={omission}
+        />
+      ))}
+    </Card>
   )
 }
 

@@ -12,6 +12,7 @@ import type { SectionEvidence } from '../useNoteEvidence'
 import { EvidenceSheet } from './EvidenceSheet'
 import { DeleteNoteDialog, UndoSummaryDialog } from './NoteDialogs'
 import { NoteMenuSheet } from './NoteMenuSheet'
+import { OmissionsSheet } from './OmissionsSheet'
 import { ResummariseSheet } from './ResummariseSheet'
 import { TextEditSheet } from './TextEditSheet'
 import { TurnSheet } from './TurnSheet'
@@ -56,6 +57,14 @@ export function NoteSheets({
           pickedPreset={sheet.pickedPreset}
           showSheet={showSheet}
           onStart={onResummarise}
+        />
+      )
+    case 'omissions':
+      return (
+        <OmissionsSheet
+          note={note}
+          omissions={evidence.omissions}
+          onClose={onClose}
         />
       )
     case 'turn': {

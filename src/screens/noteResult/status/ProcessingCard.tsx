@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Skeleton } from '@/components/Skeleton'
 import { Spinner } from '@/components/Spinner'
+import { isDeletedOnLeave } from '@/features/retention/retentionRules'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 import type { Note } from '@/types/note'
@@ -34,7 +35,9 @@ export function ProcessingCard({ note }: { note: Note }): ReactElement {
         leading={<Spinner isDecorative />}
         title={t(`note.processing.${step}`)}
         titleWeight="semibold"
-        subtitle={t('note.processing.hint')}
+        subtitle={
+          isDeletedOnLeave(note) ? undefined : t('note.processing.hint')
+        }
         aria-live="polite"
         trailing={
           step === 'summarising' && (

@@ -27,7 +27,11 @@ export function WaitingCard(): ReactElement {
       message={t('errors.speechModelMissing.message')}
     >
       {!isConnected && (
-        <Banner tone="caution" icon={WifiOff} message={t('note.offline')} />
+        <Banner
+          tone="caution"
+          icon={WifiOff}
+          message={t('models.failures.speechOffline')}
+        />
       )}
       <Button
         label={t('note.recovery.openModelManager')}

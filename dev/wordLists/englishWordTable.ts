@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { z } from 'zod'
 import { ENGLISH_TAGS } from '@/features/masking/wordLists/englishWords'
-import { addTag, type WordTable } from './wordTable'
+import { buildWordTable, type WordTable } from './wordTable'
 
 const SPELLINGS = ['english', 'british', 'american']
 /** SCOWL sizes: a smaller size holds more frequent words. */
@@ -97,9 +97,9 @@ export async function buildEnglishWordTable(directories: {
     ),
   }
 
-  const table: WordTable = new Map()
-  for (const [tag, words] of Object.entries(wordsByTag)) {
-    addTag(table, toKeys(words), tag)
-  }
-  return table
+  return buildWordTable(
+    Object.fromEntries(
+      Object.entries(wordsByTag).map(([tag, words]) => [tag, toKeys(words)])
+    )
+  )
 }

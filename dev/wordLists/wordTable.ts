@@ -2,14 +2,16 @@ import { getBucketKey } from '@/features/masking/wordLists/wordList'
 
 export type WordTable = Map<string, Set<string>>
 
-export function addTag(
-  table: WordTable,
-  words: Iterable<string>,
-  tag: string
-): void {
-  for (const word of words) {
-    table.set(word, (table.get(word) ?? new Set<string>()).add(tag))
+export function buildWordTable(
+  wordsByTag: Record<string, string[]>
+): WordTable {
+  const table: WordTable = new Map()
+  for (const [tag, words] of Object.entries(wordsByTag)) {
+    for (const word of words) {
+      table.set(word, (table.get(word) ?? new Set<string>()).add(tag))
+    }
   }
+  return table
 }
 
 /** Serialises `table` in the bucket format that `createWordList` reads. */

@@ -45,6 +45,13 @@ export function isInAnswer(
   )
 }
 
+/** Whether `type` was just asked for or just given. */
+export function isExpected(line: Line, type: MaskType): boolean {
+  return (
+    line.answerOffsets[type] !== undefined || line.continuedTypes.includes(type)
+  )
+}
+
 export interface Match extends TextRange {
   text: string
 }

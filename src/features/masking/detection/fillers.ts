@@ -10,6 +10,8 @@ export const JAPANESE_FILLER = anyTerm(
   'え[ーえっ]{1,3}と? あの[ーう]? うーん あっ? いや じゃなくて すみません'
 )
 
+export const JAPANESE_PAUSE = `[、 ]{0,2}(?:${JAPANESE_FILLER}[、 ]{0,2}){0,3}`
+
 const ENGLISH_ACKNOWLEDGEMENT = `${anyTerm(`yes yeah yep yup ok(?:ay)? sure
   (?:al)?right all oh huh well so and then it'?s that'?s it that is was i can
   of course got go on ahead carry fine good great lovely perfect correct thanks

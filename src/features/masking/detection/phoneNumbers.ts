@@ -42,7 +42,8 @@ const SPOKEN_DIGITS_PATTERN =
 
 function isShapedLikePhoneNumber(text: string, digits: string): boolean {
   if (WRITTEN_NUMBER_PATTERN.test(text)) return true
-  if (COUNTING_PATTERN.test(digits.slice(0, 6))) return false
+  if (COUNTING_PATTERN.test(digits.slice(0, 7)) && !digits.startsWith('0'))
+    return false
   return /^0[1-9]\d{8,10}$/.test(digits) || SPOKEN_DIGITS_PATTERN.test(text)
 }
 

@@ -3,7 +3,7 @@ import { anyOf } from '../patternParts'
 import {
   findMatches,
   getTextBefore,
-  isInAnswer,
+  isExpected,
   type Detector,
   type Line,
   type Match,
@@ -38,22 +38,18 @@ function isPostcode(match: Match, line: Line): boolean {
   if (text.startsWith('〒')) return true
   if (PREFIX_PATTERN.test(getTextBefore(line, match))) return true
 
-  const isExpected =
-    isInAnswer(line, 'address', match.start) ||
-    line.continuedTypes.includes('address')
-  if (JAPANESE_DIGIT_GROUPS_PATTERN.test(text)) return isExpected
+  const isAnnounced = isExpected(line, 'address')
+  if (JAPANESE_DIGIT_GROUPS_PATTERN.test(text)) return isAnnounced
   if (!/^[a-z]/i.test(text)) return false
   return (
-    isExpected ||
+    isAnnounced ||
     (text === text.toUpperCase() && !SHORTHAND_SUFFIX_PATTERN.test(text))
   )
 }
 
 function findPostcodes(line: Line): Match[] {
   const isAddressTopic =
-    line.answerOffsets.address !== undefined ||
-    line.continuedTypes.includes('address') ||
-    LABEL_PATTERN.test(line.text)
+    isExpected(line, 'address') || LABEL_PATTERN.test(line.text)
   return findMatches(
     line.text,
     isAddressTopic ? ANY_FORM_PATTERN : WRITTEN_PATTERN

@@ -7,6 +7,11 @@ const NAME_KIND = '(?:full|first|last|second|middle|family|maiden|given)'
 const PHONE_KIND = anyTerm(`(?:tele)?phone contact mobile cell home work best
   callback nhs hospital patient record insurance policy member security`)
 
+export const ADDRESS_LABEL = anyOf(
+  '(?<!\\b(?:to|will|can|me|we|ll) )address', // Not the verb.
+  'post ?code|postal code|zip(?: code)?'
+)
+
 const ENGLISH_TOPICS: Record<MaskType, string> = {
   name: anyOf(
     `(?:${OWNER}|${NAME_KIND} |^(?:and )?(?:the )?)names?`,
@@ -17,8 +22,7 @@ const ENGLISH_TOPICS: Record<MaskType, string> = {
   ),
   dob: 'date of birth|d\\.?o\\.?b|birth ?da(?:y|te)|(?:you|s?he) born',
   address: anyOf(
-    '(?<!(?:to|will|can|mail|ll|we) )address',
-    'post ?code|postal code|zip(?: code)?',
+    ADDRESS_LABEL,
     'where(?:abouts)? (?:do|does|are) (?:you|s?he) (?:live|living|staying)'
   ),
   phone: anyOf(

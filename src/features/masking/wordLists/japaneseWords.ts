@@ -7,7 +7,8 @@ export const JAPANESE_TAGS = {
   properNoun: 'p',
   surname: 's',
   givenName: 'g',
-  fullName: 'f',
+  /** A foreign name or a well-known person's full name. */
+  otherName: 'o',
   /** More often a person's name than anything else. */
   likelyName: 'n',
   /** Readings are listed in hiragana. */

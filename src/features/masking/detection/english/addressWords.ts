@@ -1,16 +1,20 @@
 import type { TextRange } from '../../matching/tokenize'
+import { UNIT_PREFIX_PATTERN } from '../../numberParts'
 import { splitTerms } from '../../patternParts'
+import { getTextAfter, type Line } from '../detector'
 import {
   AMBIGUOUS_STREET_TYPES,
   DWELLING_WORDS,
   FILLER_WORDS,
   STREET_TYPES,
 } from './vocabulary'
-import { getWordKind } from './wordKinds'
-import type { Word } from './words'
+import { getWordKind, isOrdinaryWord } from './wordKinds'
+import { isProperCased, type Word } from './words'
 
 const MAX_ADDRESS_WORD_COUNT = 20
-/** Can stand between the parts of an address, but never starts or ends one. */
+const MAX_CODE_LENGTH = 2
+
+/** Can stand between the parts of an address, but never start or end one. */
 const CONNECTORS = new Set(splitTerms('in upon sorry'))
 const PLACE_WORDS = new Set(
   splitTerms('north south east west new old upper lower city town number unit')
@@ -18,97 +22,106 @@ const PLACE_WORDS = new Set(
 const LABEL_WORDS = new Set(
   splitTerms('address postcode post zip code phone mobile date born name email')
 )
-const GAP_PATTERN = /^(?:'| ?[,#/-]? ?#?)$/
+const ABBREVIATIONS = new Set(splitTerms('st rd ave apt n s e w'))
+const GAP_PATTERN = /^ ?[,#/'-]? ?#?$/
+const FULL_STOP_PATTERN = /^\.,? $/
 
-function isStreetType(key: string): boolean {
+export function isNumber(word: Word): boolean {
+  return getWordKind(word.key) === 'number'
+}
+
+export function isStreetType({ key }: Word): boolean {
   return STREET_TYPES.has(key) || AMBIGUOUS_STREET_TYPES.has(key)
 }
 
-/** Before the street type any word can be the street's name; after it only a place or a code. */
-function isAddressWord(
-  word: Word,
-  previousWord: Word | undefined,
-  hasStreet: boolean
-): boolean {
-  const { key, casing } = word
-  if (isStreetType(key) || DWELLING_WORDS.has(key) || PLACE_WORDS.has(key))
-    return true
-  if (LABEL_WORDS.has(key)) return false
-  const kind = getWordKind(key)
-  if (kind === 'excluded') {
-    if (key === 'oh')
-      return (
-        previousWord !== undefined && getWordKind(previousWord.key) === 'number'
-      )
-    // A state (OR), a flat's letter (9 C) or a spelled postcode.
-    const isCode =
-      (key.length === 2 && casing === 'upper' && key !== 'ok') ||
-      /^[b-hj-z]$/.test(key)
-    return previousWord !== undefined && isCode
+function isProperNoun({ key }: Word): boolean {
+  return ['givenName', 'surname', 'unlisted'].includes(getWordKind(key))
+}
+
+export function isPlaceName(word: Word): boolean {
+  return isProperCased(word) || isProperNoun(word)
+}
+
+/** A state (`OR`), a flat's letter (`9 C`), or a word after a number (`four oh five`, `9 The Mews`). */
+function isAttachedWord(word: Word, previousWord: Word): boolean {
+  const { key } = word
+  if (key === 'oh' || key === 'the') {
+    return isNumber(previousWord) && word.gap === ' '
   }
-  const isOrdinaryWord = kind === 'word' || kind === 'homograph'
-  return !(isOrdinaryWord && hasStreet && casing !== 'title')
+  if (key.length === 1) return key !== 'a' && key !== 'i'
+  return (
+    key.length === MAX_CODE_LENGTH && word.casing === 'upper' && key !== 'ok'
+  )
+}
+
+/** Before the street type any word can be the street's name; after it, only a place. */
+function isAddressWord(word: Word, addressWords: Word[]): boolean {
+  const { key } = word
+  if (isStreetType(word) || DWELLING_WORDS.has(key)) return true
+  if (LABEL_WORDS.has(key)) return false
+  if (getWordKind(key) === 'excluded') {
+    const previousWord = addressWords.at(-1)
+    return previousWord !== undefined && isAttachedWord(word, previousWord)
+  }
+  return (
+    word.casing === 'title' ||
+    PLACE_WORDS.has(key) ||
+    !isOrdinaryWord(key) ||
+    !addressWords.slice(1).some(isStreetType)
+  )
+}
+
+function isJoined(word: Word, previousWord: Word): boolean {
+  return (
+    GAP_PATTERN.test(word.gap) ||
+    (ABBREVIATIONS.has(previousWord.key) && FULL_STOP_PATTERN.test(word.gap))
+  )
 }
 
 /** Returns the words from `firstIndex` on that could form one address, without connectors. */
 export function readAddressWords(
   words: Word[],
   firstIndex: number,
-  isQuantity: (word: Word) => boolean
+  line: Line
 ): Word[] {
   const addressWords: Word[] = []
-  let hasStreet = false
-  for (const word of words.slice(
-    firstIndex,
-    firstIndex + MAX_ADDRESS_WORD_COUNT
-  )) {
+  const endIndex = firstIndex + MAX_ADDRESS_WORD_COUNT
+  for (const word of words.slice(firstIndex, endIndex)) {
     const previousWord = addressWords.at(-1)
-    const isAfterAbbreviation =
-      /^\.,? $/.test(word.gap) &&
-      /^(?:st|rd|ave|apt|[nsew])$/.test(previousWord?.key ?? '')
-    if (previousWord && !GAP_PATTERN.test(word.gap) && !isAfterAbbreviation)
-      break
-    if (isAddressWord(word, previousWord, hasStreet)) {
-      if (getWordKind(word.key) === 'number' && isQuantity(word)) break
-      hasStreet ||= previousWord !== undefined && isStreetType(word.key)
-      addressWords.push(word)
-    } else if (
-      !previousWord ||
-      !(CONNECTORS.has(word.key) || FILLER_WORDS.has(word.key))
-    ) {
+    if (previousWord && !isJoined(word, previousWord)) break
+    if (isNumber(word) && UNIT_PREFIX_PATTERN.test(getTextAfter(line, word))) {
       break
     }
+    const isConnector = CONNECTORS.has(word.key) || FILLER_WORDS.has(word.key)
+    if (isAddressWord(word, addressWords)) addressWords.push(word)
+    else if (!previousWord || !isConnector) break
   }
-  return addressWords
+  return addressWords.at(-1)?.key === 'the'
+    ? addressWords.slice(0, -1)
+    : addressWords
 }
 
 /**
- * Splits an address into its street and its places, so that each is masked
- * when said alone. A number or a code stays attached to a neighbour, because
- * alone it would match doses.
+ * Splits an address before each place that follows a pause, so that a town is
+ * masked when said alone. Numbers, codes and ordinary words stay attached to a
+ * neighbour, because alone they would match clinical text.
  */
 export function splitAddress(words: Word[]): TextRange[] {
   const ranges: TextRange[] = []
   let hasName = false
-  words.forEach((word, index) => {
-    const isName =
-      word.key.length > 2 &&
-      getWordKind(word.key) !== 'number' &&
-      !DWELLING_WORDS.has(word.key)
-    const isAfterPause =
-      word.start - (words[index - 1]?.end ?? 0) > 1 &&
-      !words[index - 1]?.isPossessive &&
-      !word.gap.startsWith('.')
+  for (const word of words) {
     const lastRange = ranges.at(-1)
-    const isPlace =
-      ['surname', 'givenName', 'unlisted'].includes(getWordKind(word.key)) ||
-      PLACE_WORDS.has(word.key)
-    if (!lastRange || (hasName && isName && isPlace && isAfterPause)) {
-      ranges.push({ start: word.start, end: word.end })
-    } else {
+    const isLong = word.key.length > MAX_CODE_LENGTH
+    const isAfterPause = word.start - (lastRange?.end ?? 0) > 1
+    if (
+      lastRange &&
+      !(hasName && isLong && isAfterPause && isProperNoun(word))
+    ) {
       lastRange.end = word.end
+    } else {
+      ranges.push({ start: word.start, end: word.end })
     }
-    hasName ||= isName
-  })
+    hasName ||= isStreetType(word) || isProperNoun(word)
+  }
   return ranges
 }

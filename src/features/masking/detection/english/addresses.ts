@@ -1,126 +1,121 @@
 import type { TextRange } from '../../matching/tokenize'
-import { UNIT_PREFIX_PATTERN } from '../../numberParts'
 import { anyOf } from '../../patternParts'
 import {
-  getTextAfter,
   getTextBefore,
+  isExpected,
   isInAnswer,
   type Detector,
   type Line,
 } from '../detector'
 import { ENGLISH_FILLER, isBackchannel, isWholeLine } from '../fillers'
-import { readAddressWords, splitAddress } from './addressWords'
+import { ADDRESS_LABEL } from '../questions'
+import {
+  isNumber,
+  isPlaceName,
+  isStreetType,
+  readAddressWords,
+  splitAddress,
+} from './addressWords'
 import {
   AMBIGUOUS_STREET_TYPES,
   DWELLING_WORDS,
   STREET_TYPES,
 } from './vocabulary'
-import { getWordKind } from './wordKinds'
 import { isProperCased, splitWords, type Word } from './words'
 
-const LABEL = anyOf(
-  "(?<!(?:to|will|can|mail|ll|we) )address(?:'s)?",
-  'post ?code|postal code|zip(?: code)?|(?:city|town|street)(?=:)'
-)
+const LABEL = anyOf(`${ADDRESS_LABEL}(?:'s)?`, '(?:city|town|street)(?=:)')
 const RESIDENCE =
-  '(?:li[vf]e[sd]?|living|stay(?:s|ing)?|moved|resides?) (?:at|on|to)'
-const PAUSE = `(?:[ ,:.?]{1,3}(?:is|it'?s|as|still|now|number|${ENGLISH_FILLER})){0,5}[ ,:.?]*$`
+  '(?:live[sd]?|living|stay(?:s|ing)?|moved|resides?) (?:at|on|to)'
+const PAUSE = `(?:[ ,:.?]{1,3}(?:is|it'?s|as|still|now|${ENGLISH_FILLER})){0,5}[ ,:.?]*$`
 const LABEL_PREFIX_PATTERN = new RegExp(`\\b${LABEL}${PAUSE}`, 'i')
 const RESIDENCE_PREFIX_PATTERN = new RegExp(`\\b${RESIDENCE}${PAUSE}`, 'i')
-/** Rules out most lines before they are split into words. */
-const HINT_PATTERN = new RegExp(
-  `\\b${anyOf(LABEL, RESIDENCE, ...STREET_TYPES, ...AMBIGUOUS_STREET_TYPES, ...DWELLING_WORDS)}\\b`,
+const CUE_PATTERN = new RegExp(`\\b${anyOf(LABEL, RESIDENCE)}\\b`, 'i')
+const STREET_TYPE_PATTERN = new RegExp(
+  `\\b${anyOf(...STREET_TYPES, ...AMBIGUOUS_STREET_TYPES)}\\b`,
   'i'
 )
+const ORDINAL_PATTERN = /\d(?:st|nd|rd|th)$/
 const MAX_STREET_WORD_COUNT = 8
 
-const isNumber = (word: Word): boolean => getWordKind(word.key) === 'number'
-
-function isPlaceName(word: Word): boolean {
-  return (
-    isProperCased(word) ||
-    ['givenName', 'surname', 'unlisted'].includes(getWordKind(word.key))
-  )
+function isHouseNumber(word: Word): boolean {
+  return isNumber(word) || DWELLING_WORDS.has(word.key)
 }
 
-function isStreetType({ key }: Word): boolean {
-  return STREET_TYPES.has(key) || AMBIGUOUS_STREET_TYPES.has(key)
+function isStreetName(nameWord: Word, typeWord: Word): boolean {
+  if (typeWord.gap !== ' ' || nameWord.key === 'the') return false
+  if (isNumber(nameWord) && !ORDINAL_PATTERN.test(nameWord.key)) return false
+  if (STREET_TYPES.has(typeWord.key)) return true
+  if (!AMBIGUOUS_STREET_TYPES.has(typeWord.key)) return false
+  return typeWord.casing === 'none'
+    ? typeWord.key.length > 2 && isPlaceName(nameWord) // Not `dr` or `ct`.
+    : typeWord.casing === 'title' && nameWord.casing === 'title'
 }
 
-/** Whether the words are an address even when nothing announced one. */
-function isStreetAddress(words: Word[]): boolean {
-  const [firstWord] = words
-  if (!firstWord) return false
-  const hasHouseNumber =
-    isNumber(firstWord) || DWELLING_WORDS.has(firstWord.key)
-  return words.slice(0, MAX_STREET_WORD_COUNT).some((word, index) => {
-    const nameWord = words[index - 1]
-    if (!nameWord || word.gap !== ' ' || !isStreetType(word)) return false
-    if (isNumber(nameWord) && !/\d(?:st|nd|rd|th)/.test(nameWord.key))
-      return false
-    const isCapitalised = word.casing === 'title' && nameWord.casing === 'title'
-    if (!hasHouseNumber)
-      return (
-        index === 1 &&
-        isCapitalised &&
-        isProperCased(nameWord) &&
-        STREET_TYPES.has(word.key)
-      )
+/** `12 Mill Lane` or `Acacia Avenue`: an address even when nothing announced one. */
+function isStreetAddress(firstWord: Word, laterWords: Word[]): boolean {
+  if (!isHouseNumber(firstWord)) {
+    const [typeWord] = laterWords
     return (
-      STREET_TYPES.has(word.key) ||
-      isCapitalised ||
-      (word.casing === 'none' && word.key.length > 2 && isPlaceName(nameWord))
+      typeWord?.casing === 'title' &&
+      typeWord.gap === ' ' &&
+      STREET_TYPES.has(typeWord.key) &&
+      isProperCased(firstWord)
     )
-  })
+  }
+  return laterWords
+    .slice(0, MAX_STREET_WORD_COUNT)
+    .some((word, index) =>
+      isStreetName(laterWords[index - 1] ?? firstWord, word)
+    )
 }
 
-function isAddress(words: Word[], range: TextRange, line: Line): boolean {
-  if (isStreetAddress(words)) return true
+/** Whether a label, a question or `I live at` makes looser wording an address. */
+function isAnnouncedAddress(
+  firstWord: Word,
+  words: Word[],
+  line: Line
+): boolean {
+  const range = { start: firstWord.start, end: (words.at(-1) ?? firstWord).end }
   const textBefore = getTextBefore(line, range)
   const hasNumber = words.some(isNumber)
   const hasPlace = words.some(isPlaceName)
   const hasStreet =
     (words.length > 1 && words.some(isStreetType)) ||
-    (hasNumber && DWELLING_WORDS.has(words[0]?.key ?? ''))
-  if (LABEL_PREFIX_PATTERN.test(textBefore))
+    (hasNumber && DWELLING_WORDS.has(firstWord.key))
+  if (LABEL_PREFIX_PATTERN.test(textBefore)) {
     return hasNumber || hasPlace || hasStreet
-  if (RESIDENCE_PREFIX_PATTERN.test(textBefore))
+  }
+  if (RESIDENCE_PREFIX_PATTERN.test(textBefore)) {
     return hasStreet || (hasNumber && hasPlace)
+  }
 
   const isAnswer = isInAnswer(line, 'address', range.start)
   if (!isAnswer && !line.continuedTypes.includes('address')) return false
-  if (hasStreet && (hasNumber || hasPlace || isBackchannel(textBefore)))
-    return true
-  // While a name is still expected, a bare proper noun is the name.
-  if (line.answerOffsets.name !== undefined && !isNumber(words[0]!))
-    return false
-  return (
-    hasPlace && (isWholeLine(line, range) || (isAnswer && isNumber(words[0]!)))
-  )
+  if (hasStreet) return hasNumber || hasPlace || isBackchannel(textBefore)
+  if (!hasPlace) return false
+  if (isNumber(firstWord)) return isAnswer || isWholeLine(line, range)
+  // While a name is still expected, a bare proper noun is that name.
+  return line.answerOffsets.name === undefined && isWholeLine(line, range)
 }
 
 function findAddresses(line: Line): TextRange[] {
-  const isExpected =
-    line.answerOffsets.address !== undefined ||
-    line.continuedTypes.includes('address')
-  if (!isExpected && !HINT_PATTERN.test(line.text)) return []
+  const isAnnounced = isExpected(line, 'address') || CUE_PATTERN.test(line.text)
+  if (!isAnnounced && !STREET_TYPE_PATTERN.test(line.text)) return []
 
   const words = splitWords(line.text)
   const ranges: TextRange[] = []
-  let index = 0
-  while (index < words.length) {
-    const addressWords = readAddressWords(words, index, (word) =>
-      UNIT_PREFIX_PATTERN.test(getTextAfter(line, word))
-    )
-    const start = addressWords[0]?.start ?? 0
-    const end = addressWords.at(-1)?.end ?? 0
-    if (start < end && isAddress(addressWords, { start, end }, line)) {
+  words.forEach((word, index) => {
+    if (word.start < (ranges.at(-1)?.end ?? 0)) return
+    if (!isAnnounced && !isHouseNumber(word) && !isProperCased(word)) return
+    const addressWords = readAddressWords(words, index, line)
+    if (addressWords.length === 0) return
+    if (
+      isStreetAddress(word, addressWords.slice(1)) ||
+      (isAnnounced && isAnnouncedAddress(word, addressWords, line))
+    ) {
       ranges.push(...splitAddress(addressWords))
-      while ((words[index]?.start ?? end) < end) index += 1
-    } else {
-      index += 1
     }
-  }
+  })
   return ranges
 }
 

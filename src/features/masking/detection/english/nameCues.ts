@@ -1,6 +1,6 @@
-import { anyOf, anyTerm, splitTerms } from '../../patternParts'
-import { FILLER_WORDS } from './vocabulary'
-import type { Word } from './words'
+import { splitTerms } from '../../patternParts'
+import { FILLER_WORDS, NAME_PARTICLES } from './vocabulary'
+import { isInitial, type Word } from './words'
 
 export type NameCue =
   /** Says outright that a name follows: `my name is`, `Mrs`. */
@@ -8,7 +8,7 @@ export type NameCue =
   /** A title that is an ordinary word too: `doctor`, `miss`. */
   | 'title'
   | 'greeting'
-  /** A relative, a role or the speaker: `my son`, `I'm`. */
+  /** A relative, a role, the speaker or the listener: `my son`, `I'm`. */
   | 'person'
   /** Often precedes a name, and as often anything else: `it's`, `spoke to`. */
   | 'mention'
@@ -27,13 +27,15 @@ const PHRASES: Record<NameCue, string> = {
     cousin niece nephew grandson granddaughter grandma grandad grandpa baby boy
     girl friend neighbour neighbor flatmate roommate colleague boss carer
     caregiver assistant receptionist midwife therapist physio pharmacist gp
-    patient patient_is pt kin attn cc`,
+    patient patient_is pt kin attn cc you_again you_today you_doing
+    doing_today feeling_today`,
   mention: `this_is it's it_is that's is_that is_this are_you called with ask
     tell told see saw call speak_to spoke_to talk_to talked_to speaking_to
     for by and re so okay ok alright right well now morning`,
   thing: `the a an in at from near of go_to goes_to went_to going_to been_to
     trip_to moved_to flew_to travelled_to traveled_to take takes taking took
-    start started prescribe prescribed continue on saint st drug_name
+    start started prescribe prescribed continue on saint north south
+    east west central drug_name
     drug_name_is brand_name brand_name_is generic_name generic_name_is
     medication_name test_name trade_name its_name_is dog cat dog_name_is
     cat_name_is`,
@@ -46,19 +48,24 @@ const CUES_BY_PHRASE = new Map(
   )
 )
 const MAX_PHRASE_LENGTH = 3
-const MAX_FILLER_COUNT = 4
+const MAX_SKIPPED_COUNT = 4
 
 const ABBREVIATED_TITLES = new Set(splitTerms('mr mrs ms mx dr prof st'))
 const DETERMINERS = new Set(splitTerms('the a an my your his her our their to'))
 const PAUSE_PATTERN = /^[ ,:("-]*$/
 const FULL_STOP_PATTERN = /^ ?\. ?$/
 
-/** Returns the index of the nearest word before `index` that is not a filler. */
+/** Returns the index of the nearest word before `index`, fillers, initials and particles aside. */
 function findPreviousIndex(words: Word[], index: number): number {
+  const isSkipped = (word: Word | undefined): boolean =>
+    word !== undefined &&
+    (FILLER_WORDS.has(word.key) ||
+      NAME_PARTICLES.has(word.key) ||
+      isInitial(word))
   let previousIndex = index - 1
   while (
-    index - previousIndex <= MAX_FILLER_COUNT &&
-    FILLER_WORDS.has(words[previousIndex]?.key ?? '')
+    index - previousIndex <= MAX_SKIPPED_COUNT &&
+    isSkipped(words[previousIndex])
   ) {
     previousIndex -= 1
   }
@@ -110,24 +117,3 @@ export function findNameCue(words: Word[], index: number): NameCue | null {
   const cue = isAdjacent ? findPhraseCue(words, cueIndex) : null
   return cue && refineCue(cue, cueWord, words, cueIndex)
 }
-
-const AGE =
-  '(?:\\d{1,3}|[a-z]+(?:[ -][a-z]+)?)[ -]{0,2}(?:years?|months?|y/?o)\\b'
-/** Matches text that is said only after a person's name. */
-export const PERSON_SUFFIX_PATTERN = new RegExp(
-  `^ ?,? ?${anyOf(
-    `(?:is|who is) an? (?:very )?(?:pleasant )?${AGE}`, // is a 50-year-old
-    `\\(?${anyTerm(`date_of_birth dob born speaking spel(?:led|t)
-      (?:i'm_)?one_of_the_(?:doctors|nurses|gps) md rn`)}\\b`
-  )}`,
-  'i'
-)
-
-/** Matches text that addresses the person just named: `, how are you`. */
-export const ADDRESSEE_SUFFIX_PATTERN = new RegExp(
-  `^ ?,? ${anyOf(
-    '(?:how|what) (?:are|can|have|brings) (?:you|i)',
-    '(?:nice|good|lovely) to (?:see|meet)|(?:take|have) a seat|come (?:on )?in'
-  )}\\b`,
-  'i'
-)

@@ -50,16 +50,20 @@ export const EPONYMS = createTermSet(`addison alzheimer asperger barrett bell
   crohn cushing gilbert graves hashimoto hodgkin huntington meniere paget
   parkinson raynaud tourette wilson`)
 
+/** Drug brands that are also given names. */
+export const BRAND_NAMES = createTermSet(`allegra alesse camila errin
+  gianvi kariva levora lyrica mirena portia skyla soma sonata yasmin yaz`)
+
 /** Follows an eponym, a brand or a place: `Barrett's oesophagus`, `Allegra 180`. */
 export const NON_NAME_HEADS = createTermSet(`disease syndrome sign test palsy
   cyst fracture score scale criteria reflex manoeuvre maneuver procedure surgery
   oesophagus esophagus catheter tendon lymphoma neuroma node nodes position
   classification monitor horse wort tablet tablets pill cream inhaler mg
-  positive negative hospital clinic infirmary pharmacy university street road`)
+  positive negative pos neg hospital clinic infirmary pharmacy university street road`)
 
 /** Starts a surname: `de la Fuente`, `van der Berg`. */
 export const NAME_PARTICLES = createTermSet(
-  'de la le del della di da dos du van von der den al el bin ibn mac mc st o'
+  'de la le del della di da dos du van von der den al el bin ibn mac mc'
 )
 
 /** Names that are far more often a verb or a month. */

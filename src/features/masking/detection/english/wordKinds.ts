@@ -20,12 +20,11 @@ export type WordKind =
 
 const NUMBER_PATTERN = new RegExp(`\\d|^${NUMBER_WORD}(?:-|$)`)
 const CONTRACTION_PATTERN = /'(?:s|t|m|d|re|ve|ll)$/
-/** Longer-established names that SCOWL also lists as rare words: john, roger. */
 const NAME_PREFIX_PATTERN = /^(?:o'|d'|mc)/
 
 function isExcluded(key: string): boolean {
   return (
-    key.length < 2 ||
+    (key.length === 1 && !NUMBER_PATTERN.test(key)) ||
     FUNCTION_WORDS.has(key) ||
     FILLER_WORDS.has(key) ||
     NON_NAME_WORDS.has(key) ||
@@ -63,4 +62,9 @@ export function getWordKind(key: string): WordKind {
   const isWordKind = (kind: WordKind): boolean =>
     kind === 'word' || kind === 'excluded' || kind === 'number'
   return [firstKind, ...otherKinds].some(isWordKind) ? 'word' : firstKind
+}
+
+export function isOrdinaryWord(key: string): boolean {
+  const kind = getWordKind(key)
+  return kind === 'word' || kind === 'homograph'
 }

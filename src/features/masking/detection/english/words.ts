@@ -58,3 +58,7 @@ export function startsSentence(word: Word): boolean {
 export function isProperCased(word: Word): boolean {
   return word.casing === 'title' && !startsSentence(word)
 }
+
+export function isInitial(word: Word): boolean {
+  return word.key.length === 1 && word.casing === 'upper' && word.key !== 'i'
+}

@@ -1,7 +1,7 @@
 import { KANJI_NUMERAL } from '../../numberParts'
 import { anyOf, anyTerm } from '../../patternParts'
 import { NUMERIC_DATE, type DateGrammar } from '../birthDates'
-import { JAPANESE_FILLER } from '../fillers'
+import { JAPANESE_PAUSE } from '../fillers'
 
 const KANA_NUMERAL = anyTerm(`いち に さん よん よ しち し ご ろく なな はち
   きゅう く じゅう ひゃく せん`)
@@ -9,11 +9,11 @@ const NUMBER = anyOf(`\\d{1,4}|${KANJI_NUMERAL}{1,7}`)
 const KANA_NUMBER = `${KANA_NUMERAL}{1,7}`
 const OLD_ERA = '(?:明治|大正|昭和|たいしょう|しょうわ)'
 const ERA = anyOf(OLD_ERA, '平成|令和|西暦|へいせい|れいわ')
-const PAUSE = `[の、 ]{0,2}(?:${JAPANESE_FILLER}[、 ]{0,2}){0,3}`
+const PAUSE = `の?${JAPANESE_PAUSE}`
 
 const YEAR = anyOf(
-  `(?:${ERA}${PAUSE}|[TSHR])?(?:${NUMBER}|元) ?年(?![前間後生])`, // 昭和32年
-  `${ERA}(?:${KANA_NUMBER}|がん)(?:ねん|年)` // しょうわさんじゅうねん
+  `(?:${ERA}${PAUSE}|[TSHR])?(?:${NUMBER}|元) ?年(?![前間後]|生(?!ま))`, // 昭和32年
+  `${ERA}?(?:${KANA_NUMBER}|がん)ねん` // しょうわさんじゅうねん
 )
 const MONTH = `(?:${NUMBER} ?月|${KANA_NUMBER}がつ)`
 const DAY = anyOf(
@@ -29,7 +29,8 @@ const EVENT_SUFFIX_PATTERN =
 const EVENT_PREFIX_PATTERN =
   /(?:次回|前回|予約|手術|発症|入院|退院|予定|[診査付行]日)[はがの: ]*$/
 /** A date that is stated on its own ends its clause. */
-const CLAUSE_END_PATTERN = /^ ?(?:$|[。、,()]|で|になり)/
+const CLAUSE_END_PATTERN =
+  /^ ?(?:$|[。()]|[、,](?![一-鿿])|、.{1,3}歳|で|になり)/
 
 export const JAPANESE_DATE_GRAMMAR: DateGrammar = {
   candidatePattern: new RegExp(

@@ -1,25 +1,16 @@
-import { splitTerms } from '../../patternParts'
 import { hasJapaneseTag, toHiragana } from '../../wordLists/japaneseWords'
-import { NOT_A_NAME, type NameForm } from './kanjiNameForms'
+import { FORM_SCORES, type NameForm } from './nameForm'
+import { EPONYMS, NON_NAME_READINGS } from './vocabulary'
 
 const MIN_PART_LENGTH = 2
-const MIN_UNCUED_KATAKANA_LENGTH = 3
+const MIN_LIKELY_KATAKANA_LENGTH = 3
+/** Enough with a title such as 教授, but not after 母の, where it is as often a drug. */
+const UNLISTED_KATAKANA_SCORE = 0.75
+const FULL_READING_SCORE = 1.25
 
-/** Kinship terms and set phrases that end in an honorific or follow a cue. */
-const NON_NAMES = new Set(
-  splitTerms(`みな みんな たく あか おく かあ とう じい ばあ にい ねえ おじ おば
-    おかあ おとう おじい おばあ おにい おねえ おこ むすこ むすめ まご だんな よめ
-    おつかれ ごくろう おかげ おたがい はい ええ いえ いいえ そう うん えと あの まだ ない
-    なし あり いい こと もの ほう とき ため まま それ これ どこ だれ なん なに わん ねこ
-    せき たん ねつ かぜ けが うち いま また もう さま さん ちゃん くん です けあまね`)
-)
-
-function findReadingSplit(reading: string): number | undefined {
-  for (
-    let length = reading.length - MIN_PART_LENGTH;
-    length >= MIN_PART_LENGTH;
-    length--
-  ) {
+function findSurnameLength(reading: string): number | undefined {
+  const maxLength = reading.length - MIN_PART_LENGTH
+  for (let length = maxLength; length >= MIN_PART_LENGTH; length--) {
     if (
       hasJapaneseTag(reading.slice(0, length), 'surnameReading') &&
       hasJapaneseTag(reading.slice(length), 'givenNameReading')
@@ -33,44 +24,44 @@ function findReadingSplit(reading: string): number | undefined {
 /** Scores a Japanese name that is written by its reading: たかはしゆうた, サトウ. */
 export function getReadingForm(text: string): NameForm {
   const reading = toHiragana(text)
-  if (text.length < MIN_PART_LENGTH || NON_NAMES.has(reading)) return NOT_A_NAME
+  if (text.length < MIN_PART_LENGTH || NON_NAME_READINGS.has(reading)) {
+    return { score: FORM_SCORES.impossible }
+  }
   const isWord = hasJapaneseTag(text, 'word')
   if (
     hasJapaneseTag(reading, 'givenNameReading') ||
     hasJapaneseTag(reading, 'surnameReading')
   ) {
-    return { score: isWord ? 0.5 : 1 }
+    return { score: isWord ? FORM_SCORES.unlikely : FORM_SCORES.ambiguous }
   }
-  const surnameLength = isWord ? undefined : findReadingSplit(reading)
-  return surnameLength ? { score: 1.25, surnameLength } : NOT_A_NAME
+  const surnameLength = isWord ? undefined : findSurnameLength(reading)
+  return surnameLength
+    ? { score: FULL_READING_SCORE, surnameLength }
+    : { score: FORM_SCORES.impossible }
 }
 
-function scoreKatakanaPart(text: string): number {
-  if (NON_NAMES.has(toHiragana(text))) return -Infinity
-  const isListed = (['surname', 'givenName', 'fullName'] as const).some((tag) =>
-    hasJapaneseTag(text, tag)
-  )
+function scoreForeignPart(text: string): number {
+  if (EPONYMS.has(text)) return FORM_SCORES.unknown
   const isWord = hasJapaneseTag(text, 'word')
-  if (!isListed) return isWord ? -Infinity : 0
-  const isLikely = hasJapaneseTag(text, 'likelyName') && !isWord
-  return isLikely && text.length >= MIN_UNCUED_KATAKANA_LENGTH
-    ? 3
-    : isWord
-      ? 0.5
-      : 2
+  const isListed =
+    hasJapaneseTag(text, 'surname') ||
+    hasJapaneseTag(text, 'givenName') ||
+    hasJapaneseTag(text, 'otherName')
+  if (!isListed)
+    return isWord ? FORM_SCORES.impossible : UNLISTED_KATAKANA_SCORE
+  if (isWord) return FORM_SCORES.unlikely
+  return hasJapaneseTag(text, 'likelyName') &&
+    text.length >= MIN_LIKELY_KATAKANA_LENGTH
+    ? FORM_SCORES.likely
+    : FORM_SCORES.typical
 }
 
-/** Scores a foreign name, whose parts are joined by a middle dot: グエン・ティ・ホア. */
+/** Scores a reading, or a foreign name whose parts a middle dot joins: グエン・ティ・ホア. */
 export function getKatakanaNameForm(text: string): NameForm {
-  const partScores = text.split(/[・=]/).map(scoreKatakanaPart)
-  const [firstScore = -Infinity] = partScores
-  if (partScores.length === 1) {
-    const readingForm = getReadingForm(text)
-    return readingForm.score > firstScore ? readingForm : { score: firstScore }
-  }
-  const score = partScores.reduce(
-    (sum, partScore) => sum + Math.max(partScore, -1),
-    1
-  )
-  return { score }
+  const partScores = text.split(/[・=]/).map(scoreForeignPart)
+  const bestScore = Math.max(...partScores)
+  // One listed part makes a name of the rest. A list of drugs has none.
+  if (partScores.length > 1) return { score: 2 * bestScore }
+  const readingForm = getReadingForm(text)
+  return readingForm.score > bestScore ? readingForm : { score: bestScore }
 }

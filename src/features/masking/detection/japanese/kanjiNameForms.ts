@@ -1,76 +1,128 @@
-import { hasJapaneseTag, type JapaneseTag } from '../../wordLists/japaneseWords'
+import { KANJI_NUMERAL } from '../../numberParts'
+import { splitTerms } from '../../patternParts'
+import { hasJapaneseTag } from '../../wordLists/japaneseWords'
+import { NON_PERSON_PATTERN } from './nameContext'
+import { FORM_SCORES, type NameForm } from './nameForm'
+import { NON_NAME_WORDS } from './vocabulary'
 
-/** How much a string looks like a name by itself. */
-export interface NameForm {
-  score: number
-  /** The length of the surname in a full name. */
-  surnameLength?: number
+type NamePart = 'surname' | 'givenName'
+
+const MAX_SURNAME_LENGTH = 4
+const MAX_UNLISTED_LENGTH = 3
+/** By the length of a full name: two characters are more often an unlisted word. */
+const LENGTH_BONUSES: Record<number, number> = { 2: -0.5, 3: 0.25 }
+const LONG_NAME_BONUS = 0.75
+const SPLIT_WORD_PENALTY = 1
+
+const NUMERAL_PATTERN = new RegExp(`^${KANJI_NUMERAL}+$`)
+const OCCUPATION_ENDING_PATTERN = /[士師者員医長屋]$/
+const CALENDAR_PATTERN = /^(?:[年月日]$|明治|大正|昭和|平成|令和)/
+
+/** Pairs of a traditional form, which family registers keep, and its modern form. */
+const MODERN_FORMS = new Map(
+  splitTerms(`澤沢 邊辺 邉辺 齋斎 齊斉 髙高 﨑崎 嶋島 濱浜 廣広 眞真 惠恵 櫻桜 瀧滝 德徳
+    實実 藏蔵 國国 冨富 榮栄 壽寿 條条 與与 龍竜`).map((pair) => [
+    pair.charAt(0),
+    pair.charAt(1),
+  ])
+)
+
+function modernize(text: string): string {
+  return text
+    .split('')
+    .map((character) => MODERN_FORMS.get(character) ?? character)
+    .join('')
 }
 
-export const NOT_A_NAME: NameForm = { score: -Infinity }
-
-const MAX_PART_LENGTH = 4
-const MAX_GUESSED_LENGTH = 3
-
-function getCharacterShare(text: string, tag: JapaneseTag): number {
-  const characters = [...text]
-  const typicalCharacters = characters.filter((character) =>
-    hasJapaneseTag(character, tag)
-  )
-  return typicalCharacters.length / characters.length
-}
-
-/** From 3 for a listed, unambiguous name down to 0 for a guess. */
-export function scoreNamePart(
-  text: string,
-  part: 'surname' | 'givenName'
-): number {
-  const isWord = hasJapaneseTag(text, 'word')
-  const characterShare = getCharacterShare(text, `${part}Character`)
-  if (hasJapaneseTag(text, part)) {
-    const isLikely = hasJapaneseTag(text, 'likelyName')
-    if (text.length === 1) return isLikely ? 1.5 : 0.5 + characterShare / 2
-    if (isLikely) return 3
-    return isWord ? 0.5 + characterShare / 2 : 2.5
+/** The share of characters that are typical of `part`. A kanji that is in no word counts half. */
+function getTypicalShare(text: string, part: NamePart): number {
+  let typicalCount = 0
+  for (const character of text.split('')) {
+    if (hasJapaneseTag(character, `${part}Character`)) typicalCount += 1
+    else if (!hasJapaneseTag(character, 'word')) typicalCount += 0.5
   }
-  if (text.length > MAX_GUESSED_LENGTH) return -Infinity
-  if (text.length === 1)
-    return characterShare > 0 ? 0 : isWord ? -Infinity : -0.5
-  if (isWord)
-    return part === 'givenName' && characterShare === 1 ? -0.5 : -Infinity
-  if (
-    text.length === 3 &&
-    (hasJapaneseTag(text.slice(0, 2), 'word') ||
-      hasJapaneseTag(text.slice(1), 'word')) &&
-    characterShare < 1
-  )
-    return -Infinity
-  return 2 * characterShare - 0.5
+  return typicalCount / text.length
 }
 
+function scoreListedPart(text: string, part: NamePart): number {
+  const isLikely = hasJapaneseTag(text, 'likelyName')
+  if (text.length === 1) {
+    if (isLikely) return FORM_SCORES.typical
+    return getTypicalShare(text, part) === 1
+      ? FORM_SCORES.ambiguous
+      : FORM_SCORES.unlikely
+  }
+  if (!hasJapaneseTag(text, 'word')) {
+    return isLikely ? FORM_SCORES.likely : FORM_SCORES.listed
+  }
+  if (isLikely)
+    return part === 'surname' ? FORM_SCORES.likely : FORM_SCORES.typical
+  return part === 'surname' && getTypicalShare(text, part) === 1
+    ? FORM_SCORES.ambiguous
+    : FORM_SCORES.unlikely
+}
+
+function scoreUnlistedPart(text: string, part: NamePart): number {
+  if (text.length > MAX_UNLISTED_LENGTH) return FORM_SCORES.impossible
+  if (NON_PERSON_PATTERN.test(text.slice(-1))) return FORM_SCORES.impossible
+  if (OCCUPATION_ENDING_PATTERN.test(text)) return FORM_SCORES.impossible
+  const share = getTypicalShare(text, part)
+  if (text.length === 1) {
+    return share > 0 ? FORM_SCORES.unknown : FORM_SCORES.impossible
+  }
+  const holdsWord =
+    hasJapaneseTag(text.slice(0, 2), 'word') ||
+    hasJapaneseTag(text.slice(-2), 'word')
+  if (holdsWord)
+    return share === 1 ? FORM_SCORES.unknown : FORM_SCORES.impossible
+  if (share === 1) return FORM_SCORES.typical
+  return share >= 0.5 ? FORM_SCORES.unlikely : -FORM_SCORES.unlikely
+}
+
+export function scoreNamePart(text: string, part: NamePart): number {
+  if (NON_NAME_WORDS.has(text) || NUMERAL_PATTERN.test(text))
+    return FORM_SCORES.unknown
+  if (CALENDAR_PATTERN.test(text)) return FORM_SCORES.impossible
+  const listedText = hasJapaneseTag(text, part) ? text : modernize(text)
+  return hasJapaneseTag(listedText, part)
+    ? scoreListedPart(listedText, part)
+    : scoreUnlistedPart(listedText, part)
+}
+
+function isListedTerm(text: string): boolean {
+  return hasJapaneseTag(text, 'word') || hasJapaneseTag(text, 'properNoun')
+}
+
+function scoreFullName(text: string, surnameLength: number): number {
+  // 平成元年 splits into listed names only by cutting through 平成 or 元年.
+  const straddlingText = text.slice(surnameLength - 1, surnameLength + 1)
+  const splitsWord =
+    hasJapaneseTag(straddlingText, 'word') ||
+    (surnameLength === 1 && isListedTerm(straddlingText))
+  return (
+    scoreNamePart(text.slice(0, surnameLength), 'surname') +
+    scoreNamePart(text.slice(surnameLength), 'givenName') +
+    (LENGTH_BONUSES[text.length] ?? LONG_NAME_BONUS) -
+    (splitsWord ? SPLIT_WORD_PENALTY : 0)
+  )
+}
+
+/** Returns the likeliest reading of `text`: a surname, a given name or both. */
 export function getKanjiNameForm(text: string): NameForm {
-  if (hasJapaneseTag(text, 'fullName') && text.length > 2) return { score: 4 }
   let bestForm: NameForm = {
     score: Math.max(
       scoreNamePart(text, 'surname'),
-      scoreNamePart(text, 'givenName')
+      scoreNamePart(text, 'givenName'),
+      text.length > 2 && hasJapaneseTag(text, 'otherName')
+        ? FORM_SCORES.likely
+        : FORM_SCORES.impossible
     ),
   }
-  const isListed = (
-    ['word', 'properNoun', 'surname', 'givenName'] as const
-  ).some((tag) => hasJapaneseTag(text, tag))
-  if (isListed) return bestForm
+  if (isListedTerm(text) || hasJapaneseTag(text, 'surname')) return bestForm
 
-  const maxSurnameLength = Math.min(text.length - 1, MAX_PART_LENGTH)
-  for (
-    let surnameLength = 1;
-    surnameLength <= maxSurnameLength;
-    surnameLength++
-  ) {
-    const score =
-      scoreNamePart(text.slice(0, surnameLength), 'surname') +
-      scoreNamePart(text.slice(surnameLength), 'givenName') +
-      (text.length > 2 ? 0.5 : 0)
+  const maxLength = Math.min(text.length - 1, MAX_SURNAME_LENGTH)
+  for (let surnameLength = 1; surnameLength <= maxLength; surnameLength++) {
+    const score = scoreFullName(text, surnameLength)
     if (score > bestForm.score) bestForm = { score, surnameLength }
   }
   return bestForm

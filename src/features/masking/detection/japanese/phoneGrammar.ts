@@ -1,5 +1,5 @@
 import { anyOf, splitTerms } from '../../patternParts'
-import { JAPANESE_FILLER } from '../fillers'
+import { JAPANESE_PAUSE } from '../fillers'
 import type { PhoneGrammar } from '../phoneNumbers'
 
 /** The ways to say each digit from 0 to 9, longest first. */
@@ -10,7 +10,7 @@ const DIGIT_NAME_PATTERNS = DIGIT_NAMES.map((names) => new RegExp(names, 'g'))
 
 /** に and ご after a written digit are a particle and a prefix. */
 const DIGIT = `(?!(?<=[\\d〇一二三四五六七八九][、 ]?)[にご])${anyOf('[\\d十百千]', ...DIGIT_NAMES)}`
-const SEPARATOR = `[の、ー・ ()-]{0,2}(?:${JAPANESE_FILLER}[、 ]{0,2}){0,3}`
+const SEPARATOR = `[のー・()-]?${JAPANESE_PAUSE}`
 const MAX_DIGIT_COUNT = 24
 
 export const JAPANESE_DIGITS = `${DIGIT}(?:${SEPARATOR}${DIGIT}){1,${MAX_DIGIT_COUNT}}`

@@ -1,0 +1,29 @@
+import { hasEnglishTag } from '../../wordLists/englishWords'
+import type { NameCue } from './nameCues'
+import { getWordKind, type WordKind } from './wordKinds'
+import type { Word } from './words'
+
+/** A possible name: its first word, and what surrounds it. */
+export interface NameCandidate {
+  word: Word
+  kind: WordKind
+  cue: NameCue | null
+  /** Whether it stands where the reply to a request for a name would. */
+  isAnswer: boolean
+  /** The other parts of the name, if it is one. */
+  laterWords: Word[]
+  /** The word and the text after the last part. */
+  nextWord: Word | undefined
+  textAfter: string
+}
+
+export function hasDirectCue({ cue }: NameCandidate): boolean {
+  return cue === 'greeting' || cue === 'person'
+}
+
+export function hasSurname({ laterWords }: NameCandidate): boolean {
+  return laterWords.some(
+    ({ key }) =>
+      getWordKind(key) === 'surname' || hasEnglishTag(key, 'frequentSurname')
+  )
+}

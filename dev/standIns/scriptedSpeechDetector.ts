@@ -1,8 +1,5 @@
-import { concatenateSamples } from '@/features/speakers/audioClip'
-import {
-  FRAME_SAMPLE_COUNT,
-  measureFrameLevels,
-} from '@/features/speakers/frameLevels'
+import { concatenateSamples, splitSamples } from '@/features/speakers/audioClip'
+import { FRAME_SAMPLE_COUNT } from '@/features/speakers/frameLevels'
 import type {
   SampleRange,
   VoiceActivityDetector,
@@ -10,18 +7,33 @@ import type {
 } from '@/services/speech'
 import { convertMsToSamples } from '@/types/audio'
 
-const MIN_SPEECH_LEVEL_DB = -45
+/** -45 dBFS. */
+const MIN_SPEECH_POWER = 10 ** -4.5
 
-/** Takes any loud audio for speech. Like the phone library, it has no flush. */
+/** A tone changes little between samples; noise of the same level changes a lot. */
+function isLoudTone(frame: Float32Array): boolean {
+  let energy = 0
+  let differenceEnergy = 0
+  frame.forEach((sample, index) => {
+    energy += sample ** 2
+    differenceEnergy += (sample - (frame[index - 1] ?? sample)) ** 2
+  })
+  return energy / frame.length > MIN_SPEECH_POWER && differenceEnergy < energy
+}
+
+/** Takes any loud tone for speech. Like the phone library, it has no flush. */
 export function createScriptedSpeechDetector(): VoiceActivityDetector {
   let loadedOptions: VoiceActivityOptions | null = null
   let remainder: Float32Array = new Float32Array()
   let position = 0
   let openRange: SampleRange | null = null
 
-  function acceptFrame(levelDb: number, minSilenceSec: number): SampleRange[] {
+  function acceptFrame(
+    isSpeech: boolean,
+    minSilenceSec: number
+  ): SampleRange[] {
     position += FRAME_SAMPLE_COUNT
-    if (levelDb > MIN_SPEECH_LEVEL_DB) {
+    if (isSpeech) {
       const startSample =
         openRange?.startSample ?? position - FRAME_SAMPLE_COUNT
       openRange = { startSample, endSample: position }
@@ -43,9 +55,10 @@ export function createScriptedSpeechDetector(): VoiceActivityDetector {
       const pending = concatenateSamples([remainder, samples])
       const frameEnd = pending.length - (pending.length % FRAME_SAMPLE_COUNT)
       remainder = pending.slice(frameEnd)
-      const completedRanges = measureFrameLevels(
-        pending.subarray(0, frameEnd)
-      ).flatMap((levelDb) => acceptFrame(levelDb, minSilenceSec))
+      const completedRanges = splitSamples(
+        pending.subarray(0, frameEnd),
+        FRAME_SAMPLE_COUNT
+      ).flatMap((frame) => acceptFrame(isLoudTone(frame), minSilenceSec))
       return { isSpeechInProgress: openRange !== null, completedRanges }
     },
     async reset() {

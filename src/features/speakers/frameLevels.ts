@@ -6,12 +6,16 @@ export const FRAME_SAMPLE_COUNT = convertMsToSamples(FRAME_MS)
 
 /** The power of digital silence, -100 dBFS, which keeps the logarithm finite. */
 const MIN_POWER = 1e-10
+/** A one-pole high-pass filter near 570 Hz, so that rumble does not hide pauses. */
+const RUMBLE_COEFFICIENT = 0.2
 
 function measureLevel(frame: Float32Array): number {
+  let rumble = frame[0] ?? 0
   let sumOfSquares = 0
   for (let index = 0; index < frame.length; index++) {
-    const sample = frame[index] ?? 0
-    sumOfSquares += sample * sample
+    const filteredSample = (frame[index] ?? 0) - rumble
+    rumble += RUMBLE_COEFFICIENT * filteredSample
+    sumOfSquares += filteredSample * filteredSample
   }
   return 10 * Math.log10(sumOfSquares / frame.length + MIN_POWER)
 }

@@ -2,12 +2,15 @@ import type { SpeakerEmbedder } from '@/services/speech'
 import type { ReadyModels } from '@/types/readyModels'
 import type { LabelIssue } from '@/types/segment'
 import type { VoiceProfile } from '@/types/voiceProfile'
+import type { SpeakerTurn } from './speakerClusters'
 import {
   createSpeakerTracker,
   type SpeakerRun,
   type SpeakerTracker,
 } from './speakerTracker'
 import type { Utterance } from './utteranceDetector'
+
+const UNKNOWN_TURN: SpeakerTurn = { getSpeaker: () => 'unknown' }
 
 /** Finds speaker runs when it can. It never rejects, so that transcription continues. */
 export interface SpeakerLabeller {
@@ -50,7 +53,7 @@ export async function startSpeakerLabeller(
         }
       }
       const { startSample, endSample } = utterance
-      return [{ startSample, endSample, getSpeaker: () => 'unknown' }]
+      return [{ startSample, endSample, turn: UNKNOWN_TURN }]
     },
     getLabelIssue: () =>
       typeof trackerOrIssue === 'string' ? trackerOrIssue : null,

@@ -1,15 +1,15 @@
-import type { SpeakerEmbedder } from '@/services/speech'
-import type { Speaker } from '@/types/segment'
-import type { SampleRange } from '@/services/speech'
+import type { SampleRange, SpeakerEmbedder } from '@/services/speech'
+import { embedSubsegments } from './embedSubsegments'
+import { groupBySpeaker } from './speakerChanges'
+import { createSpeakerClusters, type SpeakerTurn } from './speakerClusters'
 import type { Utterance } from './utteranceDetector'
-import { computeDotProduct, normalizeVector } from './vectors'
 
-/** Speech of one speaker. The runs of an utterance cover it without gaps. */
+/** The part of an utterance that one turn covers. Runs cover it without gaps. */
 export interface SpeakerRun extends SampleRange {
-  /** Returns the current label, which later speech can change. */
-  getSpeaker(): Speaker
+  turn: SpeakerTurn
 }
 
+/** Takes a visit's utterances in order, and finds who speaks when. */
 export interface SpeakerTracker {
   findRuns(utterance: Utterance): Promise<SpeakerRun[]>
 }
@@ -18,16 +18,34 @@ export function createSpeakerTracker(
   embedder: SpeakerEmbedder,
   voiceprint: Float32Array
 ): SpeakerTracker {
+  const clusters = createSpeakerClusters(voiceprint)
+  let lastTurn: SpeakerTurn | null = null
+
   return {
-    async findRuns({ samples, startSample, endSample }) {
-      const embedding = normalizeVector(
-        await embedder.computeEmbedding(samples)
-      )
-      const speaker =
-        computeDotProduct(embedding, voiceprint) >= 0.5
-          ? 'clinician'
-          : 'patient'
-      return [{ startSample, endSample, getSpeaker: () => speaker }]
+    async findRuns(utterance) {
+      const subsegments = await embedSubsegments(embedder, utterance)
+      const groups = groupBySpeaker(subsegments, clusters.getPools())
+      const groupRuns = groups.map(({ startSample, pool }, index) => ({
+        startSample,
+        endSample: groups[index + 1]?.startSample ?? utterance.endSample,
+        turn: clusters.addTurn(pool),
+      }))
+      clusters.refine()
+
+      if (!utterance.isContinuation) lastTurn = null
+      const runs: SpeakerRun[] = []
+      for (const run of groupRuns) {
+        if (!lastTurn || !clusters.joinTurns(lastTurn, run.turn)) {
+          lastTurn = run.turn
+        }
+        const lastRun = runs.at(-1)
+        if (lastRun?.turn === lastTurn) {
+          lastRun.endSample = run.endSample
+        } else {
+          runs.push({ ...run, turn: lastTurn })
+        }
+      }
+      return runs
     },
   }
 }

@@ -5,43 +5,43 @@ import type {
 } from '@/services/speech'
 import { convertMsToSamples } from '@/types/audio'
 import type { ModelFile } from '@/types/readyModels'
-import {
-  concatenateSamples,
-  getSampleCount,
-  sliceClip,
-  type AudioClip,
-} from './audioClip'
-import { findLongestPause } from './pauses'
+import { createAudioBacklog, type MeasuredClip } from './audioBacklog'
+import { getSampleCount } from './audioClip'
+import { FRAME_MS, FRAME_SAMPLE_COUNT, measureFrameLevels } from './frameLevels'
+import { createGainControl } from './gainControl'
+import { findQuietestFrame, smoothLevels } from './pauses'
 
+const VTH = 0.35
+const VSIL = 0.5
 export const VOICE_ACTIVITY_OPTIONS: VoiceActivityOptions = {
-  threshold: 0.35,
-  minSilenceSec: 0.5,
+  threshold: VTH,
+  minSilenceSec: VSIL,
   minSpeechSec: 0.1,
-  // Above this the detector only becomes stricter; `MAX_UTTERANCE` is the real limit.
+  // Beyond this the detector only becomes stricter; it does not have to end the range.
   maxSpeechSec: 45,
 }
 
-// Durations in samples.
+/** The detector decides once for each call, so every call gets this many samples. */
+export const BUFFER_SAMPLE_COUNT = convertMsToSamples(100)
 /** The detector's ranges clip soft onsets and endings, which the recogniser needs. */
-const PADDING = convertMsToSamples(300)
-/** Covers the padding and the detector's delay in reporting speech. */
-const SILENCE_HISTORY = convertMsToSamples(700)
+const PADDING_SAMPLE_COUNT = convertMsToSamples(300)
+/** Kept during silence: the padding, and the detector's delay in reporting speech. */
+const HISTORY_SAMPLE_COUNT = convertMsToSamples(600)
 /** Bounds the audio in memory, the delay of live text and the work left at Stop. */
-const MAX_UTTERANCE = convertMsToSamples(10_000)
-const MIN_CUT_UTTERANCE = convertMsToSamples(4000)
-const FLUSH_SILENCE = convertMsToSamples(100)
-const MAX_FLUSH_COUNT = 20
+const MAX_UTTERANCE_SAMPLE_COUNT = convertMsToSamples(10_000)
+const MIN_CUT_FRAME = 4000 / FRAME_MS
+/** A cut leaves at least this much, so that it never falls inside an unfinished pause. */
+const MIN_REMAINDER_FRAME_COUNT = 200 / FRAME_MS
+const FLUSH_BUFFER_COUNT = 10
 
 /** A stretch of speech with its padding. It can hold several speakers. */
-export interface Utterance extends AudioClip {
-  /** The part without the padding. */
-  speechRange: SampleRange
+export interface Utterance extends MeasuredClip {
   /** Whether a cut, rather than silence, separates it from the previous utterance. */
   isContinuation: boolean
 }
 
 export interface UtteranceDetector {
-  /** Takes at most about 100 ms, because the detector decides once for each call. */
+  /** Takes `BUFFER_SAMPLE_COUNT` samples, or fewer on the last call. */
   append(samples: Float32Array): Promise<Utterance[]>
   /** Returns the speech that is still in progress. */
   finish(): Promise<Utterance[]>
@@ -55,80 +55,64 @@ export async function startUtteranceDetector(
 ): Promise<UtteranceDetector> {
   await detector.load(model.path, VOICE_ACTIVITY_OPTIONS)
   await detector.reset()
-
-  let parts: Float32Array[] = []
-  const pending: SampleRange = { startSample: 0, endSample: 0 }
+  const backlog = createAudioBacklog()
+  const applyGain = createGainControl()
   let isSpeechInProgress = false
   let isContinuation = false
 
-  function getPendingClip(): AudioClip {
-    const samples = concatenateSamples(parts)
-    parts = [samples]
-    return { ...pending, samples }
+  function completeUtterance(range: SampleRange): Utterance[] {
+    const wasCut = isContinuation
+    isContinuation = false
+    // After a cut inside the closing silence, none of the range is left.
+    if (range.endSample <= backlog.getRange().startSample) return []
+    backlog.takeUntil(range.startSample - PADDING_SAMPLE_COUNT)
+    const clip = backlog.takeUntil(range.endSample + PADDING_SAMPLE_COUNT)
+    return clip.samples.length > 0 ? [{ ...clip, isContinuation: wasCut }] : []
   }
 
-  function discardBefore(startSample: number): void {
-    const clip = sliceClip(getPendingClip(), { ...pending, startSample })
-    parts = [clip.samples]
-    pending.startSample = clip.startSample
-  }
-
-  function takeUtterance(range: SampleRange, isCut: boolean): Utterance[] {
-    const pendingClip = getPendingClip()
-    const { samples, ...speechRange } = sliceClip(pendingClip, range)
-    const clip = sliceClip(pendingClip, {
-      startSample: speechRange.startSample - PADDING,
-      endSample: speechRange.endSample + (isCut ? 0 : PADDING),
+  function cutUtterance(): Utterance {
+    const levels = smoothLevels(backlog.getLevels())
+    const frame = findQuietestFrame(levels, {
+      startFrame: MIN_CUT_FRAME,
+      endFrame: levels.length - MIN_REMAINDER_FRAME_COUNT,
     })
-    const utterance = { ...clip, speechRange, isContinuation }
-    isContinuation = isCut
-    if (samples.length === 0) return []
-    discardBefore(clip.endSample)
-    return [utterance]
-  }
-
-  function cutUtterance(): Utterance[] {
-    const endSample = findLongestPause(
-      sliceClip(getPendingClip(), {
-        ...pending,
-        startSample: pending.startSample + MIN_CUT_UTTERANCE,
-      })
+    const clip = backlog.takeUntil(
+      backlog.getRange().startSample + frame * FRAME_SAMPLE_COUNT
     )
-    const startSample = pending.startSample + (isContinuation ? 0 : PADDING)
-    return takeUtterance({ startSample, endSample }, true)
+    const utterance = { ...clip, isContinuation }
+    isContinuation = true
+    return utterance
   }
 
   async function detectUtterances(samples: Float32Array): Promise<Utterance[]> {
     const activity = await detector.acceptSamples(samples)
     isSpeechInProgress = activity.isSpeechInProgress
-    return activity.completedRanges.flatMap((range) =>
-      takeUtterance(range, false)
-    )
+    return activity.completedRanges.flatMap(completeUtterance)
   }
 
   return {
     async append(samples) {
-      parts.push(samples.slice())
-      pending.endSample += samples.length
-      const utterances = await detectUtterances(samples)
+      const levels = measureFrameLevels(samples)
+      backlog.append(samples, levels)
+      const utterances = await detectUtterances(applyGain(samples, levels))
+      const range = backlog.getRange()
       if (!isSpeechInProgress) {
-        discardBefore(pending.endSample - SILENCE_HISTORY)
-      } else if (getSampleCount(pending) >= MAX_UTTERANCE) {
-        utterances.push(...cutUtterance())
+        backlog.takeUntil(range.endSample - HISTORY_SAMPLE_COUNT)
+      } else if (getSampleCount(range) >= MAX_UTTERANCE_SAMPLE_COUNT) {
+        utterances.push(cutUtterance())
       }
       return utterances
     },
     async finish() {
+      // The detector has no flush; silence ends the range that is in progress.
       const utterances: Utterance[] = []
-      const silence = new Float32Array(FLUSH_SILENCE)
-      for (let count = 0; count < MAX_FLUSH_COUNT; count++) {
+      const silence = new Float32Array(BUFFER_SAMPLE_COUNT)
+      for (let count = 0; count < FLUSH_BUFFER_COUNT; count++) {
         utterances.push(...(await detectUtterances(silence)))
-        if (!isSpeechInProgress) break
+        if (!isSpeechInProgress) return utterances
       }
-      if (isSpeechInProgress) utterances.push(...takeUtterance(pending, false))
-      discardBefore(pending.endSample)
-      return utterances
+      return [...utterances, ...completeUtterance(backlog.getRange())]
     },
-    getCompletedSample: () => pending.startSample,
+    getCompletedSample: () => backlog.getRange().startSample,
   }
 }

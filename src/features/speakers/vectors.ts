@@ -1,3 +1,5 @@
+// Index loops, because callbacks are several times slower without a JIT.
+
 export function computeDotProduct(
   first: Float32Array,
   second: Float32Array
@@ -9,11 +11,15 @@ export function computeDotProduct(
   return sum
 }
 
-/** Returns `vector` at unit length. Throws when it has no direction. */
-export function normalizeVector(vector: Float32Array): Float32Array {
-  const length = Math.sqrt(computeDotProduct(vector, vector))
-  if (length === 0 || !Number.isFinite(length)) {
-    throw new Error(`Cannot normalise a vector of length ${length}`)
+/** Returns `base + scale * addend`. */
+export function addScaledVector(
+  base: Float32Array,
+  addend: Float32Array,
+  scale: number
+): Float32Array {
+  const result = new Float32Array(base.length)
+  for (let index = 0; index < base.length; index++) {
+    result[index] = (base[index] ?? 0) + scale * (addend[index] ?? 0)
   }
-  return vector.map((value) => value / length)
+  return result
 }

@@ -11,11 +11,14 @@ import {
   type VoiceProfile,
 } from '@/types/voiceProfile'
 import { createId } from '@/utils/createId'
-import { computeVoiceprint } from './voiceprint'
+import { computeVoiceprint, type VoiceprintEngines } from './voiceprint'
 
 export interface VoiceprintState {
   voiceProfile: VoiceProfile | null
-  /** An earlier voiceprint is kept unless the result is `registered`. */
+  /**
+   * Uses the speech engines, so no transcription may run meanwhile. An earlier
+   * voiceprint is kept unless the result is `registered`.
+   */
   registerVoice(
     samples: Float32Array,
     readyModels: ReadyModels
@@ -25,7 +28,7 @@ export interface VoiceprintState {
 export type VoiceprintStore = StoreApi<VoiceprintState>
 
 interface VoiceprintStoreOptions {
-  services: Pick<Services, 'clock' | 'codec' | 'speakerEmbedder'>
+  services: Pick<Services, 'clock' | 'codec'> & VoiceprintEngines
   recordStore: RecordStore
 }
 
@@ -40,9 +43,10 @@ function decodeProfile(
 }
 
 export async function createVoiceprintStore({
-  services: { clock, codec, speakerEmbedder },
+  services,
   recordStore,
 }: VoiceprintStoreOptions): Promise<VoiceprintStore> {
+  const { clock, codec } = services
   const record = await recordStore.openRecord({
     type: 'voiceProfile',
     version: 1,
@@ -60,15 +64,14 @@ export async function createVoiceprintStore({
 
     return {
       voiceProfile: decodeProfile(record.initialValue, codec),
-      async registerVoice(samples, { speaker }) {
-        if (!speaker) {
+      async registerVoice(samples, { speaker, voiceActivity }) {
+        if (!speaker || !voiceActivity) {
           throw new AppError('speechModelMissing', 'No speaker model is ready')
         }
-        const embedding = await computeVoiceprint(
-          samples,
-          speakerEmbedder,
-          speaker
-        )
+        const embedding = await computeVoiceprint(samples, services, {
+          speaker,
+          voiceActivity,
+        })
         if (!embedding) return 'tooLittleSpeech'
         await saveProfile({
           id: createId(),

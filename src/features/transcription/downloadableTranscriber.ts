@@ -15,15 +15,15 @@ async function recognizeRuns(
 ): Promise<Phrase[]> {
   const phrases: Phrase[] = []
   for (const utterance of utterances) {
-    for (const [index, run] of utterance.runs.entries()) {
+    for (const run of utterance.runs) {
       const text = await recognizer.recognize(sliceClip(utterance, run).samples)
       if (!LETTER_OR_DIGIT.test(text)) continue
       phrases.push({
         startMs: convertSamplesToMs(run.startSample),
         endMs: convertSamplesToMs(run.endSample),
         text: text.trim(),
-        run,
-        isContinuation: index > 0 || utterance.isContinuation,
+        turn: run.turn,
+        isContinuation: utterance.isContinuation,
       })
     }
   }

@@ -1,5 +1,5 @@
-import type { SpeakerRun } from '@/features/speakers/speakerTracker'
-import type { Segment, Speaker } from '@/types/segment'
+import type { SpeakerTurn } from '@/features/speakers/speakerClusters'
+import type { Segment } from '@/types/segment'
 import { joinTexts } from './joinTexts'
 import type { Phrase } from './transcriber'
 
@@ -13,34 +13,30 @@ export interface SegmentList {
 }
 
 interface Entry {
-  run: SpeakerRun | null
+  turn: SpeakerTurn | null
   segment: Segment
 }
 
-/** Speech outside every run has no similarity to the voiceprint, so it is the patient's. */
-function getSpeaker(run: SpeakerRun | null): Speaker {
-  return run?.getSpeaker() ?? 'patient'
-}
-
+/** `offsetMs` is added to every time. */
 export function createSegmentList(offsetMs: number): SegmentList {
   const entries: Entry[] = []
 
-  function addPhrase({ run, isContinuation, ...timedText }: Phrase): void {
+  // Unbroken speech stays in one segment, so that a name or a number is not divided.
+  function addPhrase({ turn, isContinuation, ...timedText }: Phrase): void {
     const startMs = offsetMs + Math.round(timedText.startMs)
     const endMs = offsetMs + Math.round(timedText.endMs)
     const text = timedText.text.trim()
-    const last = entries.at(-1)
+    const lastEntry = entries.at(-1)
     if (
-      last &&
       isContinuation &&
-      getSpeaker(last.run) === getSpeaker(run) &&
-      endMs - last.segment.startMs <= MAX_SEGMENT_MS
+      lastEntry?.turn === turn &&
+      endMs - lastEntry.segment.startMs <= MAX_SEGMENT_MS
     ) {
-      const joinedText = joinTexts([last.segment.text, text])
-      last.segment = { ...last.segment, endMs, text: joinedText }
+      const joinedText = joinTexts([lastEntry.segment.text, text])
+      lastEntry.segment = { ...lastEntry.segment, endMs, text: joinedText }
     } else {
       entries.push({
-        run,
+        turn,
         segment: { startMs, endMs, speaker: 'unknown', text },
       })
     }
@@ -50,7 +46,10 @@ export function createSegmentList(offsetMs: number): SegmentList {
     addPhrases: (phrases) => phrases.forEach(addPhrase),
     getSegments: (isLabelled) =>
       entries.map((entry) => {
-        const speaker = isLabelled ? getSpeaker(entry.run) : 'unknown'
+        // Text outside every turn has not matched the voiceprint, so it is the patient's.
+        const speaker = isLabelled
+          ? (entry.turn?.getSpeaker() ?? 'patient')
+          : 'unknown'
         if (speaker !== entry.segment.speaker) {
           entry.segment = { ...entry.segment, speaker }
         }

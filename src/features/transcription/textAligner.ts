@@ -52,7 +52,8 @@ export function createTextAligner(): TextAligner {
       (run) =>
         convertSamplesToMs(run.endSample) > text.startMs - MAX_RUN_DISTANCE_MS
     )
-    return { ...text, run: findClosestRun(text, runs), isContinuation }
+    const turn = findClosestRun(text, runs)?.turn ?? null
+    return { ...text, turn, isContinuation }
   }
 
   return {

@@ -1,11 +1,12 @@
-import type { TimedText } from '@/services/speech'
+import type { SpeakerTurn } from '@/features/speakers/speakerClusters'
 import type { SpeakerRun } from '@/features/speakers/speakerTracker'
 import type { Utterance } from '@/features/speakers/utteranceDetector'
+import type { TimedText } from '@/services/speech'
 
 /** Final text of one speaker, timed from the first sample of the session. */
 export interface Phrase extends TimedText {
   /** Null when no speech was detected near the text. */
-  run: SpeakerRun | null
+  turn: SpeakerTurn | null
   /** Whether no silence separates it from the previous phrase. */
   isContinuation: boolean
 }

@@ -1,21 +1,18 @@
-import { splitSamples } from '@/features/speakers/audioClip'
 import { startSpeakerLabeller } from '@/features/speakers/speakerLabeller'
 import { startUtteranceDetector } from '@/features/speakers/utteranceDetector'
 import type { Services } from '@/services'
 import { AppError } from '@/types/appError'
-import { convertMsToSamples } from '@/types/audio'
 import type { Language } from '@/types/language'
 import type { ReadyModels } from '@/types/readyModels'
 import type { LabelIssue, Segment } from '@/types/segment'
 import type { SpeechEngine } from '@/types/settings'
 import type { VoiceProfile } from '@/types/voiceProfile'
 import { createSerialQueue } from '@/utils/serialQueue'
+import { createBufferSplitter } from './bufferSplitter'
 import { startDownloadableTranscriber } from './downloadableTranscriber'
 import { createSegmentList } from './segmentList'
 import { createLevelAnalyzer, createSpeechAnalyzer } from './speechAnalyzer'
 import { startSystemTranscriber } from './systemTranscriber'
-
-const BUFFER_SAMPLE_COUNT = convertMsToSamples(100)
 
 export interface TranscriptionUpdate {
   /** All of this session's segments; unchanged ones keep their identity. */
@@ -97,6 +94,7 @@ async function startSession({
         language
       ))
   const segmentList = createSegmentList(startMs)
+  const splitter = createBufferSplitter()
   const enqueue = createSerialQueue()
   let segments: Segment[] = []
   let lastPartialText = ''
@@ -135,12 +133,13 @@ async function startSession({
   return {
     append: (samples) =>
       runInOrder(async () => {
-        for (const buffer of splitSamples(samples, BUFFER_SAMPLE_COUNT)) {
+        for (const buffer of splitter.append(samples)) {
           await appendBuffer(buffer)
         }
       }),
     finish: () =>
       runInOrder(async () => {
+        for (const buffer of splitter.finish()) await appendBuffer(buffer)
         segmentList.addPhrases(
           await transcriber.finish(await analyzer.finish())
         )

@@ -1,0 +1,23 @@
+import { FRAME_MS } from './frameLevels'
+
+const TARGET_PEAK_DB = -18
+const MAX_GAIN_DB = 26
+const PEAK_DECAY_DB_PER_SEC = 4
+
+/** Takes consecutive buffers with their frame levels, and returns amplified copies. */
+export type GainControl = (
+  samples: Float32Array,
+  levels: number[]
+) => Float32Array
+
+/** Raises quiet audio for the voice activity detector, which misses distant speech. */
+export function createGainControl(): GainControl {
+  let peakDb = -Infinity
+  return (samples, levels) => {
+    const decayDb = (PEAK_DECAY_DB_PER_SEC * levels.length * FRAME_MS) / 1000
+    peakDb = Math.max(peakDb - decayDb, ...levels)
+    const gainDb = Math.min(Math.max(TARGET_PEAK_DB - peakDb, 0), MAX_GAIN_DB)
+    const gain = 10 ** (gainDb / 20)
+    return samples.map((sample) => sample * gain)
+  }
+}

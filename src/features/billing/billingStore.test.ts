@@ -176,7 +176,7 @@ describe('refreshEntitlement', () => {
   it('ignores a slow answer that a purchase has overtaken', async () => {
     const { services, actions, getEntitlement } = await launch()
     await actions.restorePurchases()
-    let answerCheck = (_entitlement: Entitlement) => {}
+    let answerCheck: (entitlement: Entitlement) => void = () => {}
     services.billing.entitlement = () =>
       new Promise((resolve) => (answerCheck = resolve))
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import { buildTerms } from '../../../test/fakes/buildTerms'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 
 async function openDictionary(termCount: number) {
@@ -11,9 +12,6 @@ async function openDictionary(termCount: number) {
   await app.navigate('Dictionary')
   return app
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }))
 
 async function submitTerm(heard: string, corrected: string) {
   await pressButton('Add a term')

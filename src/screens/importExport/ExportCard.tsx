@@ -6,7 +6,6 @@ import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
-import { Tag } from '@/components/Tag'
 import { useToast } from '@/components/Toast'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import { hasFullAccess } from '@/features/billing/freeTier'
@@ -39,6 +38,13 @@ export function ExportCard(): ReactElement {
     }
   })
 
+  function getSubtitle(): string {
+    if (!isSubscribed) return t('subscription.reasons.export')
+    return isEmpty
+      ? t('importExport.export.nothing')
+      : describeContents(contents, t)
+  }
+
   function requestExport(): void {
     if (isSubscribed) {
       setIsWarningVisible(true)
@@ -51,18 +57,12 @@ export function ExportCard(): ReactElement {
     <TransferCard
       icon={Upload}
       title={t('importExport.export.title')}
-      subtitle={
-        isEmpty
-          ? t('importExport.export.nothing')
-          : describeContents(contents, t)
-      }
-      trailing={
-        !isSubscribed && <Tag label={t('presets.locked')} icon={Lock} />
-      }
+      subtitle={getSubtitle()}
     >
       <Button
         label={t('importExport.export.action')}
         variant="tinted"
+        icon={isSubscribed ? undefined : Lock}
         isDisabled={isSubscribed && isEmpty}
         isLoading={exporting.isPending}
         onPress={requestExport}

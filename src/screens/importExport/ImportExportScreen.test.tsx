@@ -1,12 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import { buildTerms } from '../../../test/fakes/buildTerms'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 
 const TERM = { heard: 'a fib', corrected: 'AF' }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }))
 
 async function pickFile(contents: object) {
   const app = await renderApp({

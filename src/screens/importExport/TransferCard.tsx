@@ -9,7 +9,6 @@ interface TransferCardProps {
   icon: LucideIcon
   title: string
   subtitle: string
-  trailing?: ReactNode
   children: ReactNode
 }
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import type { AppSetup } from '../../../test/arrangeApp'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 
 async function openModelManager(setup?: AppSetup) {
@@ -8,9 +9,6 @@ async function openModelManager(setup?: AppSetup) {
   await app.navigate('ModelManager')
   return app
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }))
 
 it('gives the reason for a model that exceeds free memory, and no Download button', async () => {
   await openModelManager()

@@ -1,10 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import type { Entitlement } from '@/types/settings'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }))
 
 async function startAdding(entitlement: Entitlement) {
   const app = await renderApp({ settings: { entitlement } })

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
-import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { OptionRow } from '@/components/OptionRow'
 import { Skeleton } from '@/components/Skeleton'
@@ -14,7 +13,6 @@ interface PlanListProps {
   plans: PlansState
   selectedPlanId: string | undefined
   onSelect(planId: string): void
-  onRetry(): void
 }
 
 const MONTHS_PER_YEAR = 12
@@ -33,19 +31,9 @@ export function PlanList({
   plans,
   selectedPlanId,
   onSelect,
-  onRetry,
-}: PlanListProps): ReactElement {
+}: PlanListProps): ReactElement | null {
   const { t, i18n } = useTranslation()
-  if (plans === 'failed') {
-    return (
-      <Banner
-        tone="caution"
-        title={t('subscription.plansFailed.title')}
-        message={t('subscription.plansFailed.message')}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
-    )
-  }
+  if (plans === 'failed') return null
   if (plans === 'loading') {
     return (
       <Card

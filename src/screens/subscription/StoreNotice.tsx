@@ -4,14 +4,16 @@ import { Banner } from '@/components/Banner'
 import { hasFullAccess } from '@/features/billing/freeTier'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import type { Tone } from '@/theme/colors'
-import type { PurchaseOutcome } from './usePurchase'
+import type { PlansState } from './usePlans'
+import type { Purchase, PurchaseOutcome } from './usePurchase'
 
-type Notice = PurchaseOutcome | 'slow' | 'checkFailed'
+type Notice = PurchaseOutcome | 'slow' | 'plansFailed' | 'checkFailed'
 
 export const SLOW_STORE_MS = 5000
 
 const NOTICE_TONES: Record<Notice, Tone> = {
   slow: 'neutral',
+  plansFailed: 'caution',
   pending: 'accent',
   cancelled: 'neutral',
   buyFailed: 'danger',
@@ -21,8 +23,8 @@ const NOTICE_TONES: Record<Notice, Tone> = {
 }
 
 interface StoreNoticeProps {
-  isWaiting: boolean
-  outcome: PurchaseOutcome | null
+  plans: PlansState
+  purchase: Purchase
 }
 
 function useIsSlow(isWaiting: boolean): boolean {
@@ -40,11 +42,13 @@ function useIsSlow(isWaiting: boolean): boolean {
 }
 
 export function StoreNotice({
-  isWaiting,
-  outcome,
+  plans,
+  purchase,
 }: StoreNoticeProps): ReactElement | null {
   const { t } = useTranslation()
-  const isSlow = useIsSlow(isWaiting)
+  const isSlow = useIsSlow(
+    plans === 'loading' || purchase.activeRequest !== null
+  )
   const isSubscribed = useAppState('settings', (state) =>
     hasFullAccess(state.settings)
   )
@@ -56,7 +60,9 @@ export function StoreNotice({
   function getNotice(): Notice | null {
     if (isSubscribed) return hasCheckFailed ? 'checkFailed' : null
     if (isSlow) return 'slow'
-    return outcome ?? (isPurchasePending ? 'pending' : null)
+    if (purchase.outcome) return purchase.outcome
+    if (plans === 'failed') return 'plansFailed'
+    return isPurchasePending ? 'pending' : null
   }
 
   const notice = getNotice()

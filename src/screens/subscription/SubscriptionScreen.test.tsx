@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect, it, vi } from 'vitest'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { SLOW_STORE_MS } from './StoreNotice'
 
@@ -15,9 +16,6 @@ async function openPaywall() {
   return app
 }
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }))
-
 it('buys the chosen plan after a failed attempt, and closes', async () => {
   const { services, navigation } = await openPaywall()
   const buy = vi.spyOn(services.billing, 'buy')
@@ -31,6 +29,18 @@ it('buys the chosen plan after a failed attempt, and closes', async () => {
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Record'))
   expect(buy).toHaveBeenLastCalledWith('monthly')
+})
+
+it('loads the plans on Retry after the store failed', async () => {
+  const { services, navigate } = await renderApp()
+  services.billing.setBehaviour('failing')
+  await navigate('Subscription', {})
+  await screen.findByText(/Couldn’t load the plans/)
+  services.billing.setBehaviour('succeeding')
+
+  await pressButton('Retry')
+
+  expect(await screen.findByText(/Renews at \$199.00 a year/)).toBeTruthy()
 })
 
 it('says that the store is slow', async () => {

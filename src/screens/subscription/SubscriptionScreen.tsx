@@ -1,22 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
-import { Button } from '@/components/Button'
-import { ButtonRow } from '@/components/ButtonRow'
 import { Screen } from '@/components/Screen'
 import { useToast } from '@/components/Toast'
-import { useAsyncAction } from '@/components/useAsyncAction'
 import { FREE_NOTES_PER_DAY, hasFullAccess } from '@/features/billing/freeTier'
-import {
-  LEGAL_URLS,
-  MANAGE_SUBSCRIPTION_URLS,
-} from '@/features/billing/storeLinks'
 import type { RootStackParamList } from '@/navigation/routes'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 import { PlanList } from './PlanList'
+import { PurchaseButtons } from './PurchaseButtons'
+import { LegalLinks, ManageSubscriptionLink } from './StoreLinks'
 import { StoreNotice } from './StoreNotice'
 import { TierTable } from './TierTable'
 import { usePlans } from './usePlans'
@@ -28,52 +23,22 @@ export function SubscriptionScreen({
 }: NativeStackScreenProps<RootStackParamList, 'Subscription'>): ReactElement {
   const { t } = useTranslation()
   const showToast = useToast()
-  const { appLifecycle, haptics } = useAppStores().services
+  const { haptics } = useAppStores().services
   const isSubscribed = useAppState('settings', (state) =>
     hasFullAccess(state.settings)
   )
-  const link = useAsyncAction((url: string) => appLifecycle.openUrl(url))
   const { plans, reloadPlans } = usePlans()
   const [chosenPlanId, setChosenPlanId] = useState<string>()
-  const planId =
-    chosenPlanId ?? (Array.isArray(plans) ? plans[0]?.id : undefined)
+  const loadedPlans = Array.isArray(plans) ? plans : []
+  const plan =
+    loadedPlans.find(({ id }) => id === chosenPlanId) ?? loadedPlans[0]
   const { reason } = route.params
 
-  const { activeRequest, outcome, buyPlan, restorePurchases } = usePurchase(
-    () => {
-      haptics.trigger('success')
-      showToast({ message: t('subscription.purchased') })
-      if (reason && navigation.isFocused()) navigation.goBack()
-    }
-  )
-
-  const manageButton = (
-    <Button
-      label={t('subscription.manage')}
-      variant="tinted"
-      onPress={() => link.run(Platform.select(MANAGE_SUBSCRIPTION_URLS))}
-    />
-  )
-  const purchaseButtons = (
-    <View style={styles.purchaseButtons}>
-      <Button
-        label={t('subscription.buy')}
-        isLoading={activeRequest === 'buy'}
-        isDisabled={!planId || activeRequest === 'restore'}
-        onPress={() => planId && buyPlan(planId)}
-      />
-      <Button
-        label={t('subscription.restore')}
-        variant="plain"
-        isLoading={activeRequest === 'restore'}
-        isDisabled={activeRequest === 'buy'}
-        onPress={restorePurchases}
-      />
-      <AppText variant="caption" color="textMuted" align="center">
-        {t('subscription.renewal')}
-      </AppText>
-    </View>
-  )
+  const purchase = usePurchase(() => {
+    haptics.trigger('success')
+    showToast({ message: t('subscription.purchased') })
+    if (reason && navigation.isFocused()) navigation.goBack()
+  })
 
   return (
     <Screen
@@ -81,11 +46,16 @@ export function SubscriptionScreen({
       backIcon="close"
       footer={
         <>
-          <StoreNotice
-            isWaiting={plans === 'loading' || activeRequest !== null}
-            outcome={outcome}
-          />
-          {isSubscribed ? manageButton : purchaseButtons}
+          <StoreNotice plans={plans} purchase={purchase} />
+          {isSubscribed ? (
+            <ManageSubscriptionLink />
+          ) : (
+            <PurchaseButtons
+              plan={plan}
+              purchase={purchase}
+              onReloadPlans={plans === 'failed' ? reloadPlans : undefined}
+            />
+          )}
         </>
       }
     >
@@ -105,31 +75,15 @@ export function SubscriptionScreen({
       {!isSubscribed && (
         <PlanList
           plans={plans}
-          selectedPlanId={planId}
+          selectedPlanId={plan?.id}
           onSelect={setChosenPlanId}
-          onRetry={reloadPlans}
         />
       )}
-      <ButtonRow>
-        {(['terms', 'privacy'] as const).map((page) => {
-          const url = LEGAL_URLS[page]
-          return (
-            url && (
-              <Button
-                key={page}
-                label={t(`subscription.${page}`)}
-                variant="plain"
-                onPress={() => link.run(url)}
-              />
-            )
-          )
-        })}
-      </ButtonRow>
+      <LegalLinks />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   heading: { gap: 6, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-  purchaseButtons: { gap: 2 },
 })

@@ -5,7 +5,7 @@ export type PurchaseOutcome =
   'pending' | 'cancelled' | 'buyFailed' | 'restoreFailed' | 'nothingToRestore'
 type StoreRequest = 'buy' | 'restore'
 
-interface Purchase {
+export interface Purchase {
   activeRequest: StoreRequest | null
   /** How the last request ended, when it did not give full access. */
   outcome: PurchaseOutcome | null

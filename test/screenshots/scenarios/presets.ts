@@ -15,6 +15,11 @@ async function openSamplePreset(context: ScenarioContext): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'list', setup, run: openPresets },
   { name: 'locked', setup: buildSampleSetup('free'), run: openPresets },
+  {
+    name: 'picker',
+    setup: buildSampleSetup('free'),
+    run: ({ press }) => press('SOAP'),
+  },
   { name: 'edit', setup, run: openSamplePreset },
   {
     name: 'edit-default',

@@ -149,7 +149,9 @@ describe("the app's client over TLS", () => {
 
   it('is refused at the concurrency limit, until the running client leaves', async () => {
     let isRuntimeAborted = false
-    const answer = vi.fn((_: FastifyReply): unknown => buildCompletion(OUTPUT))
+    const answer = vi.fn<(reply: FastifyReply) => unknown>(() =>
+      buildCompletion(OUTPUT)
+    )
     answer.mockImplementationOnce((reply) => {
       reply.raw.on('close', () => (isRuntimeAborted = true))
       return new Promise(() => {})

@@ -1,7 +1,6 @@
-import { toMaskedText, type MaskedText } from '@/features/masking/maskedText'
+import type { MaskedText } from '@/features/masking/maskedText'
 import type { Language } from '@/types/language'
-import type { MaskSpan } from '@/types/maskSpan'
-import type { Speaker, Turn } from '@/types/segment'
+import type { Speaker } from '@/types/segment'
 import type { Soap } from '@/types/soap'
 import type { SummaryPreset } from '@/types/summaryRequest'
 
@@ -30,11 +29,4 @@ export interface Summariser {
     preset: SummaryPreset,
     options: SummaryOptions
   ): Promise<Soap>
-}
-
-export function maskTurns(turns: Turn[], maskMap: MaskSpan[]): SummaryTurn[] {
-  return turns.map(({ speaker, text }) => ({
-    speaker,
-    text: toMaskedText(text, maskMap),
-  }))
 }

@@ -9,6 +9,7 @@ import type { Soap } from '@/types/soap'
 import { throwIfAborted } from '@/utils/abort'
 import { createBuiltInModel } from './local/builtInModel'
 import type { ModelDependencies } from './local/modelRunner'
+import { createCachedTurnMasker, maskTurns } from './maskTurns'
 import { prepareOutgoingText } from './remote/outgoingText'
 import {
   createRemoteSummariser,
@@ -19,7 +20,6 @@ import {
   createServerSettings,
   type ServerSettings,
 } from './remote/serverSettings'
-import { maskTurns } from './summariser'
 import { isTextMasked, type RemoteAi } from './summaryRoute'
 
 /** All that a summary reads of a note. The label is not part of it. */
@@ -63,7 +63,7 @@ export interface SummaryRouter extends Pick<
   prefillNote(note: SummaryNote, signal: AbortSignal): Promise<void>
   /** Erases a note's text from the model's context and caches, without waiting for another note. */
   clearCache(noteId: string): Promise<void>
-  /** Frees the model's memory after any running summary. The next use loads it again. */
+  /** Frees the model's memory. During a summary it resolves at once, and frees it afterwards. */
   releaseModel(): Promise<void>
   /** Has the server in `form` summarise a fixed sentence, and rejects as a summary would. */
   testConnection(
@@ -91,6 +91,7 @@ export function createSummaryRouter({
   getReadyModels,
 }: RouterDependencies): SummaryRouter {
   const builtInModel = createBuiltInModel({ services, getReadyModels })
+  const maskLiveTurns = createCachedTurnMasker()
   const serverSettings = createServerSettings(services.secretStore, settings)
 
   async function assertConnected(): Promise<void> {
@@ -152,7 +153,7 @@ export function createSummaryRouter({
         () => ({
           language,
           preset,
-          transcript: maskTurns(transcript, maskMap),
+          transcript: maskLiveTurns(transcript, maskMap),
         }),
         signal
       )

@@ -28,7 +28,7 @@ function TestResult({ status }: { status: ConnectionStatus }): ReactElement {
   const { t } = useTranslation()
   if (status === 'untested' || status === 'testing') {
     return (
-      <AppText variant="caption" color="textMuted" align="center">
+      <AppText variant="caption" color="textMuted">
         {t('summaryAi.form.testHint')}
       </AppText>
     )
@@ -57,6 +57,8 @@ export function ConnectionTestPanel({
   const { t } = useTranslation()
   return (
     <>
+      {/* Above the button, where a short screen shows it without scrolling. */}
+      <TestResult status={status} />
       <Button
         label={t('summaryAi.form.test')}
         icon={PlugZap}
@@ -64,7 +66,6 @@ export function ConnectionTestPanel({
         isLoading={status === 'testing'}
         onPress={onTest}
       />
-      <TestResult status={status} />
     </>
   )
 }

@@ -33,6 +33,10 @@ export function RouteStatusBanner({
         tone="caution"
         title={t('errors.languageModelMissing.title')}
         message={t('errors.languageModelMissing.message')}
+        action={{
+          label: t('summaryAi.issues.chooseModel'),
+          onPress: () => navigation.navigate('ModelManager'),
+        }}
       />
     ) : (
       <Banner

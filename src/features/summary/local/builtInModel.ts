@@ -112,9 +112,10 @@ export function createBuiltInModel(
 
     clearCache,
 
-    release() {
+    async release() {
       runningPrefill?.controller.abort()
-      return runner.release()
+      const release = runner.release()
+      if (pendingSummaryCount === 0) await release
     },
   }
 }

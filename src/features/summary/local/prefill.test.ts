@@ -59,6 +59,15 @@ it('tokenises only the turns that are new', async () => {
   expect(model.countedTexts).toEqual([expect.stringContaining('number 899')])
 })
 
+it('masks earlier turns again when the map grows', async () => {
+  const { model, prefill } = await createTestSummaryRouter()
+  await prefill({ ...note, maskMap: [] })
+
+  await prefill(note)
+
+  expect(model.cachedPrompt).not.toContain('Okafor')
+})
+
 it('yields to a summary', async () => {
   const { model, prefill, summarise } = await createTestSummaryRouter()
   model.answers.push(waitForAbort)

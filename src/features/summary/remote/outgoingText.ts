@@ -3,7 +3,8 @@ import { extendMaskMap } from '@/features/masking/maskMap'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { Note } from '@/types/note'
 import type { SummaryPreset } from '@/types/summaryRequest'
-import { maskTurns, type LanText, type SummaryTurn } from '../summariser'
+import { maskTurns } from '../maskTurns'
+import type { LanText, SummaryTurn } from '../summariser'
 
 export interface OutgoingText {
   turns: SummaryTurn[]

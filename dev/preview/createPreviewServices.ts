@@ -83,7 +83,10 @@ export async function createPreviewServices(): Promise<Services> {
     ...addSampleDocument(standIns.camera, await readVisitLanguage(standIns)),
     languageModel: import.meta.env.HAS_LANGUAGE_MODEL
       ? remoteEngines.languageModel
-      : createLanguageModelStandIn(findPreparedSoap, SUMMARY_CHUNK_DELAY_MS),
+      : createLanguageModelStandIn(
+          hasRealSpeech ? undefined : findPreparedSoap,
+          SUMMARY_CHUNK_DELAY_MS
+        ),
     clipboard: panelClipboard,
     clock: {
       ...systemClock,

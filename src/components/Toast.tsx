@@ -30,11 +30,20 @@ export function useToast(): ShowToast {
   return showToast
 }
 
-export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+interface ToastHostProps {
+  /** Holds a toast back, unseen and unannounced, as the lock needs. */
+  isSuspended?: boolean
+  children: ReactNode
+}
+
+export function ToastHost({
+  isSuspended = false,
+  children,
+}: ToastHostProps): ReactElement {
   const [toast, setToast] = useState<BannerProps | null>(null)
 
   useEffect(() => {
-    if (toast === null) return
+    if (toast === null || isSuspended) return
     const { title, message, action } = toast
     AccessibilityInfo.announceForAccessibility(
       title ? `${title}\n${message}` : message
@@ -42,12 +51,14 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     const durationMs = title || action ? LONG_DURATION_MS : SHORT_DURATION_MS
     const timerId = setTimeout(() => setToast(null), durationMs)
     return () => clearTimeout(timerId)
-  }, [toast])
+  }, [toast, isSuspended])
 
   return (
     <ShowToastContext value={setToast}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      {toast && !isSuspended && (
+        <Toast {...toast} onDismiss={() => setToast(null)} />
+      )}
     </ShowToastContext>
   )
 }

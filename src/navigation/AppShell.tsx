@@ -25,6 +25,7 @@ interface AppShellProps {
 /** The started app. From the top, its layers are the lock, toasts, overlays and screens. */
 export function AppShell({ stores, ref }: AppShellProps): ReactElement {
   const theme = useNavigationTheme()
+  const isLocked = useStore(stores.lock, (state) => state.isLocked)
   const language = useStore(stores.settings, ({ settings }) =>
     getInterfaceLanguage(settings, stores.services.deviceInfo.getLanguageTags())
   )
@@ -38,7 +39,7 @@ export function AppShell({ stores, ref }: AppShellProps): ReactElement {
               theme={theme}
               documentTitle={{ enabled: false }}
             >
-              <ToastHost>
+              <ToastHost isSuspended={isLocked}>
                 <OverlayHost>
                   <RootNavigator />
                 </OverlayHost>

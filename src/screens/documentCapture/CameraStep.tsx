@@ -108,6 +108,7 @@ export function CameraStep({
             onError={() => setStatus('unavailable')}
           />
         )}
+        <View style={styles.guide} />
       </View>
       <AppText
         variant="caption"
@@ -127,6 +128,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: FIXED_COLORS.black,
+  },
+  guide: {
+    position: 'absolute',
+    inset: spacing.xl,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderRadius: radius.button,
+    borderColor: FIXED_COLORS.white,
   },
   hint: { paddingBottom: spacing.md },
 })

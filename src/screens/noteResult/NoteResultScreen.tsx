@@ -4,6 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { isTranscriptMasked } from '@/features/noteOutput/isTranscriptMasked'
@@ -18,6 +19,7 @@ import { NoteBody } from './NoteBody'
 import { NoteChips } from './NoteChips'
 import { NoteDetails } from './NoteDetails'
 import { NoteFooter } from './NoteFooter'
+import { ResummariseRow } from './ResummariseRow'
 import { NoteSheets } from './sheets/NoteSheets'
 import { NoteNotices } from './status/NoteNotices'
 import { TranscriptList } from './transcript/TranscriptList'
@@ -73,6 +75,18 @@ function NoteResult({ note }: { note: Note }): ReactElement {
     </>
   )
   const details = <NoteDetails note={note} />
+  const resummariseRow = isEditable && <ResummariseRow showSheet={showSheet} />
+  const listLayout = hasTwoColumns
+    ? {
+        isExpandedByDefault: true,
+        contentAbove: resummariseRow && <Card>{resummariseRow}</Card>,
+      }
+    : {
+        isExpandedByDefault: note.status === 'failed',
+        contentAbove: content,
+        lastRow: resummariseRow,
+        contentBelow: details,
+      }
 
   return (
     <Screen
@@ -106,9 +120,7 @@ function NoteResult({ note }: { note: Note }): ReactElement {
             {...noteProps}
             // A summary that starts is shown at the top, so the list starts there again.
             key={String(resummarise.isRunning)}
-            isExpandedByDefault={hasTwoColumns || note.status === 'failed'}
-            contentAbove={!hasTwoColumns && content}
-            contentBelow={!hasTwoColumns && details}
+            {...listLayout}
           />
         </View>
       )}

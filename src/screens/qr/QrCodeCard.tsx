@@ -14,6 +14,7 @@ interface QrCodeCardProps {
 }
 
 const INITIAL_SIZE = 240
+const MAX_SIZE = 400
 const QUIET_ZONE_MODULE_COUNT = 4
 const MIN_MODULES_PER_SIDE = 21
 /** Up to version 20 at level L, data fills less than this share of the modules. */
@@ -31,7 +32,7 @@ function getQuietZoneRatio(sizeBytes: number): number {
 export function QrCodeCard({
   label,
   bytes,
-  maxSize = 460,
+  maxSize = MAX_SIZE,
 }: QrCodeCardProps): ReactElement {
   const [size, setSize] = useState(INITIAL_SIZE)
   // The library documents segment arrays, which Shift JIS needs, but types `value` as a string.

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
-import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { ProgressSegments } from '@/components/ProgressSegments'
 import { Screen } from '@/components/Screen'
 import { SegmentedControl } from '@/components/SegmentedControl'
+import { Tag } from '@/components/Tag'
 import {
   findKeptMaskedSpans,
   formatMaskedNote,
@@ -99,9 +100,18 @@ function NoteQrCodes({ note, profile }: NoteQrCodesProps): ReactElement {
             bytes={part.bytes}
           />
           <View style={styles.position}>
-            <AppText variant="heading" aria-live="polite">
-              {partLabel}
-            </AppText>
+            <View style={styles.caption}>
+              <AppText variant="heading" aria-live="polite">
+                {partLabel}
+              </AppText>
+              {note.flagCount > 0 && (
+                <Tag
+                  tone="caution"
+                  icon={TriangleAlert}
+                  label={t('note.flagCount', { count: note.flagCount })}
+                />
+              )}
+            </View>
             {parts.length > 1 && (
               <ProgressSegments
                 label={partLabel}
@@ -116,12 +126,6 @@ function NoteQrCodes({ note, profile }: NoteQrCodesProps): ReactElement {
         <UnsupportedCharactersCard
           characters={unsupportedCharacters}
           encoding={profile.encoding}
-        />
-      )}
-      {note.flagCount > 0 && (
-        <Banner
-          tone="caution"
-          message={t('qr.flagCount', { count: note.flagCount })}
         />
       )}
       <KeptMaskedCard
@@ -140,4 +144,11 @@ function NoteQrCodes({ note, profile }: NoteQrCodesProps): ReactElement {
 
 const styles = StyleSheet.create({
   position: { alignItems: 'center', gap: spacing.sm },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
 })

@@ -1,4 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,6 +8,7 @@ import { useNoteHeading } from '@/screens/noteShared/useNoteHeading'
 import type { Note } from '@/types/note'
 import type { ShowSheet } from '../activeSheet'
 import { NoteDetails } from '../NoteDetails'
+import { ResummariseRow } from '../ResummariseRow'
 
 interface NoteMenuSheetProps {
   note: Note
@@ -29,11 +29,7 @@ export function NoteMenuSheet({
       <NoteDetails note={note} />
       <Card hasDividers>
         {isEditable && note.transcript.length > 0 && (
-          <ListRow
-            icon={RefreshCw}
-            title={t('note.resummarise.action')}
-            onPress={() => showSheet({ kind: 'resummarise' })}
-          />
+          <ResummariseRow showSheet={showSheet} />
         )}
         <ListRow
           icon={Trash2}

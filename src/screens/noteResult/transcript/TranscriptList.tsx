@@ -1,9 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { CardSlice } from '@/components/Card'
-import { ListRow } from '@/components/ListRow'
 import { buildTranscriptRows } from '@/features/noteOutput/transcriptRows'
 import { spacing } from '@/theme/metrics'
 import type { Note } from '@/types/note'
@@ -17,6 +14,8 @@ interface TranscriptListProps {
   isEditable: boolean
   isExpandedByDefault: boolean
   showSheet: ShowSheet
+  /** Ends the transcript's card. */
+  lastRow?: ReactNode
   /** On a phone the note scrolls in this list, above and below the transcript. */
   contentAbove?: ReactNode
   contentBelow?: ReactNode
@@ -28,10 +27,10 @@ export function TranscriptList({
   isEditable,
   isExpandedByDefault,
   showSheet,
+  lastRow,
   contentAbove,
   contentBelow,
 }: TranscriptListProps): ReactElement {
-  const { t } = useTranslation()
   const { transcript, gaps, maskMap } = note
   const [isExpandedByUser, setIsExpandedByUser] = useState<boolean>()
   const isExpanded = isExpandedByUser ?? isExpandedByDefault
@@ -49,7 +48,7 @@ export function TranscriptList({
       renderItem={({ item, index }) => (
         <CardSlice
           isFirst={false}
-          isLast={!isEditable && index === rows.length - 1}
+          isLast={!lastRow && index === rows.length - 1}
           hasDivider={false}
         >
           <TranscriptRowView
@@ -63,7 +62,7 @@ export function TranscriptList({
       ListHeaderComponent={
         <>
           {contentAbove && <View style={styles.above}>{contentAbove}</View>}
-          <CardSlice isFirst isLast={!isEditable && !isExpanded}>
+          <CardSlice isFirst isLast={!lastRow && !isExpanded}>
             <TranscriptHeader
               note={note}
               isExpanded={isExpanded}
@@ -75,15 +74,9 @@ export function TranscriptList({
       }
       ListFooterComponent={
         <>
-          {isEditable && (
+          {lastRow && (
             <CardSlice isFirst={false} isLast>
-              <ListRow
-                icon={RefreshCw}
-                title={t('note.resummarise.action')}
-                titleColor="accentText"
-                titleWeight="medium"
-                onPress={() => showSheet({ kind: 'resummarise' })}
-              />
+              {lastRow}
             </CardSlice>
           )}
           {contentBelow && <View style={styles.below}>{contentBelow}</View>}

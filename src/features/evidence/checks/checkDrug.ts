@@ -5,12 +5,14 @@ import type { Fault } from './fault'
 
 const LETTERS_PER_EDIT = 4
 
-/** Whether a recogniser may have written the drug as an unlisted word, such as `lisinoprel`. */
+/** Whether a recogniser may have written the drug as `lisinoprel` or `met formin`. */
 function isSpokenMisspelt(drug: Mention, index: TranscriptIndex): boolean {
   const name = drug.text.toLowerCase()
   const maxEditCount = Math.floor(name.length / LETTERS_PER_EDIT)
-  return index.unlistedWords.some(
-    (word) => distance(name, word) <= maxEditCount
+  return index.words.some(
+    (word) =>
+      Math.abs(word.length - name.length) <= maxEditCount &&
+      distance(name, word) <= maxEditCount
   )
 }
 

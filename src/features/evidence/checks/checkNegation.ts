@@ -14,9 +14,8 @@ const SHARED_CONTEXT_FACTOR = 3
 /** In content tokens. */
 const MAX_SHORT_LINE_LENGTH = 4
 
-/** `No other rash` does not deny a rash. */
-function isDecided({ polarity, isDefinite }: Mention): boolean {
-  return polarity === 'affirmed' || (polarity === 'negated' && !isDefinite)
+function isDecided({ polarity }: Mention): boolean {
+  return polarity === 'affirmed' || polarity === 'negated'
 }
 
 /** Chest pain is not knee pain, and a mother's asthma is not the patient's. */

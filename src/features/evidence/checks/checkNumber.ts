@@ -9,6 +9,9 @@ import {
 import { SCALE_BY_UNIT } from '../vocabulary/units'
 import type { Fault } from './fault'
 
+/** For how many turns after a drug or measurement a bare number can be its value. */
+const MAX_TURN_DISTANCE = 6
+
 /** `one of`, `daily`, the `00` of `2:00` and the `1日` of `1日3回` are wording, not values. */
 function isCheckable({ values, unit, isInDigits }: Quantity): boolean {
   if (values[0] === 0 && !unit) return false
@@ -39,19 +42,38 @@ function findUnitFault(
   return { flag: { kind: 'unitNotSpoken', quantity, spokenQuantity }, spoken }
 }
 
+/** Whether a value that was spoken of nothing in particular can belong to the subject of `mention`. */
+function canBeOfSubject(
+  mention: Mention,
+  spoken: SpokenMention,
+  index: TranscriptIndex
+): boolean {
+  if (spoken.subject) return false
+  const subjectMentions = index.mentionsByKey.get(mention.subject?.key ?? '')
+  if (!subjectMentions || spoken.quantity?.unit) return true
+  return subjectMentions.some(({ sentence }) => {
+    const turnDistance = spoken.sentence.segmentIndex - sentence.segmentIndex
+    return turnDistance >= 0 && turnDistance <= MAX_TURN_DISTANCE
+  })
+}
+
+function buildNumberFault({ text }: Mention): Fault {
+  return { flag: { kind: 'numberNotSpoken', number: text } }
+}
+
 function findAttachmentFault(
   mention: Mention,
-  equalMentions: SpokenMention[]
+  equalMentions: SpokenMention[],
+  index: TranscriptIndex
 ): Fault | null {
+  if (!mention.subject) return null
+  // `checkDrug` reports a drug that was never spoken.
+  const { kind, key } = mention.subject
+  if (kind === 'drug' && !index.mentionsByKey.has(key)) return null
+  if (equalMentions.some((spoken) => canBeOfSubject(mention, spoken, index)))
+    return null
   const spoken = equalMentions.find(({ subject }) => subject)
-  if (!mention.subject || !spoken?.subject) return null
-  const isPossiblyRight = equalMentions.some(
-    (candidate) =>
-      isOfSameSubject(mention, candidate) ||
-      (!candidate.subject &&
-        candidate.quantity?.unit === mention.quantity?.unit)
-  )
-  if (isPossiblyRight) return null
+  if (!spoken?.subject) return buildNumberFault(mention)
   return {
     flag: {
       kind: 'valueMisattached',
@@ -71,26 +93,20 @@ export function checkNumber(
   const { quantity } = mention
   if (!quantity || !isCheckable(quantity)) return null
   const candidates = findSpokenMentions(index, mention)
-  const equalMentions = candidates.filter(
-    (spoken) => spoken.quantity && areQuantitiesEqual(quantity, spoken.quantity)
-  )
+  const isEqual = (spoken: Mention): boolean =>
+    spoken.quantity !== null && areQuantitiesEqual(quantity, spoken.quantity)
+  const equalMentions = candidates.filter(isEqual)
   if (equalMentions.some((spoken) => isOfSameSubject(mention, spoken))) {
     return null
   }
-  const otherUnitMentions = candidates.filter(
-    (spoken) => !equalMentions.includes(spoken)
-  )
+  const otherUnitMentions = candidates.filter((spoken) => !isEqual(spoken))
   const ownUnitFault = findUnitFault(
     mention,
     otherUnitMentions.filter((spoken) => isOfSameSubject(mention, spoken))
   )
   if (ownUnitFault) return ownUnitFault
   if (equalMentions.length > 0) {
-    return findAttachmentFault(mention, equalMentions)
+    return findAttachmentFault(mention, equalMentions, index)
   }
-  return (
-    findUnitFault(mention, otherUnitMentions) ?? {
-      flag: { kind: 'numberNotSpoken', number: mention.text },
-    }
-  )
+  return findUnitFault(mention, otherUnitMentions) ?? buildNumberFault(mention)
 }

@@ -27,11 +27,15 @@ function isSpoken(mention: Mention, index: TranscriptIndex): boolean {
   return isSiteSpoken && findSpokenMentions(index, mention).length > 0
 }
 
-/** Whether its topic was spoken, or half of its kanji, as 硬い has of 硬直. */
+/**
+ * Whether its topic was spoken, or half of its kanji, as 硬い has of 硬直. A
+ * drug that `checkDrug` let pass was spoken and misheard.
+ */
 function isPossibleParaphrase(
   mention: Mention,
   index: TranscriptIndex
 ): boolean {
+  if (mention.kind === 'drug') return true
   if (getTopicKeys(mention.key).some((key) => index.mentionsByKey.has(key)))
     return true
   const kanji = findKanji(mention.text)

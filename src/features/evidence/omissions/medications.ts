@@ -50,6 +50,11 @@ function findActionKind(
   const actions = tokens.filter(
     ({ kind }) => kind === 'prescribing' || kind === 'stopping'
   )
+  // In `I took warfarin 5 mg but stopped it`, the last verb has no drug of its own.
+  const lastToken = tokens
+    .filter((token) => token.kind === 'drug' || actions.includes(token))
+    .at(-1)
+  if (language === 'en' && lastToken?.kind === 'stopping') return 'stopping'
   const action =
     language === 'en'
       ? actions.filter(({ start }) => start < dose.start).at(-1)

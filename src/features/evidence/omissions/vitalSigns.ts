@@ -48,15 +48,22 @@ const VITAL_SIGNS: VitalSign[] = [
   },
 ]
 
-/** A reading from home or from another day does not belong among today's findings. */
+const THRESHOLD_PATTERN =
+  /\b(?:below|under|above|(?:less|more|higher|lower) than)\b|以上|以下|未満/i
+
+/** A threshold, or a reading from home or from another day, does not belong among today's findings. */
 function isMeasuredInVisit({
   speaker,
   questionType,
   tokens,
+  turnText,
 }: SpokenSentence): boolean {
   return (
     speaker !== 'patient' &&
     !questionType &&
+    !THRESHOLD_PATTERN.test(
+      turnText.slice(tokens[0]?.start, tokens.at(-1)?.end)
+    ) &&
     !tokens.some(
       ({ kind, quantity }) =>
         kind === 'pastTime' ||

@@ -128,3 +128,26 @@ export function findValueSubject(
 export function isPerson({ kind }: Token): boolean {
   return PERSON_KINDS.has(kind)
 }
+
+export function isDefinite(tokens: Token[], index: number): boolean {
+  const previousKind = tokens[index - 1]?.kind
+  // `the chest pain` presupposes the pain, and `your chest hurts` only the chest.
+  if (previousKind === 'bodyPart') return tokens[index - 2]?.kind === 'definite'
+  return previousKind === 'definite' || previousKind === 'possessive'
+}
+
+/** Returns the relative that follows a finding: `diabetes runs in my family`. */
+export function findTrailingRelative(
+  tokens: Token[],
+  index: number,
+  text: string
+): Token | null {
+  const relative = getNeighbours(
+    tokens,
+    index,
+    CONTEXT_RADIUS,
+    ({ kind }) => kind === 'contrast' || kind === 'firstPerson'
+  ).find(({ kind }) => kind === 'relative')
+  const gapText = text.slice(tokens[index]?.end, relative?.start)
+  return relative && /\bin (?:my|the|your) $/i.test(gapText) ? relative : null
+}

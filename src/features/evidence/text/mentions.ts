@@ -3,6 +3,8 @@ import {
   findFindingSite,
   findSideSite,
   findValueSubject,
+  findTrailingRelative,
+  isDefinite,
   isPerson,
 } from './attachments'
 import { getPolarities, type Polarity } from './polarity'
@@ -55,13 +57,6 @@ function findSite(tokens: Token[], index: number): Token | null {
   return kind === 'side' ? findSideSite(tokens, index) : null
 }
 
-function isDefinite(tokens: Token[], index: number): boolean {
-  const previousKind = tokens[index - 1]?.kind
-  // `the chest pain` presupposes the pain, and `your chest hurts` only the chest.
-  if (previousKind === 'bodyPart') return tokens[index - 2]?.kind === 'definite'
-  return previousKind === 'definite' || previousKind === 'possessive'
-}
-
 function buildMentions(
   tokens: Token[],
   text: string,
@@ -86,7 +81,11 @@ function buildMentions(
       isDefinite: isDefinite(tokens, index),
       site: site?.key ?? null,
       subject: toTerm(subject, text),
-      relative,
+      relative:
+        relative ??
+        (isFinding(token)
+          ? toTerm(findTrailingRelative(tokens, index, text), text)
+          : null),
     }
   })
 }

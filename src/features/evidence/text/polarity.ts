@@ -1,3 +1,4 @@
+import { isDefinite } from './attachments'
 import { isContent, type Token, type TokenKind } from './token'
 
 /** `hypothetical` is a condition, a warning or a doubt; `unclear` is an ambiguous scope. */
@@ -147,6 +148,9 @@ export function getPolarities(sentenceTokens: Token[]): Polarity[] {
   return tokens.map((token, index) => {
     const following = getFollowingTokens(tokens, index)
     scope = advanceScope(scope, token, following)
+    // `No other rash` and `not the pain` do not deny the finding.
+    if (scope.polarity === 'negated' && isDefinite(tokens, index))
+      return 'unclear'
     return scope.polarity === 'affirmed' && isContent(token)
       ? (findTrailingPolarity(following) ?? 'affirmed')
       : scope.polarity

@@ -21,6 +21,18 @@ export interface Token {
   quantity: Quantity | null
 }
 
+export interface TokenConcept {
+  kind: TokenKind
+  key: string
+  quantity?: Quantity
+}
+
+/** What a run of lexemes means. A stop word has no concepts. */
+export interface TokenMatch {
+  concepts: TokenConcept[]
+  lexemeCount: number
+}
+
 const FINDING_KINDS = new Set<TokenKind>([
   'localFinding',
   'generalFinding',

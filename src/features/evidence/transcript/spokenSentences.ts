@@ -1,5 +1,5 @@
 import type { Speaker, Turn } from '@/types/segment'
-import { isDose, isSubject } from '../text/attachments'
+import { isDose, isPerson, isSubject } from '../text/attachments'
 import { parseText, type Mention, type ParsedSentence } from '../text/mentions'
 import type { Polarity } from '../text/polarity'
 import { isContent, isFinding, type TokenKind } from '../text/token'
@@ -125,6 +125,15 @@ function removeChildRelative(mention: Mention): Mention {
     : mention
 }
 
+/** The `diabetes` that answers `any illness in the family?` is the family's. */
+function passRelativeToReplies({ mentions, replies }: SpokenSentence): void {
+  const relative = mentions.at(-1)?.relative
+  const [reply] = replies
+  if (relative && reply && !reply.tokens.some(isPerson)) {
+    reply.mentions = reply.mentions.map((mention) => ({ ...mention, relative }))
+  }
+}
+
 /** Parses every turn, and gives what a question asks about the polarity of its answer. */
 export function parseTurns(turns: Turn[]): SpokenSentence[] {
   const sentences = turns.flatMap(({ speaker, text }, segmentIndex) =>
@@ -151,6 +160,7 @@ export function parseTurns(turns: Turn[]): SpokenSentence[] {
     if (sentence.questionType) {
       const following = sentences.slice(index + 1, index + MAX_REPLY_DISTANCE)
       sentence.replies = findReplies(sentence, following)
+      passRelativeToReplies(sentence)
     }
     sentence.mentions = sentence.mentions.map((mention) =>
       resolveMention(mention, sentence, sentences[index - 1])

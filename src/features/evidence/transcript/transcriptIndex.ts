@@ -11,8 +11,8 @@ export interface SpokenMention extends Mention {
 export interface TranscriptIndex {
   sentences: SpokenSentence[]
   mentionsByKey: Map<string, SpokenMention[]>
-  /** Distinct, in lower case. */
-  unlistedWords: string[]
+  /** The non-clinical words in lower case, each alone and joined to the next. */
+  words: string[]
   kanji: Set<string>
 }
 
@@ -21,6 +21,18 @@ function getLookupKeys({ key, quantity }: Mention): string[] {
   return quantity
     ? [...quantity.values.map(String), ...getAmountKeys(quantity)]
     : [key]
+}
+
+function listWords(sentences: SpokenSentence[]): string[] {
+  const words = sentences.flatMap(({ mentions }) =>
+    mentions.flatMap(({ kind, text, end }, index) => {
+      if (kind !== 'word') return []
+      const next = mentions[index + 1]
+      const isPair = next?.kind === 'word' && next.start - end <= 1
+      return isPair ? [text, text + next.text] : [text]
+    })
+  )
+  return [...new Set(words)].map((word) => word.toLowerCase())
 }
 
 export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
@@ -36,13 +48,8 @@ export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
       }
     }
   }
-  const words = sentences
-    .flatMap(({ mentions }) => mentions)
-    .filter(({ kind }) => kind === 'word')
-    .map(({ text }) => text.toLowerCase())
-  const unlistedWords = [...new Set(words)]
   const kanji = new Set(maskedTurns.flatMap(({ text }) => findKanji(text)))
-  return { sentences, mentionsByKey, unlistedWords, kanji }
+  return { sentences, mentionsByKey, words: listWords(sentences), kanji }
 }
 
 /** Returns the mentions of the same concept, word or value. */

@@ -62,6 +62,6 @@ export const STOP_WORDS = `
   assessment, subjective, objective, medical, social, exam, examination, o/e, c/o, s/p, status, post, result, finding, level
   advise, advice, discuss, explain, encourage, counsel, educate, instruct, provide, perform, obtain, undergo, underwent, agree, understand
   male, female, man, woman, gentleman, lady, mr, mrs, ms, miss, dr, old, aged, pleasant, complaint, evaluation, evaluate, treatment, treat
-  likely, probable, probably, consistent, suggestive, acute, chronic, mild, mildly, moderate, slight, slightly, regimen, within, limit, etc, eg, ie
+  likely, probable, probably, consistent, suggestive, acute, chronic, mild, mildly, moderate, slight, slightly, regimen, dose, dosage, total, max, maximum, single, initial, usual, titrate, taper, within, limit, etc, eg, ie
   的, 性, 症, 中, 部, 感, 上, 様, 等, 他, 後, 前, 間, 方, 出, 見, 特, 何, 今, 本日, 今日, 現在, 所見, 症状, 状態, 軽度, 急性, 慢性, 程度, 説明, 指導, 方針, 予定, 施行, 自覚, 出現, 訴え, 明らか, 経過
   認, 伴, 思, 言, 気, 診, 受, 行, 希望, 必要, 相談, 可, 頃, 約, 以上, 以下, 以内, 本, 型, 十分な, 不十分, 十分に`

@@ -17,11 +17,13 @@ export type SaveTermResult = 'saved' | 'duplicate' | 'limitReached'
 export interface DictionaryState {
   /** Newest first. An edited term keeps its index. */
   terms: DictionaryTerm[]
+  /** The last import that was written. Writing it is what commits that import. */
+  importId: string | null
   addTerm(input: TermInput): Promise<SaveTermResult>
   updateTerm(termId: string, input: TermInput): Promise<SaveTermResult>
   deleteTerm(termId: string): Promise<void>
   /** For an import, which has already validated `terms`. */
-  replaceTerms(terms: DictionaryTerm[]): Promise<void>
+  replaceTerms(terms: DictionaryTerm[], importId?: string): Promise<void>
 }
 export type DictionaryStore = StoreApi<DictionaryState>
 
@@ -44,8 +46,11 @@ export async function createDictionaryStore({
   const record = await recordStore.openRecord({
     type: 'dictionary',
     version: 1,
-    schema: z.array(dictionaryTermSchema),
-    defaultValue: [],
+    schema: z.object({
+      terms: z.array(dictionaryTermSchema),
+      importId: z.string().nullable(),
+    }),
+    defaultValue: { terms: [], importId: null },
   })
   // A duplicate check and its write must not interleave with another write.
   const enqueue = createSerialQueue()
@@ -56,13 +61,15 @@ export async function createDictionaryStore({
   }
 
   return createStore<DictionaryState>()((set, get) => {
-    async function writeTerms(terms: DictionaryTerm[]): Promise<void> {
-      await record.update(() => terms)
-      set({ terms })
+    async function writeTerms(
+      terms: DictionaryTerm[],
+      importId = get().importId
+    ): Promise<void> {
+      set(await record.update(() => ({ terms, importId })))
     }
 
     return {
-      terms: record.initialValue,
+      ...record.initialValue,
       addTerm: (input) =>
         enqueue(async () => {
           const { terms } = get()
@@ -84,7 +91,8 @@ export async function createDictionaryStore({
         enqueue(() =>
           writeTerms(get().terms.filter(({ id }) => id !== termId))
         ),
-      replaceTerms: (terms) => enqueue(() => writeTerms(terms)),
+      replaceTerms: (terms, importId) =>
+        enqueue(() => writeTerms(terms, importId)),
     }
   })
 }

@@ -4,6 +4,7 @@ import type { DictionaryStore } from '@/features/dictionary/dictionaryStore'
 import type { PresetsStore } from '@/features/presets/presetsStore'
 import type { SettingsStore } from '@/features/settings/settingsStore'
 import type { Services } from '@/services'
+import { createId } from '@/utils/createId'
 import {
   MAX_FILE_SIZE_BYTES,
   formatExportFile,
@@ -30,7 +31,7 @@ export interface ImportExport {
   exportFile(): Promise<'shared' | 'cancelled'>
   /** Resolves null when the picker is cancelled. Rejects with `ImportError` for a bad file. */
   pickImportFile(): Promise<ImportFile | null>
-  /** When it rejects, nothing has changed, unless the `ImportError` is `rollbackFailed`. */
+  /** Changes both terms and presets, or neither, even if a write fails or the app is terminated. */
   applyImport(contents: ExportContents, mode: ImportMode): Promise<void>
 }
 
@@ -48,6 +49,8 @@ export function createImportExport({
   presets,
 }: ImportExportDependencies): ImportExport {
   const { clock, codec, documentPicker, shareSheet } = services
+  // An import's presets stay staged in storage until the presets are next written.
+  presets.getState().adoptImport(dictionary.getState().importId)
 
   function getStoredEntries(): StoredEntries {
     return {
@@ -96,19 +99,13 @@ export function createImportExport({
         clock.getNow()
       )
       if (preview.exceedsLimit) throw new ImportError({ kind: 'exceedsLimit' })
-      // The smaller record goes first, so that a nearly full disk can still take it back.
-      await presets.getState().replacePresets(result.presets)
-      try {
-        await dictionary.getState().replaceTerms(result.terms)
-      } catch (error) {
-        await presets
-          .getState()
-          .replacePresets(stored.presets)
-          .catch(() => {
-            throw new ImportError({ kind: 'rollbackFailed' })
-          })
-        throw error
-      }
+      // Two records change together: the staged presets count only once the terms carry their id.
+      const importId = createId()
+      await presets
+        .getState()
+        .stageImport({ importId, presets: result.presets })
+      await dictionary.getState().replaceTerms(result.terms, importId)
+      presets.getState().adoptImport(importId)
     },
   }
 }

@@ -22,8 +22,6 @@ export type ImportIssue =
         | 'empty'
     }
   | { kind: 'exceedsLimit' }
-  /** The terms were not written, and the earlier presets could not be written back. */
-  | { kind: 'rollbackFailed' }
   | { kind: 'tooManyEntries'; list: EntryList; entryCount: number }
   | (EntryLocation & { kind: 'invalidField'; field: EntryField })
   | (EntryLocation & { kind: 'conflict'; earlierEntryNumber: number })

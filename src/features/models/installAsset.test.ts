@@ -1,116 +1,26 @@
-import { createHash } from 'node:crypto'
-import { mkdtemp, open, rm, truncate } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
+import { open, truncate } from 'node:fs/promises'
 import { join } from 'node:path'
-import { describe, expect, it, onTestFinished, vi } from 'vitest'
-import { createNodeFileSystem } from '../../../dev/node/fileSystem'
-import { createNodeHttpClient } from '../../../dev/node/httpClient'
-import { createNetworkMonitorStandIn } from '../../../dev/standIns/device'
-import { createManualClock } from '../../../test/fakes/clock'
+import { describe, expect, it } from 'vitest'
 import {
-  beginRangeReply,
-  startModelServer,
   wrapBuffer,
   type RequestHandler,
-  type ServedFile,
 } from '../../../test/fakes/modelServer'
+import {
+  BYTES,
+  FILE,
+  PARTIAL_PATH,
+  dropConnection,
+  hashBytes,
+  setUpDownload,
+  stallConnection,
+} from '../../../test/fakes/setUpDownload'
 import { RETRY_DELAYS_MS, downloadAsset } from './downloadAsset'
 import { CHUNK_SIZE_BYTES, STALL_TIMEOUT_MS } from './downloadChunk'
-import { installAsset } from './installAsset'
-
-const BYTES = Buffer.from(
-  Array.from({ length: 5000 }, (_, index) => index % 251)
-)
-const FILE = wrapBuffer(BYTES)
-const PARTIAL_PATH = 'models/model.bin.part'
-
-const hashBytes = (bytes: Buffer) =>
-  createHash('sha256').update(bytes).digest('hex')
-
-const dropConnection: RequestHandler = (request, response) =>
-  response.write(
-    beginRangeReply(FILE, request, response).subarray(0, 100),
-    () => response.destroy()
-  )
-
-const stallConnection: RequestHandler = (request, response) =>
-  response.write(beginRangeReply(FILE, request, response).subarray(0, 100))
-
-/** Real HTTP and real files. Retry delays pass at once, and the stall timer waits for `stallClock`. */
-async function setUp(file: ServedFile = FILE, sha256 = hashBytes(BYTES)) {
-  const dataDirectory = await mkdtemp(join(tmpdir(), 'shinroku-models-'))
-  const server = await startModelServer(file)
-  onTestFinished(async () => {
-    await server.close()
-    await rm(dataDirectory, { recursive: true })
-  })
-  const fileSystem = createNodeFileSystem(dataDirectory)
-  await fileSystem.makeDirectory('models')
-  const stallClock = createManualClock()
-  const services = {
-    fileSystem,
-    httpClient: createNodeHttpClient(dataDirectory),
-    networkMonitor: createNetworkMonitorStandIn(),
-    archiveExtractor: { extractTarBz2: vi.fn() },
-    clock: {
-      getNow: stallClock.getNow,
-      startTimer(callback: () => void, delayMs: number) {
-        if (delayMs === STALL_TIMEOUT_MS)
-          return stallClock.startTimer(callback, delayMs)
-        const timerId = setTimeout(callback)
-        return () => clearTimeout(timerId)
-      },
-    },
-  }
-  const controller = new AbortController()
-  const request = {
-    asset: {
-      name: 'model.bin',
-      url: server.url,
-      sizeBytes: file.sizeBytes,
-      sha256,
-    },
-    signal: controller.signal,
-    onProgress: vi.fn(),
-    onVerify: vi.fn(),
-  }
-  return {
-    ...{
-      dataDirectory,
-      server,
-      fileSystem,
-      services,
-      request,
-      controller,
-      stallClock,
-    },
-    install: () => installAsset(services, request),
-    writePartial: (bytes = BYTES.subarray(0, 2000)) =>
-      fileSystem.writeFile(PARTIAL_PATH, bytes),
-    waitForProgress: (sizeBytes: number) =>
-      vi.waitFor(
-        () => expect(request.onProgress).toHaveBeenCalledWith(sizeBytes),
-        { timeout: 20_000 }
-      ),
-    async expectInstalled() {
-      expect(await fileSystem.listDirectory('models')).toEqual(['model.bin'])
-      expect(await fileSystem.hashFile('models/model.bin')).toBe(sha256)
-    },
-    async expectPartialUnchanged() {
-      expect(await fileSystem.listDirectory('models')).toEqual([
-        'model.bin.part',
-      ])
-      expect(await fileSystem.readFile(PARTIAL_PATH)).toEqual(
-        BYTES.subarray(0, 2000)
-      )
-    },
-  }
-}
 
 describe('ranges', () => {
   it('downloads a file larger than a chunk in consecutive ranges', async () => {
     const bytes = Buffer.alloc(CHUNK_SIZE_BYTES + 10, BYTES)
-    const { server, install, expectInstalled } = await setUp(
+    const { server, install, expectInstalled } = await setUpDownload(
       wrapBuffer(bytes),
       hashBytes(bytes)
     )
@@ -125,7 +35,8 @@ describe('ranges', () => {
   })
 
   it('resumes from the end of the partial file', async () => {
-    const { server, install, writePartial, expectInstalled } = await setUp()
+    const { server, install, writePartial, expectInstalled } =
+      await setUpDownload()
     await writePartial()
 
     await install()
@@ -137,7 +48,8 @@ describe('ranges', () => {
   })
 
   it('makes no request when the partial file is complete', async () => {
-    const { server, install, writePartial, expectInstalled } = await setUp()
+    const { server, install, writePartial, expectInstalled } =
+      await setUpDownload()
     await writePartial(BYTES)
 
     await install()
@@ -151,7 +63,7 @@ describe('ranges', () => {
     async (boundary) => {
       const offset = boundary + 7
       const { dataDirectory, server, services, request, writePartial } =
-        await setUp({
+        await setUpDownload({
           sizeBytes: offset + BYTES.length,
           readRange: (firstByte, lastByte) =>
             FILE.readRange(firstByte - offset, lastByte - offset),
@@ -172,7 +84,8 @@ describe('ranges', () => {
   )
 
   it('keeps the range across a redirect, and repeats from the original address', async () => {
-    const { server, install, writePartial, expectInstalled } = await setUp()
+    const { server, install, writePartial, expectInstalled } =
+      await setUpDownload()
     await writePartial()
     server.handlers.push(
       (_request, response) =>
@@ -192,7 +105,8 @@ describe('ranges', () => {
   })
 
   it('takes the whole file from a server that ignores Range', async () => {
-    const { server, install, writePartial, expectInstalled } = await setUp()
+    const { server, install, writePartial, expectInstalled } =
+      await setUpDownload()
     await writePartial()
     server.handlers.push((_request, response) => response.end(BYTES))
 
@@ -214,7 +128,7 @@ describe('interruptions', () => {
           .end('short'),
     ],
   ])('repeats the range after %s', async (_name, handler) => {
-    const { server, install, expectInstalled } = await setUp()
+    const { server, install, expectInstalled } = await setUpDownload()
     server.handlers.push(handler)
 
     await install()
@@ -225,7 +139,7 @@ describe('interruptions', () => {
 
   it('repeats the range after a stall', async () => {
     const { server, stallClock, install, waitForProgress, expectInstalled } =
-      await setUp()
+      await setUpDownload()
     server.handlers.push(stallConnection)
 
     const installation = install()
@@ -238,7 +152,7 @@ describe('interruptions', () => {
 
   it('gives up after the last retry and keeps the partial file', async () => {
     const { server, install, writePartial, expectPartialUnchanged } =
-      await setUp()
+      await setUpDownload()
     await writePartial()
     server.handlers.push(
       dropConnection,
@@ -258,7 +172,7 @@ describe('interruptions', () => {
       writePartial,
       waitForProgress,
       expectPartialUnchanged,
-    } = await setUp()
+    } = await setUpDownload()
     await writePartial()
     server.handlers.push(stallConnection)
 
@@ -299,7 +213,7 @@ describe('wrong replies', () => {
     ],
   ])('refuses %s without touching the partial file', async (_name, handler) => {
     const { server, install, writePartial, expectPartialUnchanged } =
-      await setUp()
+      await setUpDownload()
     await writePartial()
     server.handlers.push(handler)
 
@@ -309,7 +223,9 @@ describe('wrong replies', () => {
   })
 
   it('removes a file whose bytes are wrong', async () => {
-    const { fileSystem, install } = await setUp(wrapBuffer(Buffer.alloc(5000)))
+    const { fileSystem, install } = await setUpDownload(
+      wrapBuffer(Buffer.alloc(5000))
+    )
 
     await expect(install()).rejects.toMatchObject({ code: 'replyMalformed' })
 
@@ -319,7 +235,7 @@ describe('wrong replies', () => {
 
 describe('storage', () => {
   it('makes no request with one byte less than the size plus 10%', async () => {
-    const { server, fileSystem, install } = await setUp()
+    const { server, fileSystem, install } = await setUpDownload()
     fileSystem.getFreeBytes = async () => 5499
 
     await expect(install()).rejects.toMatchObject({ code: 'storageFull' })
@@ -328,7 +244,8 @@ describe('storage', () => {
   })
 
   it('counts the bytes already downloaded towards the space needed', async () => {
-    const { fileSystem, install, writePartial, expectInstalled } = await setUp()
+    const { fileSystem, install, writePartial, expectInstalled } =
+      await setUpDownload()
     await writePartial()
     fileSystem.getFreeBytes = async () => 3500
 
@@ -338,7 +255,7 @@ describe('storage', () => {
   })
 
   it('reports an append that silently wrote nothing', async () => {
-    const { fileSystem, install } = await setUp()
+    const { fileSystem, install } = await setUpDownload()
     fileSystem.appendFile = async () => {}
 
     await expect(install()).rejects.toMatchObject({ code: 'storageFull' })

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
 import { createSettingsStore } from '@/features/settings/settingsStore'
-import { DEFAULT_PRESET } from '@/types/preset'
+import { DEFAULT_PRESET, type Preset } from '@/types/preset'
 import type { Entitlement } from '@/types/settings'
 import { createTestRecordStore } from '../../../test/fakes/createTestRecordStore'
 import { createTestServices } from '../../../test/fakes/createTestServices'
@@ -24,6 +24,10 @@ async function launch(
   return {
     services,
     actions: store.getState(),
+    async importPresets(presets: Preset[]) {
+      await store.getState().stageImport({ importId: 'import', presets })
+      store.getState().adoptImport('import')
+    },
     getPresets: () => store.getState().presets,
   }
 }
@@ -51,8 +55,8 @@ it('refuses to add or edit on the free tier', async () => {
 })
 
 it('deletes a locked preset on the free tier', async () => {
-  const { actions, getPresets } = await launch('free')
-  await actions.replacePresets([
+  const { actions, getPresets, importPresets } = await launch('free')
+  await importPresets([
     DEFAULT_PRESET,
     { ...INPUT, id: 'locked', isDefault: false },
   ])
@@ -101,7 +105,7 @@ it.each<Partial<PresetInput>>([
 })
 
 it('accepts presets up to the limit and no further', async () => {
-  const { actions } = await launch('full')
+  const { actions, importPresets } = await launch('full')
   const customPresets = Array.from(
     { length: MAX_CUSTOM_PRESET_COUNT - 1 },
     (_, index) => ({
@@ -111,7 +115,7 @@ it('accepts presets up to the limit and no further', async () => {
       isDefault: false,
     })
   )
-  await actions.replacePresets([DEFAULT_PRESET, ...customPresets])
+  await importPresets([DEFAULT_PRESET, ...customPresets])
 
   expect(await actions.addPreset(INPUT)).toBe('saved')
   expect(await actions.addPreset({ ...INPUT, name: 'Another' })).toBe(

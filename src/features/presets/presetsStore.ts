@@ -15,18 +15,27 @@ import {
 
 export type SavePresetResult = 'saved' | 'duplicate' | 'limitReached'
 
+const stagedImportSchema = z.object({
+  importId: z.string(),
+  presets: z.array(presetSchema),
+})
+type StagedImport = z.infer<typeof stagedImportSchema>
+
 /** Each action changes the state only after its write succeeds. */
 export interface PresetsState {
   /** The default is first. Names are unique, because an import matches presets by name. */
   presets: Preset[]
+  stagedImport: StagedImport | null
   /** Rejects with `fullAccessRequired` on the free tier. */
   addPreset(input: PresetInput): Promise<SavePresetResult>
   /** Rejects like `addPreset`. The default preset keeps its name. */
   updatePreset(presetId: string, input: PresetInput): Promise<SavePresetResult>
   /** Rejects for the default preset. */
   deletePreset(presetId: string): Promise<void>
-  /** For an import, which is free and has already validated `presets`. */
-  replacePresets(presets: Preset[]): Promise<void>
+  /** Stores an import's presets beside the current ones, without using them. It is free. */
+  stageImport(stagedImport: StagedImport): Promise<void>
+  /** Switches to the staged presets if they belong to `importId`. It writes nothing, so it cannot fail. */
+  adoptImport(importId: string | null): void
 }
 export type PresetsStore = StoreApi<PresetsState>
 
@@ -56,20 +65,25 @@ export async function createPresetsStore({
   const record = await recordStore.openRecord({
     type: 'presets',
     version: 1,
-    schema: z.array(presetSchema),
-    defaultValue: [DEFAULT_PRESET],
+    schema: z.object({
+      presets: z.array(presetSchema),
+      stagedImport: stagedImportSchema.nullable(),
+    }),
+    defaultValue: { presets: [DEFAULT_PRESET], stagedImport: null },
   })
   // A duplicate check and its write must not interleave with another write.
   const enqueue = createSerialQueue()
 
   return createStore<PresetsState>()((set, get) => {
-    async function writePresets(presets: Preset[]): Promise<void> {
-      await record.update(() => presets)
-      set({ presets })
+    async function writePresets(
+      presets: Preset[],
+      stagedImport: StagedImport | null = null
+    ): Promise<void> {
+      set(await record.update(() => ({ presets, stagedImport })))
     }
 
     return {
-      presets: record.initialValue,
+      ...record.initialValue,
       addPreset: (input) =>
         enqueue(async () => {
           assertFullAccess(settings.getState().settings)
@@ -98,7 +112,13 @@ export async function createPresetsStore({
           }
           await writePresets(get().presets.filter(({ id }) => id !== presetId))
         }),
-      replacePresets: (presets) => enqueue(() => writePresets(presets)),
+      stageImport: (stagedImport) =>
+        enqueue(() => writePresets(get().presets, stagedImport)),
+      adoptImport(importId) {
+        const { stagedImport } = get()
+        if (stagedImport?.importId === importId)
+          set({ presets: stagedImport.presets, stagedImport: null })
+      },
     }
   })
 }

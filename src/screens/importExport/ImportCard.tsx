@@ -53,11 +53,7 @@ export function ImportCard(): ReactElement {
       {issue && (
         <Banner
           tone="danger"
-          title={t(
-            issue.kind === 'rollbackFailed'
-              ? 'importExport.issues.partialTitle'
-              : 'importExport.issues.title'
-          )}
+          title={t('importExport.issues.title')}
           message={describeImportIssue(issue, t)}
         />
       )}

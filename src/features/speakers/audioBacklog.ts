@@ -13,7 +13,7 @@ export interface AudioBacklog {
   append(samples: Float32Array, frameLevels: number[]): void
   getRange(): SampleRange
   getLevels(): number[]
-  /** Removes and returns the frames before `endSample`, to the nearest frame. */
+  /** Removes and returns the frames before `endSample`, rounded up to a whole frame. */
   takeUntil(endSample: number): MeasuredClip
 }
 
@@ -32,7 +32,7 @@ export function createAudioBacklog(): AudioBacklog {
     getLevels: () => levels,
     takeUntil(endSample) {
       const { startSample } = range
-      const frameCount = Math.round(
+      const frameCount = Math.ceil(
         Math.max(0, endSample - startSample) / FRAME_SAMPLE_COUNT
       )
       const allSamples = concatenateSamples(parts)

@@ -10,7 +10,7 @@ import { findBestPath } from './viterbi'
 
 // Scores and costs are log-likelihoods.
 const UNBROKEN_SWITCH_COST = 3
-const PAUSE_SWITCH_COST = 0
+const PAUSE_SWITCH_COST = 0.5
 const FULL_PAUSE_MS = 300
 const NEW_SPEAKER_SCORE = 0
 

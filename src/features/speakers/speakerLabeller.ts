@@ -1,4 +1,3 @@
-import type { SpeakerEmbedder } from '@/services/speech'
 import type { ReadyModels } from '@/types/readyModels'
 import type { LabelIssue } from '@/types/segment'
 import type { VoiceProfile } from '@/types/voiceProfile'
@@ -9,8 +8,15 @@ import {
   type SpeakerTracker,
 } from './speakerTracker'
 import type { Utterance } from './utteranceDetector'
+import type { VoiceprintEngines } from './voiceprint'
 
 const UNKNOWN_TURN: SpeakerTurn = { getSpeaker: () => 'unknown' }
+
+export interface LabellerOptions {
+  services: VoiceprintEngines
+  readyModels: ReadyModels
+  voiceProfile: VoiceProfile | null
+}
 
 /** Finds speaker runs when it can. It never rejects, so that transcription continues. */
 export interface SpeakerLabeller {
@@ -19,29 +25,27 @@ export interface SpeakerLabeller {
   getLabelIssue(): LabelIssue | null
 }
 
-async function startTracker(
-  embedder: SpeakerEmbedder,
-  { speaker, voiceActivity }: ReadyModels,
-  voiceProfile: VoiceProfile | null
-): Promise<SpeakerTracker | LabelIssue> {
+async function startTracker({
+  services: { speakerEmbedder },
+  readyModels: { speaker },
+  voiceProfile,
+}: LabellerOptions): Promise<SpeakerTracker | LabelIssue> {
   if (!voiceProfile) return 'noVoiceprint'
-  if (!speaker || !voiceActivity) return 'speakerModelMissing'
+  if (!speaker) return 'speakerModelMissing'
   // Embeddings of two models are not comparable, so the voice must be registered again.
   if (voiceProfile.modelId !== speaker.id) return 'noVoiceprint'
   try {
-    await embedder.load(speaker.path)
-    return createSpeakerTracker(embedder, voiceProfile.embedding)
+    await speakerEmbedder.load(speaker.path)
+    return createSpeakerTracker(speakerEmbedder, voiceProfile.embedding)
   } catch {
     return 'labellingFailed'
   }
 }
 
 export async function startSpeakerLabeller(
-  embedder: SpeakerEmbedder,
-  readyModels: ReadyModels,
-  voiceProfile: VoiceProfile | null
+  options: LabellerOptions
 ): Promise<SpeakerLabeller> {
-  let trackerOrIssue = await startTracker(embedder, readyModels, voiceProfile)
+  let trackerOrIssue = await startTracker(options)
 
   return {
     async findRuns(utterance) {

@@ -11,11 +11,10 @@ import { FRAME_MS, FRAME_SAMPLE_COUNT, measureFrameLevels } from './frameLevels'
 import { createGainControl } from './gainControl'
 import { findQuietestFrame, smoothLevels } from './pauses'
 
-const VTH = 0.35
-const VSIL = 0.5
-export const VOICE_ACTIVITY_OPTIONS: VoiceActivityOptions = {
-  threshold: VTH,
-  minSilenceSec: VSIL,
+const VOICE_ACTIVITY_OPTIONS: VoiceActivityOptions = {
+  // Below the usual 0.5, because missed speech is lost and a false alarm is not costly.
+  threshold: 0.35,
+  minSilenceSec: 0.5,
   minSpeechSec: 0.1,
   // Beyond this the detector only becomes stricter; it does not have to end the range.
   maxSpeechSec: 45,
@@ -67,7 +66,10 @@ export async function startUtteranceDetector(
     if (range.endSample <= backlog.getRange().startSample) return []
     backlog.takeUntil(range.startSample - PADDING_SAMPLE_COUNT)
     const clip = backlog.takeUntil(range.endSample + PADDING_SAMPLE_COUNT)
-    return clip.samples.length > 0 ? [{ ...clip, isContinuation: wasCut }] : []
+    // Less than a buffer holds no word, and is too short for the models.
+    return clip.samples.length >= BUFFER_SAMPLE_COUNT
+      ? [{ ...clip, isContinuation: wasCut }]
+      : []
   }
 
   function cutUtterance(): Utterance {

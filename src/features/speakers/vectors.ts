@@ -4,6 +4,11 @@ export function computeDotProduct(
   first: Float32Array,
   second: Float32Array
 ): number {
+  if (first.length !== second.length) {
+    throw new Error(
+      `Vector dimensions differ: ${first.length} and ${second.length}`
+    )
+  }
   let sum = 0
   for (let index = 0; index < first.length; index++) {
     sum += (first[index] ?? 0) * (second[index] ?? 0)

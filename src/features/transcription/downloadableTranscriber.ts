@@ -36,7 +36,7 @@ export async function startDownloadableTranscriber(
   readyModels: ReadyModels,
   language: Language
 ): Promise<Transcriber> {
-  if (!readyModels.recognizer || !readyModels.voiceActivity) {
+  if (!readyModels.recognizer) {
     throw new AppError('speechModelMissing', 'No recognition model is ready')
   }
   await recognizer.load(readyModels.recognizer, language)

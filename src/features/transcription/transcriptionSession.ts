@@ -1,18 +1,20 @@
-import { startSpeakerLabeller } from '@/features/speakers/speakerLabeller'
-import { startUtteranceDetector } from '@/features/speakers/utteranceDetector'
+import type { LabellerOptions } from '@/features/speakers/speakerLabeller'
 import type { Services } from '@/services'
 import { AppError } from '@/types/appError'
 import type { Language } from '@/types/language'
-import type { ReadyModels } from '@/types/readyModels'
 import type { LabelIssue, Segment } from '@/types/segment'
 import type { SpeechEngine } from '@/types/settings'
-import type { VoiceProfile } from '@/types/voiceProfile'
 import { createSerialQueue } from '@/utils/serialQueue'
 import { createBufferSplitter } from './bufferSplitter'
 import { startDownloadableTranscriber } from './downloadableTranscriber'
 import { createSegmentList } from './segmentList'
-import { createLevelAnalyzer, createSpeechAnalyzer } from './speechAnalyzer'
+import {
+  startOptionalSpeechAnalyzer,
+  startSpeechAnalyzer,
+  type SpeechAnalyzer,
+} from './speechAnalyzer'
 import { startSystemTranscriber } from './systemTranscriber'
+import type { Transcriber } from './transcriber'
 
 export interface TranscriptionUpdate {
   /** All of this session's segments; unchanged ones keep their identity. */
@@ -30,30 +32,28 @@ export interface TranscriptionResult {
   labelIssue: LabelIssue | null
 }
 
-export interface TranscriptionOptions {
-  services: Pick<
-    Services,
-    | 'speakerEmbedder'
-    | 'speechRecognizer'
-    | 'systemSpeechEngine'
-    | 'voiceActivityDetector'
-  >
+export interface TranscriptionOptions extends LabellerOptions {
+  services: LabellerOptions['services'] &
+    Pick<Services, 'speechRecognizer' | 'systemSpeechEngine'>
   speechEngine: SpeechEngine
   language: Language
-  readyModels: ReadyModels
-  voiceProfile: VoiceProfile | null
   /** The offset of the first sample in the visit, which all times include. */
   startMs: number
   onUpdate(update: TranscriptionUpdate): void
 }
 
-/** Calls run in order. After one rejects with an `AppError`, `append` and `finish` do too. */
+/** Calls run in order and reject with an `AppError`. After a failure, only `cancel` works. */
 export interface TranscriptionSession {
   /** Takes any length, and resolves when the engines are ready for more. */
   append(samples: Float32Array): Promise<void>
   finish(): Promise<TranscriptionResult>
   /** Resolves once the engines are free for another session. */
   cancel(): Promise<void>
+}
+
+interface Stages {
+  analyzer: SpeechAnalyzer
+  transcriber: Transcriber
 }
 
 /** Drops a library's message, which can quote the transcript. */
@@ -63,36 +63,38 @@ function convertToAppError(error: unknown): AppError {
     : new AppError('transcriptionFailed', 'A speech engine call failed')
 }
 
-async function startSession({
-  services,
-  speechEngine,
-  language,
-  readyModels,
-  voiceProfile,
-  startMs,
-  onUpdate,
-}: TranscriptionOptions): Promise<TranscriptionSession> {
-  const labeller = await startSpeakerLabeller(
-    services.speakerEmbedder,
-    readyModels,
-    voiceProfile
-  )
-  const analyzer = readyModels.voiceActivity
-    ? createSpeechAnalyzer(
-        await startUtteranceDetector(
-          services.voiceActivityDetector,
-          readyModels.voiceActivity
-        ),
-        labeller
-      )
-    : createLevelAnalyzer()
-  const transcriber = await (speechEngine === 'system'
-    ? startSystemTranscriber(services.systemSpeechEngine, language)
-    : startDownloadableTranscriber(
-        services.speechRecognizer,
-        readyModels,
+function throwAppError(error: unknown): never {
+  throw convertToAppError(error)
+}
+
+async function startStages(options: TranscriptionOptions): Promise<Stages> {
+  const { services, speechEngine, readyModels, language } = options
+  if (speechEngine === 'system') {
+    return {
+      analyzer: await startOptionalSpeechAnalyzer(options),
+      transcriber: await startSystemTranscriber(
+        services.systemSpeechEngine,
         language
-      ))
+      ),
+    }
+  }
+  return {
+    analyzer: await startSpeechAnalyzer(options),
+    transcriber: await startDownloadableTranscriber(
+      services.speechRecognizer,
+      readyModels,
+      language
+    ),
+  }
+}
+
+/** Starts transcribing with either engine. The caller runs one session at a time. */
+export async function startTranscriptionSession(
+  options: TranscriptionOptions
+): Promise<TranscriptionSession> {
+  const { startMs, onUpdate } = options
+  const { analyzer, transcriber } =
+    await startStages(options).catch(throwAppError)
   const segmentList = createSegmentList(startMs)
   const splitter = createBufferSplitter()
   const enqueue = createSerialQueue()
@@ -112,54 +114,43 @@ async function startSession({
     })
   }
 
-  async function appendBuffer(samples: Float32Array): Promise<void> {
-    const analysis = await analyzer.append(samples)
-    const { phrases, partialText, transcribedUntilMs } =
-      await transcriber.append(samples, analysis)
-    if (failure) throw failure
-    if (phrases.length === 0 && partialText === lastPartialText) return
-    lastPartialText = partialText
-    if (phrases.length > 0) {
-      segmentList.addPhrases(phrases)
-      segments = segmentList.getSegments(!labeller.getLabelIssue())
+  async function processBuffers(buffers: Float32Array[]): Promise<void> {
+    for (const buffer of buffers) {
+      const { phrases, partialText, transcribedUntilMs } =
+        await transcriber.append(buffer, await analyzer.append(buffer))
+      // `cancel` can have been called during the engines' work.
+      if (failure) throw failure
+      if (phrases.length > 0) {
+        segmentList.addPhrases(phrases)
+        segments = segmentList.getSegments(!analyzer.getLabelIssue())
+      } else if (partialText === lastPartialText) {
+        continue
+      }
+      lastPartialText = partialText
+      onUpdate({
+        segments,
+        partialText,
+        transcribedUntilMs: startMs + Math.round(transcribedUntilMs),
+      })
     }
-    onUpdate({
-      segments,
-      partialText,
-      transcribedUntilMs: startMs + Math.round(transcribedUntilMs),
-    })
+  }
+
+  async function finishTranscript(): Promise<TranscriptionResult> {
+    await processBuffers(splitter.finish())
+    segmentList.addPhrases(await transcriber.finish(await analyzer.finish()))
+    const labelIssue = analyzer.getLabelIssue()
+    segments = segmentList.getSegments(!labelIssue)
+    const hasSpeech = segments.length > 0 || analyzer.hasSpeech()
+    return { segments, hasSpeech, labelIssue }
   }
 
   return {
     append: (samples) =>
-      runInOrder(async () => {
-        for (const buffer of splitter.append(samples)) {
-          await appendBuffer(buffer)
-        }
-      }),
-    finish: () =>
-      runInOrder(async () => {
-        for (const buffer of splitter.finish()) await appendBuffer(buffer)
-        segmentList.addPhrases(
-          await transcriber.finish(await analyzer.finish())
-        )
-        const labelIssue = labeller.getLabelIssue()
-        segments = segmentList.getSegments(!labelIssue)
-        const hasSpeech = segments.length > 0 || analyzer.hasSpeech()
-        return { segments, hasSpeech, labelIssue }
-      }),
+      runInOrder(() => processBuffers(splitter.append(samples))),
+    finish: () => runInOrder(finishTranscript),
     cancel() {
       failure ??= new AppError('cancelled', 'The session was cancelled')
-      return enqueue(() => transcriber.cancel())
+      return enqueue(transcriber.cancel).catch(throwAppError)
     },
   }
-}
-
-/** Starts transcribing with either engine. The caller runs one session at a time. */
-export function startTranscriptionSession(
-  options: TranscriptionOptions
-): Promise<TranscriptionSession> {
-  return startSession(options).catch((error: unknown) => {
-    throw convertToAppError(error)
-  })
 }

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay'
 import { toDisplayText } from '@/features/masking/displayText'
 import type { Note } from '@/types/note'
 import { SOAP_KEYS, splitLines } from '@/types/soap'
+import { foldText } from '@/utils/foldText'
 
 export interface NoteDay {
   /** `createdAt` of the day's newest note. */
@@ -69,8 +70,4 @@ function getSearchText(note: Note): string {
     )
   searchTextByNote.set(note, searchText)
   return searchText
-}
-
-function foldText(text: string): string {
-  return text.normalize('NFKC').toLowerCase()
 }

@@ -45,6 +45,7 @@ export function createRecordingSession({
   const flowMonitor = createAudioFlowMonitor(clock, () => {
     haptics.trigger('warning')
     setState({ status: 'stalled' })
+    void showWriteResult(visit.flush())
   })
 
   function addGap(gap: GapWithoutOffset | null): void {
@@ -58,10 +59,7 @@ export function createRecordingSession({
   function showWriteResult(write: Promise<void>): Promise<void> {
     return write.then(
       () => {
-        if (
-          getState().writeErrorCode &&
-          visit.countUnwrittenSamples() <= SAMPLE_RATE_HZ
-        ) {
+        if (getState().writeErrorCode && visit.countUnwrittenSamples() === 0) {
           setState({ writeErrorCode: null })
         }
       },

@@ -17,6 +17,7 @@ export interface AudioBlock {
 /** A visit's audio. Memory holds only the samples that are not yet written. */
 export interface VisitAudio {
   getSampleCount(): number
+  /** Counts the samples that a flush has not yet managed to write. */
   countUnwrittenSamples(): number
   isClosed(): boolean
   /** Resolves once any chunk that `samples` filled is written. */
@@ -130,7 +131,9 @@ export function createVisitAudio(
     append,
     flush,
     countUnwrittenSamples: () =>
-      chunks.reduce((sum, chunk) => sum + (chunk.unwrittenPcm?.length ?? 0), 0),
+      chunks
+        .filter((chunk) => chunk !== openChunk)
+        .reduce((sum, chunk) => sum + (chunk.unwrittenPcm?.length ?? 0), 0),
     isClosed: () => isClosed,
     waitUntilClosed: (signal) => waitUntil(() => isClosed, subscribe, signal),
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
-import { ButtonRow } from '@/components/ButtonRow'
 import { joinDetails } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/useFormatters'
 import { PageTitle } from '@/screens/shared/PageTitle'
@@ -25,7 +24,6 @@ export function ProcessingView({ note }: { note: Note }): ReactElement | null {
   const readinessIssues = useReadinessIssues()
   if (progress === undefined) return null
 
-  const isSummarising = progress.step === 'summarising'
   return (
     <>
       <PageTitle title={t('record.processing.title')}>
@@ -34,27 +32,25 @@ export function ProcessingView({ note }: { note: Note }): ReactElement | null {
         </AppText>
       </PageTitle>
       <LastVisitNotices />
-      {progress.isWaiting && <ReadinessBanner issues={readinessIssues} />}
-      <StepList note={note} progress={progress} />
-      {isSummarising && (
-        <StreamingSection note={note} partialSoap={progress.partialSoap} />
-      )}
-      <ButtonRow>
-        <Button
-          isCompact
-          variant="plain"
-          label={t('record.processing.later')}
-          onPress={stopAwaitingNote}
+      {progress.isWaiting && (
+        <ReadinessBanner
+          issues={readinessIssues}
+          message={t('errors.speechModelMissing.message')}
         />
-        {isSummarising && (
-          <Button
-            isCompact
-            variant="plain"
-            label={t('record.processing.cancel')}
-            onPress={() => cancelSummary(note.id)}
-          />
-        )}
-      </ButtonRow>
+      )}
+      <StepList note={note} progress={progress} />
+      {progress.step === 'summarising' && (
+        <StreamingSection
+          note={note}
+          partialSoap={progress.partialSoap}
+          onCancel={() => cancelSummary(note.id)}
+        />
+      )}
+      <Button
+        variant="plain"
+        label={t('record.processing.later')}
+        onPress={stopAwaitingNote}
+      />
     </>
   )
 }

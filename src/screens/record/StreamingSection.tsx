@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Skeleton } from '@/components/Skeleton'
@@ -14,20 +16,32 @@ const VISIBLE_LINE_COUNT = 2
 interface StreamingSectionProps {
   note: Note
   partialSoap: Soap | null
+  onCancel(): void
 }
 
 /** The last lines of the section that is being written. */
 export function StreamingSection({
   note,
   partialSoap,
+  onCancel,
 }: StreamingSectionProps): ReactElement {
+  const { t } = useTranslation()
   const soap = partialSoap ?? EMPTY_SOAP
   const soapKeys = note.preset.sections.map(getSoapKey)
   const soapKey =
     soapKeys.filter((key) => soap[key] !== '').at(-1) ?? soapKeys[0] ?? 's'
   return (
     <Card isPadded style={styles.card}>
-      <SectionLabel soapKey={soapKey} />
+      <View style={styles.header}>
+        <SectionLabel soapKey={soapKey} />
+        <Button
+          isCompact
+          variant="neutral"
+          label={t('common.cancel')}
+          accessibilityLabel={t('record.processing.cancel')}
+          onPress={onCancel}
+        />
+      </View>
       {splitLines(soap[soapKey])
         .slice(-VISIBLE_LINE_COUNT)
         .map((line, index) => (
@@ -41,5 +55,11 @@ export function StreamingSection({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.sm, paddingTop: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 })

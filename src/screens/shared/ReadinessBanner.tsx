@@ -17,12 +17,17 @@ const REMEDIES = {
   fullAccessRequired: { route: 'SummaryAi', tone: 'caution' },
 } as const satisfies Record<ReadinessIssue, unknown>
 
+interface ReadinessBannerProps {
+  issues: ReadinessIssue[]
+  /** Defaults to saying that recording still works. */
+  message?: string
+}
+
 /** Names every issue, and links to the screen that resolves the first. */
 export function ReadinessBanner({
   issues,
-}: {
-  issues: ReadinessIssue[]
-}): ReactElement | null {
+  message,
+}: ReadinessBannerProps): ReactElement | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [firstIssue] = issues
@@ -37,7 +42,7 @@ export function ReadinessBanner({
           : 'accent'
       }
       title={issues.map((issue) => t(`record.readiness.${issue}`)).join('\n')}
-      message={t('record.readiness.canRecord')}
+      message={message ?? t('record.readiness.canRecord')}
       action={{
         label: t(`record.readiness.open.${route}`),
         onPress: () => navigation.navigate(route),

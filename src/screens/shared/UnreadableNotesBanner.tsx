@@ -22,7 +22,11 @@ export function UnreadableNotesBanner(): ReactElement | null {
     <Banner
       tone="caution"
       title={t('history.unreadable.title', { count: unreadableNotes.length })}
-      message={`${t(`errors.${errorCode}.title`)}\n${t(`errors.${errorCode}.message`)}`}
+      message={t(
+        errorCode === 'recordDamaged'
+          ? 'history.unreadable.damaged'
+          : `errors.${errorCode}.message`
+      )}
       action={
         errorCode === 'recordDamaged'
           ? { label: t('common.delete'), onPress: deleteDamagedNotes.run }

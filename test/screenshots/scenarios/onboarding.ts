@@ -29,7 +29,7 @@ export const scenarios: Scenario[] = [
     name: 'speech-engine-no-system',
     setup: startAt('speechEngine', {
       prepareServices({ systemSpeechEngine }) {
-        systemSpeechEngine.status = 'unavailable'
+        systemSpeechEngine.setStatus('unavailable')
       },
     }),
   },

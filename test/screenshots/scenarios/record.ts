@@ -210,7 +210,7 @@ export const scenarios: Scenario[] = [
         return new Promise(() => {})
       }
       await stopVisit(context)
-      await context.waitForText(context.t('record.processing.cancel'))
+      await context.waitForText(context.t('common.cancel'))
     },
   },
   {

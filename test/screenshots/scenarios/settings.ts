@@ -50,7 +50,7 @@ export const scenarios: Scenario[] = [
     setup: {
       settings: { speechEngine: 'system' },
       prepareServices({ systemSpeechEngine }) {
-        systemSpeechEngine.status = 'assetsMissing'
+        systemSpeechEngine.setStatus('assetsMissing')
       },
     },
     run: openRows('settings.speechEngine'),

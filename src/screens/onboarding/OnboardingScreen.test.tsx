@@ -1,0 +1,75 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { expect, it } from 'vitest'
+import { press, waitForRoute } from '../../../test/acceptance/screenActions'
+import { emitSilence } from '../../../test/fakes/speech'
+import { renderApp } from '../../../test/renderApp'
+
+function renderStep(onboardingStep, setup = {}) {
+  return renderApp({
+    modelIds: [],
+    hasVoiceprint: false,
+    settings: { onboardingStep },
+    ...setup,
+  })
+}
+
+it('leads to Record with the models that the choices need', async () => {
+  const app = await renderStep('microphone')
+
+  await press('Continue')
+  await press(/Downloadable/, 'radio')
+  await press('Download and continue')
+  await press('Skip')
+  await press('Download 2.5 GB and finish')
+
+  await waitForRoute(app, 'Record')
+  await waitFor(() =>
+    expect(app.stores.models.getState().readyModels).toMatchObject({
+      recognizer: expect.anything(),
+      language: { id: 'qwen3Medium' },
+      speaker: null,
+    })
+  )
+})
+
+it('stays on the microphone step to explain a refusal', async () => {
+  const { services } = await renderStep('microphone')
+  Object.assign(services.microphone.permission, {
+    status: 'undetermined',
+    answer: 'denied',
+  })
+
+  await press('Continue')
+
+  expect(screen.getByText('Microphone access is off')).toBeTruthy()
+})
+
+it('offers only the downloadable engine when the system has none', async () => {
+  await renderStep('speechEngine', {
+    prepareServices: ({ systemSpeechEngine }) =>
+      systemSpeechEngine.setStatus('unavailable'),
+  })
+
+  expect(
+    screen.getByRole('radio', { name: /System/, disabled: true })
+  ).toBeTruthy()
+  expect(
+    screen.getByRole('radio', { name: /Downloadable/, checked: true })
+  ).toBeTruthy()
+})
+
+it('registers a voice from 20 seconds of reading', async () => {
+  const { services, stores, t } = await renderStep('voice', {
+    modelIds: ['campplus'],
+  })
+  await press('Start reading')
+
+  await act(async () => {
+    services.microphone.emitSamples(services.synthesize(t('voice.prompt'), 0))
+    emitSilence(services, 5)
+  })
+
+  expect(await screen.findByText('Your voice is registered')).toBeTruthy()
+  expect(stores.voiceprint.getState().voiceProfile.sampleSec).toBe(20)
+  expect(services.microphone.isStarted()).toBe(false)
+})

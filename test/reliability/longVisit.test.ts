@@ -1,0 +1,54 @@
+import v8 from 'node:v8'
+import vm from 'node:vm'
+import { expect, it } from 'vitest'
+import { startHeadlessApp } from '../headlessApp'
+
+v8.setFlagsFromString('--expose-gc')
+const collectGarbage = vm.runInNewContext('gc')
+
+/** The heap and all buffers, less the audio that the in-memory file system holds as its files. */
+function measureMemoryBytes({ services, storage }) {
+  storage.writtenBytes.length = 0
+  collectGarbage()
+  collectGarbage()
+  const files = [...services.fileSystem.entries.values()].filter(
+    (entry) => entry instanceof Uint8Array
+  )
+  const { heapUsed, arrayBuffers } = process.memoryUsage()
+  return (
+    heapUsed +
+    arrayBuffers -
+    files.reduce((sum, bytes) => sum + bytes.length, 0)
+  )
+}
+
+it('keeps memory flat through a 90-minute visit, which stops by itself', async () => {
+  const app = await startHeadlessApp()
+  const noteId = await app.startVisit()
+  const recordUntil = async (minutes) => {
+    while (
+      app.recorder.getState().meter.sampleCount < minutes * 60 * 16_000 &&
+      app.services.microphone.isStarted()
+    ) {
+      await app.speak([
+        ['clinician', 'How is the pain in your knee today?'],
+        ['patient', 'It is worse on the stairs, and it wakes me at night.'],
+      ])
+      await app.staySilent(20)
+    }
+  }
+
+  await recordUntil(10)
+  const earlyBytes = measureMemoryBytes(app)
+  await recordUntil(89)
+  const lateBytes = measureMemoryBytes(app)
+  await recordUntil(91)
+
+  // The audio of those 79 minutes is 152 MB.
+  expect(lateBytes - earlyBytes).toBeLessThan(15e6)
+  expect(app.recorder.getState().autoStopReason).toBe('timeLimit')
+  expect(app.getNote(noteId)).toMatchObject({
+    status: 'ready',
+    durationSec: 5400,
+  })
+})

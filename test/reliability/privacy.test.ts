@@ -1,7 +1,7 @@
 import http from 'node:http'
 import net from 'node:net'
 import { afterEach, expect, it, vi } from 'vitest'
-import { convertToInt16 } from '@/features/recording/pcm'
+import { convertToInt16 } from '@/utils/pcm'
 import { startHeadlessApp, VISIT_TURNS } from '../headlessApp'
 
 afterEach(() => vi.restoreAllMocks())

@@ -3,7 +3,7 @@ import { getErrorCode } from '@/types/appError'
 import { SAMPLE_RATE_HZ } from '@/types/audio'
 import { waitUntil } from '@/utils/abort'
 import { createSerialQueue } from '@/utils/serialQueue'
-import { convertToFloat32, convertToInt16 } from './pcm'
+import { convertToFloat32, convertToInt16 } from '@/utils/pcm'
 
 /** With the time that a write takes, a kill loses under 5 seconds. */
 const CHUNK_SAMPLE_COUNT = 4 * SAMPLE_RATE_HZ

@@ -1,19 +1,11 @@
 // Prints, for each document of a JSON Lines file, the ranges that the app replaces.
-import { readFileSync } from 'node:fs'
-import { findMaskedRanges, parseMaskingCases } from './maskingCases'
+import { readJsonLines } from './jsonLines'
+import { findMaskedRanges, maskingCaseSchema } from './maskingCases'
+import { runFileCommand } from './runFileCommand'
 
-try {
-  const [casesPath, ...extraArguments] = process.argv.slice(2)
-  if (!casesPath || extraArguments.length > 0) {
-    throw new Error('Usage: npm run -s eval:masking -- CASES.jsonl')
-  }
-  for (const maskingCase of parseMaskingCases(
-    readFileSync(casesPath, 'utf8')
-  )) {
+void runFileCommand('npm run -s eval:masking -- CASES.jsonl', (casesPath) => {
+  for (const maskingCase of readJsonLines(casesPath, maskingCaseSchema)) {
     const spans = findMaskedRanges(maskingCase)
     console.log(JSON.stringify({ id: maskingCase.id, spans }))
   }
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error)
-  process.exitCode = 2
-}
+})

@@ -12,6 +12,7 @@ const MAX_PROPER_KANJI_LENGTH = 3
 /** A name character occurs in this many names, and in this share of the entries that hold it. */
 const MIN_CHARACTER_NAME_COUNT = 2
 const MIN_CHARACTER_NAME_SHARE = 0.15
+const SURNAME_COST_DISCOUNT = 1500
 
 /** The detectors look up short runs of one script, so other words would only add size. */
 function isSearchable({ surface, category }: Entry): boolean {
@@ -21,12 +22,17 @@ function isSearchable({ surface, category }: Entry): boolean {
   return KANJI_WORD_PATTERN.test(surface) && surface.length <= maxLength
 }
 
+/** A surname is likelier in a consultation than in the dictionaries' corpora. */
+function getWeightedCost({ category, cost }: Entry): number {
+  return category === 'surname' ? cost - SURNAME_COST_DISCOUNT : cost
+}
+
 /** Where dictionaries disagree about a word's likeliest reading, the later one wins. */
 function findLikelyNames(dictionaries: Entry[][]): string[] {
   const categories = new Map<string, Category>()
   for (const entries of dictionaries) {
     const costliestFirst = [...entries].sort(
-      (left, right) => right.cost - left.cost
+      (left, right) => getWeightedCost(right) - getWeightedCost(left)
     )
     for (const { surface, category } of costliestFirst) {
       categories.set(surface, category)

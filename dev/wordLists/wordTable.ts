@@ -27,8 +27,10 @@ export function serializeWordTable(table: WordTable): string {
   const entries = Object.entries(buckets).map(([bucketKey, bucket]) => [
     bucketKey,
     Object.entries(bucket)
-      .map(([tags, endings]) => `${tags}:${endings.join(' ')}`)
+      .map(([tags, endings]) => `${tags}: ${endings.join(' ')} `)
       .join(';'),
   ])
-  return `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`
+  // One top-level key, because bundlers make a named export of each.
+  const wordList = { buckets: Object.fromEntries(entries) }
+  return `${JSON.stringify(wordList, null, 2)}\n`
 }

@@ -2,6 +2,7 @@ import type { Language } from '@/types/language'
 import type { MaskSpan, MaskType } from '@/types/maskSpan'
 import type { Turn } from '@/types/segment'
 import { appendSpans } from './appendSpans'
+import { FUNCTION_WORDS } from './detection/english/vocabulary'
 import { scanTurns, type TurnScan } from './detection/scanTurns'
 import { getOriginalKey } from './matching/tokenize'
 import { findPlaceholders, PLACEHOLDER_PATTERN } from './placeholders'
@@ -32,6 +33,17 @@ export function extendMaskMap(
 
 const LETTER_OR_DIGIT_PATTERN = new RegExp('[\\p{L}\\p{N}]', 'u')
 
+/** Leaves out initials and function words, which are not names by themselves. */
+function splitFullName(name: string): string[] {
+  return name
+    .split(/[\s,、・]+/)
+    .filter((part) => LETTER_OR_DIGIT_PATTERN.test(part))
+    .filter(
+      (part) =>
+        !/^[a-z]\.?$|\d/i.test(part) && !FUNCTION_WORDS.has(part.toLowerCase())
+    )
+}
+
 /**
  * Masks text that the detectors missed, or masks it again if the user had
  * unmasked it. Placeholders inside `original` are left out, and a new span
@@ -48,6 +60,7 @@ export function addManualSpan(
     .flatMap((text) => text.split('\n'))
     .map((text) => text.trim())
     .filter((text) => LETTER_OR_DIGIT_PATTERN.test(text))
+  const nameParts = type === 'name' ? originals.flatMap(splitFullName) : []
   const keys = new Set(originals.map(getOriginalKey))
   const needsRemasking = (span: MaskSpan): boolean =>
     span.userUnmasked && keys.has(getOriginalKey(span.original))
@@ -59,7 +72,7 @@ export function addManualSpan(
     : maskMap
   return appendSpans(
     remaskedMap,
-    originals.map((text) => ({ type, original: text })),
+    [...originals, ...nameParts].map((text) => ({ type, original: text })),
     noteTexts.flatMap(findPlaceholders)
   )
 }

@@ -3,12 +3,13 @@ import {
   findMatches,
   getTextAfter,
   getTextBefore,
+  isExpected,
   isInAnswer,
   type Detector,
   type Line,
   type Match,
 } from './detector'
-import { isWholeLine } from './fillers'
+import { isBackchannel, isWholeLine } from './fillers'
 
 const DATE_SEPARATOR = ' ?[/.-] ?'
 export const NUMERIC_DATE = anyOf(
@@ -16,7 +17,11 @@ export const NUMERIC_DATE = anyOf(
   `\\d\\d?${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d{2,4}` // 12.4.85
 )
 
+const THREE_PART_PATTERN = /\w\W+\w+\W+\w/
+
 export interface DateGrammar {
+  /** Matches every line that can hold a birth date which nobody asked for. */
+  hintPattern: RegExp
   /** Global; finds anything that could be a date or a part of one. */
   candidatePattern: RegExp
   /** Matches a candidate that is certainly a date or a year. */
@@ -42,10 +47,12 @@ function isBirthDate(match: Match, line: Line, grammar: DateGrammar): boolean {
   if (isDate && grammar.birthSuffixPattern.test(textAfter)) return true
 
   const isAnswer = isInAnswer(line, 'dob', match.start)
-  const isExpected = isAnswer || line.continuedTypes.includes('dob')
-  if (isExpected && isWholeLine(line, match)) return true
+  if (isExpected(line, 'dob') && isWholeLine(line, match)) return true
+  // `twelve, three, eighty four` at the end of a reply.
+  const isFullReply =
+    isDate || (THREE_PART_PATTERN.test(match.text) && isBackchannel(textAfter))
   return (
-    ((isAnswer && isDate) || grammar.oldDatePattern.test(match.text)) &&
+    ((isAnswer && isFullReply) || grammar.oldDatePattern.test(match.text)) &&
     !grammar.isEventContext(textBefore, textAfter)
   )
 }
@@ -54,8 +61,10 @@ export function createBirthDateDetector(grammar: DateGrammar): Detector {
   return {
     type: 'dob',
     findRanges: (line) =>
-      findMatches(line.text, grammar.candidatePattern).filter((match) =>
-        isBirthDate(match, line, grammar)
-      ),
+      isExpected(line, 'dob') || grammar.hintPattern.test(line.text)
+        ? findMatches(line.text, grammar.candidatePattern).filter((match) =>
+            isBirthDate(match, line, grammar)
+          )
+        : [],
   }
 }

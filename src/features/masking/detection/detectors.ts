@@ -7,6 +7,7 @@ import { ENGLISH_DATE_GRAMMAR } from './english/dateGrammar'
 import { englishNameDetector } from './english/names'
 import { ENGLISH_PHONE_GRAMMAR } from './english/phoneGrammar'
 import { spelledNameDetector } from './english/spelledNames'
+import { titledNameDetector } from './english/titledNames'
 import { japaneseAddressDetector } from './japanese/addresses'
 import { JAPANESE_DATE_GRAMMAR } from './japanese/dateGrammar'
 import { japaneseNameDetector } from './japanese/names'
@@ -41,6 +42,7 @@ const DETECTORS: { detector: Detector; script?: 'japanese' | 'latin' }[] = [
   { detector: japaneseNameDetector, script: 'japanese' },
   { detector: spelledNameDetector, script: 'latin' },
   { detector: englishNameDetector, script: 'latin' },
+  { detector: titledNameDetector, script: 'latin' },
 ]
 
 /** Selects by the scripts in `text`, since either can occur in a visit of either language. */

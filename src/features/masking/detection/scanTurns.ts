@@ -14,7 +14,7 @@ export interface TurnScan {
   state: DialogueState
 }
 
-const SPACE_PATTERN = /[^\S\n]+/g
+const SPACE_PATTERN = /[^\S\n]{2,}|[^\S\n ]/g
 
 function scanTurn(
   text: string,

@@ -43,13 +43,14 @@ export function normalizeText(text: string): string {
  */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = []
+  const isNormalized = normalizeText(text) === text
   TOKEN_PATTERN.lastIndex = 0
   let match: RegExpExecArray | null
   while ((match = TOKEN_PATTERN.exec(text))) {
     tokens.push({
       start: match.index,
       end: TOKEN_PATTERN.lastIndex,
-      key: normalizeText(match[0]).toLowerCase(),
+      key: (isNormalized ? match[0] : normalizeText(match[0])).toLowerCase(),
     })
   }
   return tokens

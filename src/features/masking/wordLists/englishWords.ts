@@ -1,4 +1,4 @@
-import buckets from './english.json'
+import wordList from './english.json'
 import { createWordList } from './wordList'
 
 export const ENGLISH_TAGS = {
@@ -10,12 +10,12 @@ export const ENGLISH_TAGS = {
   frequentSurname: 'S',
 } as const
 
-const getTags = createWordList(buckets)
+export const getEnglishTags = createWordList(wordList.buckets)
 
 /** `word` must be in lower case. */
 export function hasEnglishTag(
   word: string,
   tag: keyof typeof ENGLISH_TAGS
 ): boolean {
-  return getTags(word).includes(ENGLISH_TAGS[tag])
+  return getEnglishTags(word).includes(ENGLISH_TAGS[tag])
 }

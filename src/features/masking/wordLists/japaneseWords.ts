@@ -1,4 +1,4 @@
-import buckets from './japanese.json'
+import wordList from './japanese.json'
 import { createWordList } from './wordList'
 
 export const JAPANESE_TAGS = {
@@ -19,15 +19,15 @@ export const JAPANESE_TAGS = {
   givenNameCharacter: 'b',
 } as const
 
-export type JapaneseTag = keyof typeof JAPANESE_TAGS
+type JapaneseTag = keyof typeof JAPANESE_TAGS
 
 const KATAKANA_PATTERN = /[ァ-ヶ]/g
 const KATAKANA_OFFSET = 0x60
 
-const getTags = createWordList(buckets)
+export const getJapaneseTags = createWordList(wordList.buckets)
 
 export function hasJapaneseTag(word: string, tag: JapaneseTag): boolean {
-  return getTags(word).includes(JAPANESE_TAGS[tag])
+  return getJapaneseTags(word).includes(JAPANESE_TAGS[tag])
 }
 
 export function toHiragana(text: string): string {

@@ -1,36 +1,25 @@
 /** Returns one letter for each tag of `word`, or '' if the list lacks it. */
 export type WordList = (word: string) => string
 
-/** Kanji are numerous enough for one character to make a small bucket. */
+/** The larger the script, the shorter the prefix that makes a small bucket. */
 export function getBucketKey(word: string): string {
-  return word.slice(0, word >= '一' ? 1 : 2)
-}
-
-function parseBucket(bucketKey: string, bucket: string): Map<string, string> {
-  const tagsByWord = new Map<string, string>()
-  for (const group of bucket.split(';')) {
-    const [tags = '', endings] = group.split(':')
-    for (const ending of endings?.split(' ') ?? []) {
-      tagsByWord.set(bucketKey + ending, tags)
-    }
-  }
-  return tagsByWord
+  if (word < 'ぁ') return word.slice(0, 3)
+  return word.slice(0, word < '一' ? 2 : 1)
 }
 
 /**
- * `buckets` maps a prefix to `tags:ending ending;tags:ending`. A bucket is
- * parsed on its first lookup, so importing a list costs no parsing.
+ * `buckets` maps a prefix to `tags: ending ending ;tags: ending `. A lookup
+ * searches that string in place, so a list is never parsed or indexed.
  */
 export function createWordList(buckets: Record<string, string>): WordList {
-  const parsedBuckets = new Map<string, Map<string, string>>()
-
   return (word) => {
+    // A space would match across two neighbouring endings.
+    if (word.includes(' ')) return ''
     const bucketKey = getBucketKey(word)
-    let tagsByWord = parsedBuckets.get(bucketKey)
-    if (!tagsByWord) {
-      tagsByWord = parseBucket(bucketKey, buckets[bucketKey] ?? '')
-      parsedBuckets.set(bucketKey, tagsByWord)
-    }
-    return tagsByWord.get(word) ?? ''
+    const bucket = buckets[bucketKey] ?? ''
+    const offset = bucket.indexOf(` ${word.slice(bucketKey.length)} `)
+    if (offset < 0) return ''
+    const tagsStart = bucket.lastIndexOf(';', offset) + 1
+    return bucket.slice(tagsStart, bucket.indexOf(':', tagsStart))
   }
 }

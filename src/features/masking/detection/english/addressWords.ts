@@ -24,6 +24,7 @@ const LABEL_WORDS = new Set(
 )
 const ABBREVIATIONS = new Set(splitTerms('st rd ave apt n s e w'))
 const GAP_PATTERN = /^ ?[,#/'-]? ?#?$/
+const ZIP_CODE_PATTERN = /^ \d{5}\b/
 const FULL_STOP_PATTERN = /^\.,? $/
 
 export function isNumber(word: Word): boolean {
@@ -89,11 +90,13 @@ export function readAddressWords(
   for (const word of words.slice(firstIndex, endIndex)) {
     const previousWord = addressWords.at(-1)
     if (previousWord && !isJoined(word, previousWord)) break
-    if (isNumber(word) && UNIT_PREFIX_PATTERN.test(getTextAfter(line, word))) {
-      break
-    }
+    const textAfter = getTextAfter(line, word)
+    if (isNumber(word) && UNIT_PREFIX_PATTERN.test(textAfter)) break
+    const isState =
+      word.key.length === MAX_CODE_LENGTH && ZIP_CODE_PATTERN.test(textAfter)
     const isConnector = CONNECTORS.has(word.key) || FILLER_WORDS.has(word.key)
-    if (isAddressWord(word, addressWords)) addressWords.push(word)
+    if ((previousWord && isState) || isAddressWord(word, addressWords))
+      addressWords.push(word)
     else if (!previousWord || !isConnector) break
   }
   return addressWords.at(-1)?.key === 'the'

@@ -94,6 +94,9 @@ function isAnnouncedAddress(
   if (hasStreet) return hasNumber || hasPlace || isBackchannel(textBefore)
   if (!hasPlace) return false
   if (isNumber(firstWord)) return isAnswer || isWholeLine(line, range)
+  // `Lives in Leeds` is a statement, and `South Croydon` is a place.
+  if (!isPlaceName(firstWord) && words[1]?.start !== firstWord.end + 1)
+    return false
   // While a name is still expected, a bare proper noun is that name.
   return line.answerOffsets.name === undefined && isWholeLine(line, range)
 }

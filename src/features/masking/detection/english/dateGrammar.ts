@@ -54,12 +54,17 @@ const LINKING_WORD = anyOf(
   ENGLISH_FILLER
 )
 const EVENT_WORD = anyTerm(`on since in from until till by for due next last
-  before after around about seen dated? started diagnosed admitted onset lmp`)
+  before after around about seen dated? started diagnosed admitted onset lmp i'm
+  am aged?`)
 const EVENT_PREFIX_PATTERN = new RegExp(`\\b${EVENT_WORD}[ ,:]*$`, 'i')
 
 export const ENGLISH_DATE_GRAMMAR: DateGrammar = {
+  hintPattern: /birth|born|d\.? ?o\.? ?b\b|\bturn|19\d\d|nineteen/i,
   candidatePattern: new RegExp(
-    `\\b(?:the )?(?!oh,)${DATE_PART}(?:${SEPARATOR}${DATE_PART}){0,11}`,
+    anyOf(
+      '\\bmay\\.$', // With its full stop, so that the verb is not masked too.
+      `\\b(?:the )?(?!oh,)${DATE_PART}(?:${SEPARATOR}${DATE_PART}){0,11}`
+    ),
     'gi'
   ),
   datePattern: new RegExp(
@@ -70,9 +75,9 @@ export const ENGLISH_DATE_GRAMMAR: DateGrammar = {
     ),
     'i'
   ),
-  // 06 15 63, 150663, eighty two, the fourth
+  // 06 15 63, 150663, eighty two, the fourth, June
   fragmentPattern: new RegExp(
-    `\\w+\\W+\\w+\\W+\\w|\\d{6}|^${TENS_WORD}[ -]\\w|^the ${ORDINAL}`,
+    `\\w+\\W+\\w+\\W+\\w|\\d{6}|^${TENS_WORD}[ -]\\w|^the ${ORDINAL}|^${MONTH}`,
     'i'
   ),
   oldDatePattern: new RegExp(

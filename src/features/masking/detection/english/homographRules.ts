@@ -6,7 +6,7 @@ import { isProperCased } from './words'
 
 const CLAUSE_END_PATTERN = /^ ?(?:$|[,.?!])/
 const CLAUSE_START = anyTerm(
-  "so how what tell let's i i'm do_you are_you can_you have_you"
+  "so how what tell let's i i'm do_you are_you can_you have_you your good_to nice_to"
 )
 /** What follows a name in unpunctuated speech: `alright carol so let's`. */
 const CLAUSE_START_PATTERN = new RegExp(`^(?: ?,)? ${CLAUSE_START}\\b`, 'i')
@@ -19,6 +19,14 @@ const VERB_OR_MONTH_SUFFIX_PATTERN =
 function isVocative({ word, cue, textAfter }: NameCandidate): boolean {
   if (word.gap.includes(',') && CLAUSE_END_PATTERN.test(textAfter)) return true
   return cue === 'mention' && CLAUSE_START_PATTERN.test(textAfter)
+}
+
+/** `hey mason good to see you` */
+function isGreeted({ cue, textAfter }: NameCandidate): boolean {
+  return (
+    cue === 'greeting' &&
+    (CLAUSE_END_PATTERN.test(textAfter) || CLAUSE_START_PATTERN.test(textAfter))
+  )
 }
 
 /** `Grace, can you hear me?` */
@@ -41,7 +49,7 @@ function fitsVerbOrMonthName(candidate: NameCandidate): boolean {
     cue === 'greeting' ||
     (cue === 'person' && word.gap === ' ' && isProperCased(word)) ||
     (isVocative(candidate) && textAfter.startsWith('?')) ||
-    (!isProperCased(word) && opensSentence(candidate)) ||
+    (word.gap !== ' ' && opensSentence(candidate)) ||
     (isProperCased(word) && hasSurname(candidate))
   )
 }
@@ -55,7 +63,9 @@ export function fitsHomograph(candidate: NameCandidate): boolean {
   const isFrequent = hasEnglishTag(word.key, 'frequentGivenName')
   const isSupported = hasDirectCue(candidate) || hasSurname(candidate)
   if (word.casing === 'none') {
-    return isFrequent && (isSupported || isVocative(candidate))
+    return isFrequent
+      ? isSupported || isVocative(candidate)
+      : isGreeted(candidate)
   }
   if (word.casing !== 'title') return false
   if (!isProperCased(word)) {

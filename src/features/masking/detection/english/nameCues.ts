@@ -28,13 +28,14 @@ const PHRASES: Record<NameCue, string> = {
     girl friend neighbour neighbor flatmate roommate colleague boss carer
     caregiver assistant receptionist midwife therapist physio pharmacist gp
     patient patient_is pt kin attn cc you_again you_today you_doing
-    doing_today feeling_today`,
+    doing_today feeling_today to_see_you he's_called she's_called`,
   mention: `this_is it's it_is that's is_that is_this are_you called with ask
     tell told see saw call speak_to spoke_to talk_to talked_to speaking_to
-    for by and re so okay ok alright right well now morning`,
-  thing: `the a an in at from near of go_to goes_to went_to going_to been_to
+    for by and re so okay ok alright right well now morning going_on you_in
+    come_in on_in hear_from heard_from letter_from call_from message_from`,
+  thing: `the a an in at from near outside_of part_of go_to goes_to went_to going_to been_to
     trip_to moved_to flew_to travelled_to traveled_to take takes taking took
-    start started prescribe prescribed continue on saint north south
+    start started prescribe prescribed continue on saint st north south
     east west central drug_name
     drug_name_is brand_name brand_name_is generic_name generic_name_is
     medication_name test_name trade_name its_name_is dog cat dog_name_is

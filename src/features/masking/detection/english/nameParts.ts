@@ -11,10 +11,24 @@ export function isFieldLabel(word: Word, nextWord: Word | undefined): boolean {
   return isOrdinaryWord(word.key) && (nextWord?.gap.startsWith(':') ?? false)
 }
 
+/** `van` in `van der Berg`, but not `Al` in `hi Al how are you`. */
+export function isLeadingParticle(
+  word: Word,
+  nextWord: Word | undefined
+): boolean {
+  return (
+    NAME_PARTICLES.has(word.key) &&
+    word.casing !== 'title' &&
+    nextWord?.gap === ' ' &&
+    (NAME_PARTICLES.has(nextWord.key) || continuesName(nextWord, true))
+  )
+}
+
 function continuesName(word: Word, isIntroduced: boolean): boolean {
   const kind = getWordKind(word.key)
   if (kind === 'number' || kind === 'excluded') return false
   if (NON_NAME_HEADS.has(word.key)) return false
+  if (kind === 'reserved') return isIntroduced && word.casing === 'title'
   if (word.casing === 'title') return kind !== 'word' || isIntroduced
   if (word.casing === 'upper') return isIntroduced
   if (kind === 'givenName' || kind === 'surname') return true

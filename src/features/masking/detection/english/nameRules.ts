@@ -130,8 +130,18 @@ function fitsOtherName(candidate: NameCandidate): boolean {
   return (cue === 'person' && !/[:-]/.test(word.gap)) || hasSurname(candidate)
 }
 
+function fitsReservedWord({ word, cue, isAnswer }: NameCandidate): boolean {
+  if (word.casing === 'upper' || word.casing === 'lower') return false
+  if (cue === 'label' || (isAnswer && word.casing === 'title')) return true
+  const isAddressed =
+    cue === 'greeting' ||
+    ((cue === 'person' || cue === 'title') && isProperCased(word))
+  return isAddressed && hasEnglishTag(word.key, 'frequentGivenName')
+}
+
 export function isName(candidate: NameCandidate, line: Line): boolean {
   const { kind, cue, laterWords } = candidate
+  if (kind === 'reserved') return fitsReservedWord(candidate)
   if (cue === 'label') return fitsLabel(candidate)
   if (cue === 'title') return fitsTitle(candidate)
   if (isClinicalTerm(candidate)) return false

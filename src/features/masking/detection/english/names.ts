@@ -8,7 +8,12 @@ import {
 } from '../detector'
 import { isBackchannel, isWholeLine } from '../fillers'
 import { findNameCue, type NameCue } from './nameCues'
-import { findLaterPartIndexes, getPartRange, isFieldLabel } from './nameParts'
+import {
+  findLaterPartIndexes,
+  getPartRange,
+  isFieldLabel,
+  isLeadingParticle,
+} from './nameParts'
 import { isName } from './nameRules'
 import { getWordKind, type WordKind } from './wordKinds'
 import { splitWords, type Word } from './words'
@@ -39,6 +44,7 @@ function findPartIndexes(words: Word[], index: number, line: Line): number[] {
   const kind = getWordKind(word.key)
   if (!canStartName(word, kind)) return []
   if (isFieldLabel(word, words[index + 1])) return []
+  if (isLeadingParticle(word, words[index + 1])) return []
 
   const cue = findNameCue(words, index)
   const isAnswer = isNameAnswer(word, cue, line)

@@ -8,24 +8,25 @@ export const FILLER_WORDS = createTermSet(
   'um umm uh uhh uhm er erm ah ahh eh oh ohh ooh mm mmm hm hmm mhm mm-hmm uh-huh'
 )
 
-/** Grammar and conversation: never a name or a part of an address by itself. */
+/** Grammar and conversation, which are never masked as a name by themselves. */
 export const FUNCTION_WORDS = createTermSet(`a an the this that these those my
   your his her its our their i you he she it we they me him us them who whom
   whose what which when where why how and or but so if because cause as than
   then of to in on at by for from with without about into over under up down
   out off near after before since until is am are was were be been being has
   have had do does did done can could would should shall must might not no nor
-  n't ca wo na yes yeah yep yup nope nah ok okay alright right well sure fine
+  n't ca wo gon na alrighty okey mkay yes yeah yep yup nope nah ok okay alright right well sure fine
   good great nice lovely please thanks thank sorry hello hi hey hiya bye goodbye
   there here now just also still again too very really actually maybe like all
   any some both each every other another more most much many said says told
   asked got get go going gone come came see saw seen know think take let tell
   say today tomorrow yesterday morning afternoon evening sir madam ma'am everyone
-  guys dear mate buddy honey mum mom dad mummy mommy daddy mr mrs ms miss dr
+  guys dear mate buddy honey man love darling
+  mum mom dad mummy mommy daddy mr mrs ms miss dr
   doctor doc nurse gonna wanna gotta kinda dunno huh wow gosh god anyway
   monday tuesday wednesday thursday friday saturday sunday`)
 
-/** Words that the name lists hold or lack, but that mean something else in a chart. */
+/** Chart shorthand, nationalities and months, which the word lists lack or hold as names. */
 export const NON_NAME_WORDS = createTermSet(`abd abdo adl ana ant bp cad cardio
   ckd copd covid cva cvs cxr derm dka dm dob dvt dx ecg ed ekg endo ent fbc fhx
   gastro gen gerd gi gord gp gu gyn gynae haem hb hpi hr htn hx ida ix lat meds
@@ -58,7 +59,7 @@ export const BRAND_NAMES = createTermSet(`allegra alesse camila errin
 export const NON_NAME_HEADS = createTermSet(`disease syndrome sign test palsy
   cyst fracture score scale criteria reflex manoeuvre maneuver procedure surgery
   oesophagus esophagus catheter tendon lymphoma neuroma node nodes position
-  classification monitor horse wort tablet tablets pill cream inhaler mg
+  protocol drain shunt repair approach classification monitor horse wort tablet tablets pill cream inhaler mg
   positive negative pos neg hospital clinic infirmary pharmacy university street road`)
 
 /** Starts a surname: `de la Fuente`, `van der Berg`. */

@@ -1,10 +1,15 @@
 import { NUMBER_WORD } from '../../numberParts'
-import { hasEnglishTag } from '../../wordLists/englishWords'
+import {
+  ENGLISH_TAGS,
+  getEnglishTags,
+  hasEnglishTag,
+} from '../../wordLists/englishWords'
 import {
   CLINICAL_ENDING_PATTERN,
   FILLER_WORDS,
   FUNCTION_WORDS,
   NON_NAME_WORDS,
+  VERB_OR_MONTH_NAMES,
 } from './vocabulary'
 
 export type WordKind =
@@ -15,6 +20,8 @@ export type WordKind =
   | 'surname'
   /** Both a word and a name: Mark, Rose, Baker. */
   | 'homograph'
+  /** A name that more often means something else in a chart: Max, Tia, French. */
+  | 'reserved'
   | 'word'
   | 'unlisted'
 
@@ -27,18 +34,22 @@ function isExcluded(key: string): boolean {
     (key.length === 1 && !NUMBER_PATTERN.test(key)) ||
     FUNCTION_WORDS.has(key) ||
     FILLER_WORDS.has(key) ||
-    NON_NAME_WORDS.has(key) ||
     CONTRACTION_PATTERN.test(key)
   )
 }
 
 function getListedKind(key: string): WordKind {
-  const isGivenName = hasEnglishTag(key, 'givenName')
-  const isSurname = hasEnglishTag(key, 'surname')
+  const tags = getEnglishTags(key)
+  const isGivenName = tags.includes(ENGLISH_TAGS.givenName)
+  const isSurname = tags.includes(ENGLISH_TAGS.surname)
+  if (NON_NAME_WORDS.has(key)) {
+    return isGivenName || isSurname ? 'reserved' : 'excluded'
+  }
   // A frequent name outweighs a rare word: john, roger.
   const isWord =
-    hasEnglishTag(key, 'commonWord') ||
-    (hasEnglishTag(key, 'rareWord') && !isFrequentName(key))
+    tags.includes(ENGLISH_TAGS.commonWord) ||
+    (tags.includes(ENGLISH_TAGS.rareWord) && !isFrequentName(key)) ||
+    VERB_OR_MONTH_NAMES.has(key)
   if (isWord) return isGivenName || isSurname ? 'homograph' : 'word'
   if (isGivenName) return 'givenName'
   if (isSurname || NAME_PREFIX_PATTERN.test(key)) return 'surname'
@@ -60,11 +71,11 @@ export function getWordKind(key: string): WordKind {
 
   const [firstKind = 'word', ...otherKinds] = key.split('-').map(getWordKind)
   const isWordKind = (kind: WordKind): boolean =>
-    kind === 'word' || kind === 'excluded' || kind === 'number'
+    ['word', 'excluded', 'reserved', 'number'].includes(kind)
   return [firstKind, ...otherKinds].some(isWordKind) ? 'word' : firstKind
 }
 
 export function isOrdinaryWord(key: string): boolean {
   const kind = getWordKind(key)
-  return kind === 'word' || kind === 'homograph'
+  return kind === 'word' || kind === 'homograph' || kind === 'reserved'
 }

@@ -35,9 +35,10 @@ const BLOCK_SUFFIX = '(?:丁目|番地?|号室?)'
 const BLOCK_SEPARATOR = `(?:${BLOCK_SUFFIX}の?|[のー-])${JAPANESE_PAUSE}`
 /** 3丁目12番7号, 2-41-6, 2の9の14 */
 const BLOCK = `[の、 ]?${NUMBER}?(?:${BLOCK_SEPARATOR}${NUMBER}){0,4}${BLOCK_SUFFIX}?`
-const ROOM = `(?:\\d{1,4}(?:号室?|階|F)?|${KANJI_NUMERAL}{1,4}号室?)(?![\\d年月-])`
-/** グリーンハイツ203号室 */
-const BUILDING = `[の、 ]{0,2}[${KANJI}${KATAKANA}A-Za-z]{2,20}[の ]?${ROOM}`
+const WING = `(?:${NUMBER}|[A-Z])号?[棟館]の?`
+const ROOM = `(?:${WING})?(?:\\d{1,4}(?:号室?|階|F)?|${KANJI_NUMERAL}{1,4}号室?)(?![\\d年月-])`
+/** グリーンハイツ203号室, or 山田方 (care of Yamada) */
+const BUILDING = `[の、 ]{0,2}[${KANJI}${KATAKANA}A-Za-z]{2,20}(?:[の ]?${ROOM}|方)`
 
 const CANDIDATE_PATTERN = new RegExp(
   [

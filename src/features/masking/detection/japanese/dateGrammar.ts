@@ -33,6 +33,7 @@ const CLAUSE_END_PATTERN =
   /^ ?(?:$|[。()]|[、,](?![一-鿿])|、.{1,3}歳|で|になり)/
 
 export const JAPANESE_DATE_GRAMMAR: DateGrammar = {
+  hintPattern: new RegExp(`生|うまれ|19\\d\\d|${OLD_ERA}`),
   candidatePattern: new RegExp(
     anyOf(
       ABBREVIATED_DATE,

@@ -1,6 +1,5 @@
 import { anyOf, HIRAGANA, KATAKANA } from '../../patternParts'
 import { findMatches, type Match } from '../detector'
-import { JAPANESE_FILLER } from '../fillers'
 import { getKatakanaNameForm, getReadingForm } from './kanaNameForms'
 import type { NameCandidate } from './nameForm'
 
@@ -21,7 +20,7 @@ const HIRAGANA_RUN_PATTERN = new RegExp(`[${HIRAGANA}]+`, 'g')
 const NAME_START_PATTERN = new RegExp(
   anyOf(
     '^$|[^一-鿿ぁ-ゖァ-ー]$',
-    `(?:[のはがとにをもで]|です|ます|はい|から|って|じゃあ?|${JAPANESE_FILLER})$`
+    '(?:[のはがとにをもで]|です|ます|はい|から|って|じゃあ?|あのー)$'
   )
 )
 const NAME_END_PATTERN =
@@ -55,13 +54,17 @@ function toSpacedCandidate({ text, start, end }: Match): NameCandidate {
   return { start, end, score, surnameLength: surname.length }
 }
 
-export function findKanaCandidates(text: string): NameCandidate[] {
+export function findKatakanaCandidates(text: string): NameCandidate[] {
+  return findMatches(text, KATAKANA_RUN_PATTERN).map((run) => ({
+    ...getKatakanaNameForm(run.text),
+    start: run.start,
+    end: run.end,
+  }))
+}
+
+/** Returns the stretches of kana that spell a name. None is a name without a cue. */
+export function findReadingCandidates(text: string): NameCandidate[] {
   return [
-    ...findMatches(text, KATAKANA_RUN_PATTERN).map((run) => ({
-      ...getKatakanaNameForm(run.text),
-      start: run.start,
-      end: run.end,
-    })),
     ...findMatches(text, SPACED_READING_PATTERN).map(toSpacedCandidate),
     ...findMatches(text, HIRAGANA_RUN_PATTERN).flatMap((run) =>
       run.text

@@ -11,9 +11,13 @@ const FULL_READING_SCORE = 1.25
 function findSurnameLength(reading: string): number | undefined {
   const maxLength = reading.length - MIN_PART_LENGTH
   for (let length = maxLength; length >= MIN_PART_LENGTH; length--) {
+    const surname = reading.slice(0, length)
+    const givenName = reading.slice(length)
     if (
-      hasJapaneseTag(reading.slice(0, length), 'surnameReading') &&
-      hasJapaneseTag(reading.slice(length), 'givenNameReading')
+      hasJapaneseTag(surname, 'surnameReading') &&
+      hasJapaneseTag(givenName, 'givenNameReading') &&
+      !NON_NAME_READINGS.has(surname) &&
+      !NON_NAME_READINGS.has(givenName)
     ) {
       return length
     }
@@ -50,10 +54,10 @@ function scoreForeignPart(text: string): number {
   if (!isListed)
     return isWord ? FORM_SCORES.impossible : UNLISTED_KATAKANA_SCORE
   if (isWord) return FORM_SCORES.unlikely
-  return hasJapaneseTag(text, 'likelyName') &&
-    text.length >= MIN_LIKELY_KATAKANA_LENGTH
+  if (text.length < MIN_LIKELY_KATAKANA_LENGTH) return FORM_SCORES.typical
+  return hasJapaneseTag(text, 'likelyName')
     ? FORM_SCORES.likely
-    : FORM_SCORES.typical
+    : FORM_SCORES.listed
 }
 
 /** Scores a reading, or a foreign name whose parts a middle dot joins: グエン・ティ・ホア. */
@@ -61,7 +65,7 @@ export function getKatakanaNameForm(text: string): NameForm {
   const partScores = text.split(/[・=]/).map(scoreForeignPart)
   const bestScore = Math.max(...partScores)
   // One listed part makes a name of the rest. A list of drugs has none.
-  if (partScores.length > 1) return { score: 2 * bestScore }
+  if (partScores.length > 1) return { score: bestScore + FORM_SCORES.typical }
   const readingForm = getReadingForm(text)
   return readingForm.score > bestScore ? readingForm : { score: bestScore }
 }

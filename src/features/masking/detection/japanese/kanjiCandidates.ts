@@ -20,7 +20,7 @@ const RUN_PATTERN = new RegExp(
 /** The end of an occupation, a date or a pronoun: 歌手, 同年, 私. */
 const ROLE_ENDING_PATTERN = /[長者家手官師員士医年日月私僕父母妻夫故]$/
 /** Can follow a name at the end of a run: 山田家, 山田宛. */
-const GROUP_SUFFIX_PATTERN = /^[家派他等宛宅]$/
+const GROUP_SUFFIX_PATTERN = /^[家派他等宛宅方]$/
 
 const KANJI_GIVEN_NAME_PATTERN = new RegExp(`^ [${KANJI}]{1,4}`)
 /** トメ, ひな, えつ子 */

@@ -1,22 +1,33 @@
 import { KANJI_NUMERAL } from '../../numberParts'
 import { splitTerms } from '../../patternParts'
-import { hasJapaneseTag } from '../../wordLists/japaneseWords'
+import {
+  getJapaneseTags,
+  hasJapaneseTag,
+  JAPANESE_TAGS,
+} from '../../wordLists/japaneseWords'
 import { NON_PERSON_PATTERN } from './nameContext'
 import { FORM_SCORES, type NameForm } from './nameForm'
 import { NON_NAME_WORDS } from './vocabulary'
 
 type NamePart = 'surname' | 'givenName'
 
-const MAX_SURNAME_LENGTH = 4
+const MAX_PART_LENGTH = 4
 const MAX_UNLISTED_LENGTH = 3
 /** By the length of a full name: two characters are more often an unlisted word. */
 const LENGTH_BONUSES: Record<number, number> = { 2: -0.5, 3: 0.25 }
 const LONG_NAME_BONUS = 0.75
 const SPLIT_WORD_PENALTY = 1
+const UNSPLITTABLE_TAGS = [
+  JAPANESE_TAGS.word,
+  JAPANESE_TAGS.properNoun,
+  JAPANESE_TAGS.surname,
+]
 
 const NUMERAL_PATTERN = new RegExp(`^${KANJI_NUMERAL}+$`)
-const OCCUPATION_ENDING_PATTERN = /[士師者員医長屋]$/
-const CALENDAR_PATTERN = /^(?:[年月日]$|明治|大正|昭和|平成|令和)/
+/** Ends an occupation or a clinical term. */
+const TERM_ENDING_PATTERN = /[士師者員医長屋炎癌瘤腫痛骨筋脈膜腺薬剤]$/
+/** A counter, a suffix or an era, which would mask too much as a name of its own. */
+const AFFIX_PATTERN = /^(?:[年月日家方]$|明治|大正|昭和|平成|令和)/
 
 /** Pairs of a traditional form, which family registers keep, and its modern form. */
 const MODERN_FORMS = new Map(
@@ -27,9 +38,12 @@ const MODERN_FORMS = new Map(
   ])
 )
 
+const TRADITIONAL_FORM_PATTERN = new RegExp(
+  `[${[...MODERN_FORMS.keys()].join('')}]`
+)
+
 function modernize(text: string): string {
-  return text
-    .split('')
+  return [...text]
     .map((character) => MODERN_FORMS.get(character) ?? character)
     .join('')
 }
@@ -65,7 +79,7 @@ function scoreListedPart(text: string, part: NamePart): number {
 function scoreUnlistedPart(text: string, part: NamePart): number {
   if (text.length > MAX_UNLISTED_LENGTH) return FORM_SCORES.impossible
   if (NON_PERSON_PATTERN.test(text.slice(-1))) return FORM_SCORES.impossible
-  if (OCCUPATION_ENDING_PATTERN.test(text)) return FORM_SCORES.impossible
+  if (TERM_ENDING_PATTERN.test(text)) return FORM_SCORES.impossible
   const share = getTypicalShare(text, part)
   if (text.length === 1) {
     return share > 0 ? FORM_SCORES.unknown : FORM_SCORES.impossible
@@ -80,13 +94,14 @@ function scoreUnlistedPart(text: string, part: NamePart): number {
 }
 
 export function scoreNamePart(text: string, part: NamePart): number {
+  if (text.length > MAX_PART_LENGTH) return FORM_SCORES.impossible
   if (NON_NAME_WORDS.has(text) || NUMERAL_PATTERN.test(text))
     return FORM_SCORES.unknown
-  if (CALENDAR_PATTERN.test(text)) return FORM_SCORES.impossible
-  const listedText = hasJapaneseTag(text, part) ? text : modernize(text)
-  return hasJapaneseTag(listedText, part)
-    ? scoreListedPart(listedText, part)
-    : scoreUnlistedPart(listedText, part)
+  if (AFFIX_PATTERN.test(text)) return FORM_SCORES.impossible
+  if (hasJapaneseTag(text, part)) return scoreListedPart(text, part)
+  return TRADITIONAL_FORM_PATTERN.test(text)
+    ? scoreNamePart(modernize(text), part)
+    : scoreUnlistedPart(text, part)
 }
 
 function isListedTerm(text: string): boolean {
@@ -94,13 +109,16 @@ function isListedTerm(text: string): boolean {
 }
 
 function scoreFullName(text: string, surnameLength: number): number {
-  // 平成元年 splits into listed names only by cutting through 平成 or 元年.
+  const surnameScore = scoreNamePart(text.slice(0, surnameLength), 'surname')
+  if (surnameScore === FORM_SCORES.impossible) return surnameScore
+  // 前総務 splits into names only by cutting through 総務.
   const straddlingText = text.slice(surnameLength - 1, surnameLength + 1)
   const splitsWord =
-    hasJapaneseTag(straddlingText, 'word') ||
-    (surnameLength === 1 && isListedTerm(straddlingText))
+    surnameLength === 1
+      ? isListedTerm(straddlingText)
+      : hasJapaneseTag(straddlingText, 'word')
   return (
-    scoreNamePart(text.slice(0, surnameLength), 'surname') +
+    surnameScore +
     scoreNamePart(text.slice(surnameLength), 'givenName') +
     (LENGTH_BONUSES[text.length] ?? LONG_NAME_BONUS) -
     (splitsWord ? SPLIT_WORD_PENALTY : 0)
@@ -109,18 +127,22 @@ function scoreFullName(text: string, surnameLength: number): number {
 
 /** Returns the likeliest reading of `text`: a surname, a given name or both. */
 export function getKanjiNameForm(text: string): NameForm {
+  const tags = getJapaneseTags(text)
+  if (tags === JAPANESE_TAGS.word && text.length > 1) {
+    return { score: FORM_SCORES.impossible }
+  }
   let bestForm: NameForm = {
     score: Math.max(
       scoreNamePart(text, 'surname'),
       scoreNamePart(text, 'givenName'),
-      text.length > 2 && hasJapaneseTag(text, 'otherName')
+      text.length > 2 && tags.includes(JAPANESE_TAGS.otherName)
         ? FORM_SCORES.likely
         : FORM_SCORES.impossible
     ),
   }
-  if (isListedTerm(text) || hasJapaneseTag(text, 'surname')) return bestForm
+  if (UNSPLITTABLE_TAGS.some((tag) => tags.includes(tag))) return bestForm
 
-  const maxLength = Math.min(text.length - 1, MAX_SURNAME_LENGTH)
+  const maxLength = Math.min(text.length - 1, MAX_PART_LENGTH)
   for (let surnameLength = 1; surnameLength <= maxLength; surnameLength++) {
     const score = scoreFullName(text, surnameLength)
     if (score > bestForm.score) bestForm = { score, surnameLength }

@@ -1,8 +1,8 @@
 import type { TextRange } from '../../matching/tokenize'
 import { findMatches, type Detector, type Line } from '../detector'
-import { findKanaCandidates } from './kanaCandidates'
+import { findKatakanaCandidates, findReadingCandidates } from './kanaCandidates'
 import { findKanjiCandidates } from './kanjiCandidates'
-import { MAX_CONTEXT_SCORE, scoreNameContext } from './nameContext'
+import { getMaxContextScore, hasNameCue, scoreNameContext } from './nameContext'
 import { MIN_NAME_SCORE, type NameCandidate } from './nameForm'
 
 /** Between overlapping names, the longer one leaks less. */
@@ -30,8 +30,14 @@ function splitName(name: NameCandidate, text: string): TextRange[] {
 
 function findNames(line: Line): TextRange[] {
   const { text } = line
-  const names = [...findKanjiCandidates(text), ...findKanaCandidates(text)]
-    .filter(({ score }) => score + MAX_CONTEXT_SCORE >= MIN_NAME_SCORE)
+  const hasCue = hasNameCue(line)
+  const minFormScore = MIN_NAME_SCORE - getMaxContextScore(hasCue)
+  const names = [
+    ...findKanjiCandidates(text),
+    ...findKatakanaCandidates(text),
+    ...(hasCue ? findReadingCandidates(text) : []),
+  ]
+    .filter(({ score }) => score >= minFormScore)
     .map((name) => ({
       ...name,
       score: name.score + scoreNameContext(line, name),

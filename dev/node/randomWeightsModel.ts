@@ -27,8 +27,8 @@ function limitGrammar(grammar: string): string {
  * Real llama.cpp for `RANDOM_WEIGHTS_FILE`. Random weights almost never close a
  * string, so the grammar's repetitions are bounded to let an output end.
  */
-export function createRandomWeightsModel(threadCount = 1): RandomWeightsModel {
-  const languageModel = createNodeLanguageModel('.', threadCount)
+export function createRandomWeightsModel(): RandomWeightsModel {
+  const languageModel = createNodeLanguageModel('.')
   const completions: RandomWeightsModel['completions'] = []
   return {
     ...languageModel,

@@ -1,6 +1,7 @@
 /** Replaces each run of whitespace, line breaks included, with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ')
+  // A single space is not matched, so most text is returned without a copy.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ')
 }
 
 /**

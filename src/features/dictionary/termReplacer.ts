@@ -5,7 +5,8 @@ import type { TermInput } from './termInput'
 interface TermIndex {
   /** Keyed by folded text. */
   replacementByKey: Map<string, string>
-  maxKeyLength: number
+  /** Keyed by the first UTF-16 code unit of a key. */
+  maxKeyLengthByInitial: Map<number, number>
 }
 
 interface TermMatch {
@@ -18,22 +19,30 @@ interface TermMatch {
 
 function buildTermIndex(terms: TermInput[]): TermIndex {
   const replacementByKey = new Map<string, string>()
-  let maxKeyLength = 0
+  const maxKeyLengthByInitial = new Map<number, number>()
+
+  function addKey(key: string, replacement: string): void {
+    replacementByKey.set(key, replacement)
+    const initial = key.charCodeAt(0)
+    if (key.length > (maxKeyLengthByInitial.get(initial) ?? 0)) {
+      maxKeyLengthByInitial.set(initial, key.length)
+    }
+  }
+
   for (const { heard, corrected } of terms) {
     const heardKey = foldText(heard)
-    replacementByKey.set(heardKey, corrected)
+    addKey(heardKey, corrected)
     // With ムコダイ → ムコダイン, text that is already right must not become ムコダインン.
+    if (corrected.length <= heardKey.length) continue
     const correctedKey = foldText(corrected)
-    const isExtension = correctedKey.includes(heardKey)
-    if (isExtension && !replacementByKey.has(correctedKey)) {
-      replacementByKey.set(correctedKey, corrected)
+    if (
+      correctedKey.includes(heardKey) &&
+      !replacementByKey.has(correctedKey)
+    ) {
+      addKey(correctedKey, corrected)
     }
-    maxKeyLength = Math.max(
-      maxKeyLength,
-      (isExtension ? correctedKey : heardKey).length
-    )
   }
-  return { replacementByKey, maxKeyLength }
+  return { replacementByKey, maxKeyLengthByInitial }
 }
 
 function findMatches(tokens: string[], termIndex: TermIndex): TermMatch[] {
@@ -43,7 +52,9 @@ function findMatches(tokens: string[], termIndex: TermIndex): TermMatch[] {
     let key = ''
     for (let endIndex = startIndex + 1; endIndex <= tokens.length; endIndex++) {
       key += foldedTokens[endIndex - 1]
-      if (key === ' ' || key.length > termIndex.maxKeyLength) break
+      const maxKeyLength =
+        termIndex.maxKeyLengthByInitial.get(key.charCodeAt(0)) ?? 0
+      if (key.length > maxKeyLength) break
       const replacement = termIndex.replacementByKey.get(key)
       if (replacement !== undefined) {
         matches.push({

@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { expect, it, vi } from 'vitest'
+import { expect, it, onTestFinished, vi } from 'vitest'
+import { LEGAL_URLS } from '@/features/billing/storeLinks'
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { SLOW_STORE_MS } from './StoreNotice'
-
-vi.mock('@/features/billing/storeLinks', async (importOriginal) => ({
-  ...(await importOriginal()),
-  LEGAL_URLS: { terms: 'https://clinic.example/terms', privacy: null },
-}))
 
 async function openPaywall() {
   const app = await renderApp()
@@ -65,6 +61,12 @@ it('says when there is nothing to restore', async () => {
 })
 
 it('links only the legal pages that are set', async () => {
+  const configuredUrls = { ...LEGAL_URLS }
+  onTestFinished(() => void Object.assign(LEGAL_URLS, configuredUrls))
+  Object.assign(LEGAL_URLS, {
+    terms: 'https://clinic.example/terms',
+    privacy: null,
+  })
   const { services } = await openPaywall()
 
   await pressButton('Terms of use')

@@ -40,6 +40,7 @@ describe('findMissedTextIssue', () => {
   it.each([
     ['crackles', null],
     ['crack', 'notFound'],
+    ['Helen Oakfor', 'notFound'],
     ['...', 'notFound'],
     ['helen okafor', 'alreadyMasked'],
   ])('for "%s" returns %s', (text, expectedIssue) => {

@@ -35,6 +35,11 @@ export function maskMissedText(
   return updateDerivedFields(applyMaskMap(note, maskMap), note)
 }
 
+/** For matching only. The type `name` would also add each word of `text` as a span. */
+function addWholeSpan(maskMap: MaskSpan[], text: string): MaskSpan[] {
+  return addManualSpan(maskMap, text, 'address', [])
+}
+
 function containsSpan(text: string, spans: MaskSpan[]): boolean {
   return splitDisplayText(text, spans).some((part) => part.span !== null)
 }
@@ -45,12 +50,12 @@ export function findMissedTextIssue(
   original: string
 ): MissedTextIssue | null {
   const texts = listNoteTexts(note)
-  const spans = addManualSpan([], original, 'name', texts)
+  const spans = addWholeSpan([], original)
   const originals = note.maskMap.map((span) => span.original)
   if (![...originals, ...texts].some((text) => containsSpan(text, spans))) {
     return 'notFound'
   }
-  const maskMap = addManualSpan(note.maskMap, original, 'name', texts)
+  const maskMap = addWholeSpan(note.maskMap, original)
   return maskMap === note.maskMap ? 'alreadyMasked' : null
 }
 
@@ -60,7 +65,7 @@ export function findMissedTextIssue(
  * and can be exported, so `userUnmasked` is ignored.
  */
 export function overlapsMaskedSpan(text: string, maskMap: MaskSpan[]): boolean {
-  const textSpans = addManualSpan([], text, 'name', [])
+  const textSpans = addWholeSpan([], text)
   return (
     containsSpan(text, maskMap) ||
     maskMap.some((span) => containsSpan(span.original, textSpans))

@@ -6,11 +6,15 @@ import { checkSide } from './checks/checkSide'
 import type { Fault } from './checks/fault'
 import { isUnsupported } from './checks/isUnsupported'
 import type { LineEvidence } from './evidenceTypes'
-import type { Mention } from './text/mentions'
+import { parseText, type Mention } from './text/mentions'
 import { isClinical } from './text/token'
 import { findEvidenceSentences } from './transcript/retrieval'
 import type { SpokenSentence } from './transcript/spokenSentences'
 import type { TranscriptIndex } from './transcript/transcriptIndex'
+
+export interface CheckedLine extends Omit<LineEvidence, 'soapKey' | 'text'> {
+  mentions: Mention[]
+}
 
 const MENTION_CHECKS = [
   checkDrug,
@@ -20,10 +24,7 @@ const MENTION_CHECKS = [
   checkRelative,
 ]
 
-export function findFaults(
-  mentions: Mention[],
-  index: TranscriptIndex
-): Fault[] {
+function findFaults(mentions: Mention[], index: TranscriptIndex): Fault[] {
   const faults = MENTION_CHECKS.flatMap((check) =>
     mentions.flatMap((mention) => check(mention, index, mentions) ?? [])
   )
@@ -79,17 +80,15 @@ function getSegmentIndexes(sentences: SpokenSentence[]): number[] {
 }
 
 /** Returns the flags of a line, and the turns that support or contradict it. */
-export function checkLine(
-  mentions: Mention[],
-  index: TranscriptIndex,
-  isAccepted: boolean
-): Omit<LineEvidence, 'soapKey' | 'text'> {
-  const faults = isAccepted ? [] : findFaults(mentions, index)
+export function checkLine(text: string, index: TranscriptIndex): CheckedLine {
+  const mentions = parseText(text).flatMap((sentence) => sentence.mentions)
+  const faults = findFaults(mentions, index)
   const sentences = [
     ...findEvidenceSentences(mentions, index),
     ...faults.flatMap(({ spoken }) => spoken?.sentence ?? []),
   ]
   return {
+    mentions,
     flags: faults.map(({ flag }) => flag),
     segmentIndexes: getSegmentIndexes(sentences),
     highlightTerms: findHighlightTerms(mentions, sentences, faults),

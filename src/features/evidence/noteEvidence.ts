@@ -2,11 +2,11 @@ import { toMaskedText } from '@/features/masking/maskedText'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { Note } from '@/types/note'
 import type { Turn } from '@/types/segment'
-import { SOAP_KEYS, splitLines, type SoapKey } from '@/types/soap'
-import { checkLine, findFaults } from './checkLine'
-import type { NoteEvidence } from './evidenceTypes'
+import { SOAP_KEYS, splitLines } from '@/types/soap'
+import { checkLine, type CheckedLine } from './checkLine'
+import type { LineEvidence, NoteEvidence } from './evidenceTypes'
 import { findOmissions } from './omissions/findOmissions'
-import { parseText, type Mention } from './text/mentions'
+import type { Mention } from './text/mentions'
 import {
   buildTranscriptIndex,
   type TranscriptIndex,
@@ -19,69 +19,62 @@ export interface CheckedNote extends Pick<
   transcript: Turn[]
 }
 
-interface ParsedLine {
-  soapKey: SoapKey
-  text: string
-  mentions: Mention[]
-  isAccepted: boolean
+interface CheckCache {
+  maskMap: MaskSpan[]
+  index: TranscriptIndex
+  checkedLineByText: Map<string, CheckedLine>
 }
 
-/** An edit leaves the transcript as it is, so its index is kept for as long as it is. */
-const cachedIndexByTranscript = new WeakMap<
-  Turn[],
-  { maskMap: MaskSpan[]; index: TranscriptIndex }
->()
+/** Lets an edit cost only its changed lines. An entry is freed with its transcript. */
+const cacheByTranscript = new WeakMap<Turn[], CheckCache>()
 
-function getTranscriptIndex({
-  transcript,
-  maskMap,
-}: CheckedNote): TranscriptIndex {
-  const cached = cachedIndexByTranscript.get(transcript)
-  if (cached?.maskMap === maskMap) return cached.index
+function getCache({ transcript, maskMap }: CheckedNote): CheckCache {
+  const existingCache = cacheByTranscript.get(transcript)
+  if (existingCache?.maskMap === maskMap) return existingCache
   const index = buildTranscriptIndex(
     transcript.map(({ speaker, text }) => ({
       speaker,
       text: toMaskedText(text, maskMap),
     }))
   )
-  cachedIndexByTranscript.set(transcript, { maskMap, index })
-  return index
+  const cache = { maskMap, index, checkedLineByText: new Map() }
+  cacheByTranscript.set(transcript, cache)
+  return cache
 }
 
-function parseLines(note: CheckedNote): ParsedLine[] {
+function checkLines(
+  note: CheckedNote
+): { evidence: LineEvidence; mentions: Mention[] }[] {
+  const { index, checkedLineByText } = getCache(note)
   const acceptedLines = new Set(note.acceptedLines)
   return SOAP_KEYS.flatMap((soapKey) =>
-    splitLines(note.soap[soapKey]).map((text) => ({
-      soapKey,
-      text,
-      mentions: parseText(text).flatMap(({ mentions }) => mentions),
-      isAccepted: note.transcript.length === 0 || acceptedLines.has(text),
-    }))
+    splitLines(note.soap[soapKey]).map((text) => {
+      const checkedLine = checkedLineByText.get(text) ?? checkLine(text, index)
+      checkedLineByText.set(text, checkedLine)
+      const { mentions, flags, ...turns } = checkedLine
+      const isAccepted = note.transcript.length === 0 || acceptedLines.has(text)
+      return {
+        evidence: { soapKey, text, flags: isAccepted ? [] : flags, ...turns },
+        mentions,
+      }
+    })
   )
 }
 
 /** Compares each line of the note with the masked transcript, and lists what the note leaves out. */
 export function checkNoteEvidence(note: CheckedNote): NoteEvidence {
-  const index = getTranscriptIndex(note)
-  const lines = parseLines(note)
+  const lines = checkLines(note)
   return {
-    lines: lines.map(({ soapKey, text, mentions, isAccepted }) => ({
-      soapKey,
-      text,
-      ...checkLine(mentions, index, isAccepted),
-    })),
+    lines: lines.map(({ evidence }) => evidence),
     omissions: findOmissions(
       lines.map(({ mentions }) => mentions),
-      index,
+      getCache(note).index,
       note.language
     ),
   }
 }
 
 export function countFlaggedLines(note: CheckedNote): number {
-  const index = getTranscriptIndex(note)
-  return parseLines(note).filter(
-    ({ mentions, isAccepted }) =>
-      !isAccepted && findFaults(mentions, index).length > 0
-  ).length
+  return checkLines(note).filter(({ evidence }) => evidence.flags.length > 0)
+    .length
 }

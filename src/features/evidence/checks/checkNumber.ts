@@ -1,12 +1,11 @@
 import type { Mention } from '../text/mentions'
-import { areQuantitiesEqual } from '../text/quantities'
+import { getAmountKeys, getDimension } from '../text/quantities'
 import type { Quantity } from '../text/token'
 import {
-  findSpokenMentions,
+  findMentionsByKeys,
   type SpokenMention,
   type TranscriptIndex,
 } from '../transcript/transcriptIndex'
-import { SCALE_BY_UNIT } from '../vocabulary/units'
 import type { Fault } from './fault'
 
 /** For how many turns after a drug or measurement a bare number can be its value. */
@@ -19,25 +18,11 @@ function isCheckable({ values, unit, isInDigits }: Quantity): boolean {
   return isInDigits && unit !== 'day' && unit !== 'time'
 }
 
-function getDimension(quantity: Quantity | null): string | undefined {
-  return SCALE_BY_UNIT[quantity?.unit ?? '']?.dimension
-}
-
 function isOfSameSubject(mention: Mention, spoken: Mention): boolean {
   return mention.subject !== null && spoken.subject?.key === mention.subject.key
 }
 
-function findUnitFault(
-  mention: Mention,
-  sameValueMentions: SpokenMention[]
-): Fault | null {
-  const dimension = getDimension(mention.quantity)
-  const spoken = sameValueMentions.find(
-    (candidate) =>
-      isOfSameSubject(mention, candidate) ||
-      (dimension && getDimension(candidate.quantity) === dimension)
-  )
-  if (!spoken) return null
+function buildUnitFault(mention: Mention, spoken: SpokenMention): Fault {
   const [quantity, spokenQuantity] = [mention.text, spoken.text]
   return { flag: { kind: 'unitNotSpoken', quantity, spokenQuantity }, spoken }
 }
@@ -92,21 +77,31 @@ export function checkNumber(
 ): Fault | null {
   const { quantity } = mention
   if (!quantity || !isCheckable(quantity)) return null
-  const candidates = findSpokenMentions(index, mention)
-  const isEqual = (spoken: Mention): boolean =>
-    spoken.quantity !== null && areQuantitiesEqual(quantity, spoken.quantity)
-  const equalMentions = candidates.filter(isEqual)
-  if (equalMentions.some((spoken) => isOfSameSubject(mention, spoken))) {
-    return null
-  }
-  const otherUnitMentions = candidates.filter((spoken) => !isEqual(spoken))
-  const ownUnitFault = findUnitFault(
-    mention,
-    otherUnitMentions.filter((spoken) => isOfSameSubject(mention, spoken))
+  const sameValueMentions = findMentionsByKeys(
+    index,
+    quantity.values.map(String)
   )
-  if (ownUnitFault) return ownUnitFault
-  if (equalMentions.length > 0) {
+  // A number without a unit agrees with the same value in any unit.
+  const equalMentions = [
+    ...findMentionsByKeys(index, getAmountKeys(quantity)),
+    ...sameValueMentions.filter(
+      (spoken) => !quantity.unit || !spoken.quantity?.unit
+    ),
+  ]
+  if (equalMentions.some((spoken) => isOfSameSubject(mention, spoken)))
+    return null
+
+  const ownValue = sameValueMentions.find((spoken) =>
+    isOfSameSubject(mention, spoken)
+  )
+  if (ownValue) return buildUnitFault(mention, ownValue)
+  if (equalMentions.length > 0)
     return findAttachmentFault(mention, equalMentions, index)
-  }
-  return findUnitFault(mention, otherUnitMentions) ?? buildNumberFault(mention)
+  const dimension = getDimension(quantity)
+  const similarValue = sameValueMentions.find(
+    (spoken) => dimension && getDimension(spoken.quantity) === dimension
+  )
+  return similarValue
+    ? buildUnitFault(mention, similarValue)
+    : buildNumberFault(mention)
 }

@@ -1,9 +1,10 @@
 import type { Side } from '../evidenceTypes'
 import type { Mention } from '../text/mentions'
 import { isFinding } from '../text/token'
-import type {
-  SpokenMention,
-  TranscriptIndex,
+import {
+  findMentionsByKeys,
+  type SpokenMention,
+  type TranscriptIndex,
 } from '../transcript/transcriptIndex'
 import type { Fault } from './fault'
 
@@ -36,9 +37,9 @@ function findComparableSides(
   mention: Mention,
   index: TranscriptIndex
 ): SpokenMention[] {
-  const sides = ['left', 'right', 'both']
-    .flatMap((key) => index.mentionsByKey.get(key) ?? [])
-    .filter(isAnatomical)
+  const sides = findMentionsByKeys(index, ['left', 'right', 'both']).filter(
+    isAnatomical
+  )
   const siteSides = sides.filter((spoken) => hasSameSite(mention, spoken))
   const findingSides = siteSides.some(({ key }) => key === 'both')
     ? []

@@ -142,12 +142,14 @@ export function findTrailingRelative(
   index: number,
   text: string
 ): Token | null {
+  const finding = tokens[index]
+  if (!finding || !isFinding(finding)) return null
   const relative = getNeighbours(
     tokens,
     index,
     CONTEXT_RADIUS,
     ({ kind }) => kind === 'contrast' || kind === 'firstPerson'
   ).find(({ kind }) => kind === 'relative')
-  const gapText = text.slice(tokens[index]?.end, relative?.start)
+  const gapText = text.slice(finding.end, relative?.start)
   return relative && /\bin (?:my|the|your) $/i.test(gapText) ? relative : null
 }

@@ -35,6 +35,8 @@ const TYPE_BY_GROUP = [
   'kanji',
 ] as const
 
+const NORMALISED_PATTERN = /^[a-z0-9.,ぁ-ー一-鿿]+$/
+
 const MIN_STEM_LENGTH = 4
 /** The stem of each of these is a different word. */
 const UNSTEMMED_WORDS = new Set(['bloods', 'temperatures', 'evening', 'quite'])
@@ -57,6 +59,7 @@ function stemWord(word: string): string {
 }
 
 function normaliseWord(text: string): string {
+  if (NORMALISED_PATTERN.test(text)) return text
   const word = text.normalize('NFKC').toLowerCase()
   return /n['’]t$/.test(word) ? 'not' : word.replace(/(.)['’].*/, '$1')
 }

@@ -137,10 +137,11 @@ export function mergeQuantities(tokens: Token[], text: string): Token[] {
 
 /** Returns keys that two quantities share when they are equal: 1 g and 1000 mg. */
 export function getAmountKeys({ values, unit }: Quantity): string[] {
+  if (unit === null) return []
   const units = unit === 'milli' ? MILLI_UNITS : [unit]
   return values.flatMap((value) =>
     units.map((name) => {
-      const scale = SCALE_BY_UNIT[name ?? '']
+      const scale = SCALE_BY_UNIT[name]
       return scale
         ? `${Number((value * scale.size).toFixed(3))} ${scale.dimension}`
         : `${value} ${name}`
@@ -148,17 +149,10 @@ export function getAmountKeys({ values, unit }: Quantity): string[] {
   )
 }
 
+export function getDimension(quantity: Quantity | null): string | undefined {
+  return SCALE_BY_UNIT[quantity?.unit ?? '']?.dimension
+}
+
 export function isDuration(quantity: Quantity | null): boolean {
-  return SCALE_BY_UNIT[quantity?.unit ?? '']?.dimension === 'duration'
-}
-
-function haveCommonValue(first: Quantity, second: Quantity): boolean {
-  return first.values.some((value) => second.values.includes(value))
-}
-
-/** A quantity without a unit agrees with the same value in any unit. */
-export function areQuantitiesEqual(first: Quantity, second: Quantity): boolean {
-  if (!first.unit || !second.unit) return haveCommonValue(first, second)
-  const amountKeys = getAmountKeys(second)
-  return getAmountKeys(first).some((key) => amountKeys.includes(key))
+  return getDimension(quantity) === 'duration'
 }

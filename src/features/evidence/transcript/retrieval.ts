@@ -5,8 +5,8 @@ import type { SpokenSentence } from './spokenSentences'
 import { findSpokenMentions, type TranscriptIndex } from './transcriptIndex'
 
 const MAX_TURN_COUNT = 3
-/** A word that is spoken more often than this locates nothing. */
-const MAX_MENTION_COUNT = 100
+/** A word that is spoken more often than this locates little, so its later mentions are skipped. */
+const MAX_MENTION_COUNT = 30
 /** A further turn is shown when it adds this share of the first turn's score. */
 const MIN_RELATIVE_SCORE = 0.3
 

@@ -1,9 +1,8 @@
 import type { Speaker, Turn } from '@/types/segment'
 import { isDose, isPerson, isSubject } from '../text/attachments'
 import { parseText, type Mention, type ParsedSentence } from '../text/mentions'
-import type { Polarity } from '../text/polarity'
-import { isContent, isFinding, type TokenKind } from '../text/token'
-import { findRepliedAllergens, isAllergy } from './allergens'
+import { isFinding } from '../text/token'
+import { getAskedPolarity } from './answers'
 
 export interface SpokenSentence extends ParsedSentence {
   segmentIndex: number
@@ -17,17 +16,6 @@ export interface SpokenSentence extends ParsedSentence {
 /** How many sentences after a question are searched for its reply. */
 const MAX_REPLY_DISTANCE = 6
 
-/** The first kind that opens a reply decides: `yeah, no` and `はい、ないです` are denials. */
-const ANSWER_BY_CUE: [TokenKind, Polarity][] = [
-  ['hypothesis', 'unclear'],
-  ['trailingHypothesis', 'unclear'],
-  ['denial', 'negated'],
-  ['trailingNegation', 'negated'],
-  ['yes', 'affirmed'],
-  ['verbNegation', 'negated'],
-  ['trailingAffirmation', 'affirmed'],
-]
-
 function findReplies(
   question: SpokenSentence,
   following: SpokenSentence[]
@@ -39,52 +27,6 @@ function findReplies(
   return following.filter(
     (sentence) => sentence.segmentIndex === segmentIndex && isReply(sentence)
   )
-}
-
-function getAnswer({ tokens, replies }: SpokenSentence): Polarity {
-  // An unpunctuated turn can hold both: `any fever no`.
-  if (tokens.at(-1)?.kind === 'denial') return 'negated'
-  const replyTokens = replies.flatMap((reply) => reply.tokens)
-  const contentIndex = replyTokens.findIndex(isContent)
-  const openingKinds = replyTokens
-    .slice(0, contentIndex < 0 ? undefined : contentIndex)
-    .map(({ kind }) => kind)
-  const [, answer = 'unclear'] =
-    ANSWER_BY_CUE.find(([kind]) => openingKinds.includes(kind)) ?? []
-  return answer
-}
-
-/** Whether the reply to a list of findings reports others of them, and not this one. */
-function isPassedOver(mention: Mention, question: SpokenSentence): boolean {
-  const reports = question.replies
-    .flatMap(({ mentions }) => mentions)
-    .filter(isFinding)
-  const isReported = ({ key }: Mention): boolean =>
-    reports.some(
-      (report) => report.key === key && report.polarity === 'affirmed'
-    )
-  return (
-    isFinding(mention) &&
-    !isReported(mention) &&
-    question.mentions.some(isReported)
-  )
-}
-
-function getAskedPolarity(
-  mention: Mention,
-  question: SpokenSentence
-): Polarity {
-  if (isAllergy(mention) && findRepliedAllergens(question).length > 0) {
-    return 'affirmed'
-  }
-  if (question.questionType === 'open' || mention.isDefinite) return 'unclear'
-  if (isPassedOver(mention, question)) return 'negated'
-  const answer = getAnswer(question)
-  // `Yes` to a list or to a negative question does not say what is present.
-  const isAmbiguous =
-    mention.polarity !== 'affirmed' ||
-    question.mentions.filter(isFinding).length > 1
-  return answer === 'affirmed' && isAmbiguous ? 'unclear' : answer
 }
 
 /** Attaches the `20 mg` that follows `how much lisinopril?` to that drug. */
@@ -134,23 +76,32 @@ function passRelativeToReplies({ mentions, replies }: SpokenSentence): void {
   }
 }
 
+function hasWords({ tokens }: ParsedSentence): boolean {
+  return tokens.some(
+    ({ kind }) => kind !== 'sentenceEnd' && kind !== 'questionEnd'
+  )
+}
+
+function parseTurn(
+  { speaker, text }: Turn,
+  segmentIndex: number
+): SpokenSentence[] {
+  return parseText(text)
+    .filter(hasWords)
+    .map(({ tokens, questionType, mentions }) => ({
+      tokens,
+      questionType,
+      mentions,
+      segmentIndex,
+      speaker,
+      turnText: text,
+      replies: [],
+    }))
+}
+
 /** Parses every turn, and gives what a question asks about the polarity of its answer. */
 export function parseTurns(turns: Turn[]): SpokenSentence[] {
-  const sentences = turns.flatMap(({ speaker, text }, segmentIndex) =>
-    parseText(text)
-      .filter(({ tokens }) =>
-        tokens.some(
-          ({ kind }) => kind !== 'sentenceEnd' && kind !== 'questionEnd'
-        )
-      )
-      .map((sentence): SpokenSentence => ({
-        ...sentence,
-        segmentIndex,
-        speaker,
-        turnText: text,
-        replies: [],
-      }))
-  )
+  const sentences = turns.flatMap(parseTurn)
   if (isChildThePatient(sentences)) {
     for (const sentence of sentences) {
       sentence.mentions = sentence.mentions.map(removeChildRelative)

@@ -40,7 +40,7 @@ export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
   const mentionsByKey = new Map<string, SpokenMention[]>()
   for (const sentence of sentences) {
     for (const mention of sentence.mentions) {
-      const spokenMention = { ...mention, sentence }
+      const spokenMention = Object.assign(mention, { sentence })
       for (const key of getLookupKeys(mention)) {
         const mentions = mentionsByKey.get(key) ?? []
         mentionsByKey.set(key, mentions)
@@ -52,13 +52,20 @@ export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
   return { sentences, mentionsByKey, words: listWords(sentences), kanji }
 }
 
+export function findMentionsByKeys(
+  index: TranscriptIndex,
+  keys: string[]
+): SpokenMention[] {
+  const [first = [], ...rest] = keys.map(
+    (key) => index.mentionsByKey.get(key) ?? []
+  )
+  return rest.length === 0 ? first : first.concat(...rest)
+}
+
 /** Returns the mentions of the same concept, word or value. */
 export function findSpokenMentions(
   index: TranscriptIndex,
   mention: Mention
 ): SpokenMention[] {
-  const keys = getLookupKeys(mention)
-  return keys.length === 1
-    ? (index.mentionsByKey.get(mention.key) ?? [])
-    : [...new Set(keys.flatMap((key) => index.mentionsByKey.get(key) ?? []))]
+  return findMentionsByKeys(index, getLookupKeys(mention))
 }

@@ -40,6 +40,14 @@ describe('toMaskedText', () => {
     ).toBe('[NAME1]の関節、[NAME2]はかゆい、[NAME3]のインスリン')
   })
 
+  it('masks a short Japanese name that spells a word with its particle or honorific', () => {
+    const maskMap = [buildSpan('ゆう', '[NAME1]'), buildSpan('王', '[NAME2]')]
+
+    expect(toMaskedText('ゆうが来た。王様', maskMap)).toBe(
+      '[NAME1]が来た。[NAME2]様'
+    )
+  })
+
   it('masks a span that the user unmasked', () => {
     const maskMap = [buildSpan('Ada', '[NAME1]', { userUnmasked: true })]
 

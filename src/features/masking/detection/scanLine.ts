@@ -23,6 +23,25 @@ function blankRanges(text: string, ranges: TextRange[]): string {
   return blankedText + text.slice(blankedText.length)
 }
 
+const MAX_WIDENING_LENGTH = 20
+const RUN_PATTERNS = [/\d/, /[A-Za-z]/]
+
+function splitsRun(text: string, offset: number): boolean {
+  return RUN_PATTERNS.some(
+    (pattern) =>
+      pattern.test(text.charAt(offset - 1)) && pattern.test(text.charAt(offset))
+  )
+}
+
+/** Originals match whole words and numbers, so one cut from inside them would never match. */
+function readOriginal(text: string, range: TextRange): string {
+  let { start, end } = range
+  while (range.start - start < MAX_WIDENING_LENGTH && splitsRun(text, start))
+    start -= 1
+  while (end - range.end < MAX_WIDENING_LENGTH && splitsRun(text, end)) end += 1
+  return text.slice(start, end)
+}
+
 /** Runs the detectors in order, and hides what each finds from the later ones. */
 export function scanLine(
   text: string,
@@ -51,7 +70,8 @@ export function scanLine(
   for (const { type, findRanges } of selectDetectors(text)) {
     const ranges = findRanges({ ...context, text: remainder })
     for (const { start, end } of ranges) {
-      identifiers.push({ type, original: text.slice(start, end), start, end })
+      const original = readOriginal(text, { start, end })
+      identifiers.push({ type, original, start, end })
       identifierEnds[type] = Math.max(end, identifierEnds[type] ?? 0)
     }
     remainder = blankRanges(remainder, ranges)

@@ -22,6 +22,11 @@ const WORD_EXTENSIONS = [
   [2, 0],
 ] as const
 
+/** A particle or an honorific can spell a word with a name by chance: ゆうが, 王様. */
+const NAME_PREFIX_PATTERN = /^[のはがとにをもで]/
+const NAME_SUFFIX_PATTERN =
+  /^(?:[のはがとにをもでへやっさちく様君氏殿家]|から|先)/
+
 const SHORT_NUMBER_PATTERN = new RegExp(
   `^(?:\\d{1,4}|${KANJI_NUMERAL}{1,4}|${NUMBER_WORD}(?:[ -]${NUMBER_WORD}){0,2})$`
 )
@@ -51,6 +56,8 @@ function findEnclosingWord(
   for (const [countBefore, countAfter] of WORD_EXTENSIONS) {
     const range = { start: start - countBefore, end: end + countAfter }
     if (range.start < 0 || range.end > tokens.length) continue
+    if (NAME_PREFIX_PATTERN.test(joinKeys(tokens, range.start, start))) continue
+    if (NAME_SUFFIX_PATTERN.test(joinKeys(tokens, end, range.end))) continue
     const text = joinKeys(tokens, range.start, range.end)
     if (KATAKANA_PATTERN.test(text) || hasJapaneseTag(text, 'word'))
       return range
@@ -62,10 +69,12 @@ function findEnclosingMeasurement(
   tokens: Token[],
   { start, end }: TokenMatch
 ): TextRange | null {
-  if (NUMBER_BEFORE_PATTERN.test(joinKeys(tokens, start - 2, start)))
-    return { start: start - 2, end }
-  if (NUMBER_AFTER_PATTERN.test(joinKeys(tokens, end, end + 2)))
-    return { start, end: end + 2 }
+  if (/^\d/.test(tokens[start]?.key ?? '')) {
+    if (NUMBER_BEFORE_PATTERN.test(joinKeys(tokens, start - 2, start)))
+      return { start: start - 2, end }
+    if (NUMBER_AFTER_PATTERN.test(joinKeys(tokens, end, end + 2)))
+      return { start, end: end + 2 }
+  }
   for (let count = 1; count <= MAX_UNIT_TOKEN_COUNT; count++) {
     if (UNIT_PREFIX_PATTERN.test(joinKeys(tokens, end, end + count)))
       return { start, end: end + count }

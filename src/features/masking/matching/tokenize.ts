@@ -12,7 +12,8 @@ export interface Token extends TextRange {
 }
 
 // Plain ranges, because `\p{L}` is over ten times slower on Hermes.
-const LETTER = '[A-Za-zÀ-ÖØ-öø-ɏ\\u0300-\\u052f\\u1e00-\\u1effＡ-Ｚａ-ｚ]'
+const LETTER =
+  '[A-Za-zÀ-ÖØ-öø-ɏ\\u0300-\\u052f\\u1e00-\\u1eff\\ufb00-\\ufb06Ａ-Ｚａ-ｚ]'
 const WORD = `${LETTER}+(?:['’＇][tTｔＴ](?!${LETTER}))?` // Smith, don't
 const NUMBER = '[0-9０-９]+'
 const SURROGATE_PAIR = '[\\ud800-\\udbff][\\udc00-\\udfff]' // 𠮷
@@ -25,6 +26,8 @@ const TOKEN_PATTERN = new RegExp(
 )
 
 const NON_ASCII_PATTERN = /[^\n -~]/
+/** Not all of NFKC, which turns one token (①, ㎎) into part of a longer one. */
+const WIDTH_VARIANT_PATTERN = /[\u3000\ufb00-\ufb06\uff01-\uff9f]+/g
 const APOSTROPHE_PATTERN = /[‘’]/g
 const HYPHEN_PATTERN = /[‐-―−]/g
 
@@ -32,7 +35,8 @@ const HYPHEN_PATTERN = /[‐-―−]/g
 export function normalizeText(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text
   return text
-    .normalize('NFKC')
+    .replace(WIDTH_VARIANT_PATTERN, (variants) => variants.normalize('NFKC'))
+    .normalize('NFC')
     .replace(APOSTROPHE_PATTERN, "'")
     .replace(HYPHEN_PATTERN, '-')
 }

@@ -17,7 +17,7 @@ export type NameCue =
 
 const PHRASES: Record<NameCue, string> = {
   label: `mr mrs mx dr prof mister missus name name_is name_was names_are
-    surname surname_is forename named dictating_on signed_by`,
+    surname surname_is forename dictating_on signed_by`,
   title: 'doctor ms miss professor nurse sir dame reverend',
   greeting: `hi hello hey hiya dear bye goodbye thanks thank_you welcome cheers
     good_morning good_afternoon good_evening hi_there hello_there meet_you
@@ -28,18 +28,17 @@ const PHRASES: Record<NameCue, string> = {
     girl friend neighbour neighbor flatmate roommate colleague boss carer
     caregiver assistant receptionist midwife therapist physio pharmacist gp
     patient patient_is pt kin attn cc you_again you_today you_doing
-    doing_today feeling_today to_see_you he's_called she's_called`,
+    doing_today feeling_today to_see_you he's_called she's_called named`,
   mention: `this_is it's it_is that's is_that is_this are_you called with ask
     tell told see saw call speak_to spoke_to talk_to talked_to speaking_to
     for by and re so okay ok alright right well now morning going_on you_in
     come_in on_in hear_from heard_from letter_from call_from message_from`,
-  thing: `the a an in at from near outside_of part_of go_to goes_to went_to going_to been_to
-    trip_to moved_to flew_to travelled_to traveled_to take takes taking took
-    start started prescribe prescribed continue on saint st north south
-    east west central drug_name
-    drug_name_is brand_name brand_name_is generic_name generic_name_is
-    medication_name test_name trade_name its_name_is dog cat dog_name_is
-    cat_name_is`,
+  thing: `the a an in at from near outside_of part_of go_to goes_to went_to
+    going_to been_to trip_to moved_to flew_to travelled_to traveled_to take
+    takes taking took start started prescribe prescribed continue on saint st
+    north south east west central drug_name drug_name_is brand_name
+    brand_name_is generic_name generic_name_is medication_name test_name
+    trade_name its_name_is dog cat dog_name_is cat_name_is`,
 }
 
 const CUES_BY_PHRASE = new Map(

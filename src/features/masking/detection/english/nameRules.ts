@@ -65,6 +65,8 @@ function fitsLabel({
   laterWords,
   textAfter,
 }: NameCandidate): boolean {
+  // `Seen by Dr. Review in a week.`
+  if (kind === 'word' && word.gap.includes('.')) return false
   if (word.casing === 'title' || word.casing === 'upper') return true
   if (kind !== 'homograph') return kind !== 'word'
   if (word.key === 'will' && laterWords.length === 0)

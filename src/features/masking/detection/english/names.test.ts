@@ -40,6 +40,7 @@ describe('English names', () => {
     "O/E: Abdo SNT. Murphy's neg. Hb 132, Na 138. Imp: ?Gilbert's.",
     'Will review in 2/52. May need USS. Mark site. Max 4 g daily.',
     'Frank haematuria. Amber urine. Iris normal.',
+    'Discuss with the Dr. Review in a week.',
     'Drug name: Apixaban\nBrand name: Eliquis',
     'Do you know the name of the tablets? // Citalopram.',
     "Do not include the patient's name.\nInclude Wells score. Use SNOMED.",

@@ -7,10 +7,21 @@ import { MIN_NAME_SCORE, type NameCandidate } from './nameForm'
 
 /** Between overlapping names, the longer one leaks less. */
 const SCORE_PER_CHARACTER = 0.5
+const LOW_SURROGATE_PATTERN = /[\udc00-\udfff]/
 const FOREIGN_PART_PATTERN = /[^・=]+/g
 
 function getRank({ score, start, end }: NameCandidate): number {
   return score + (end - start) * SCORE_PER_CHARACTER
+}
+
+/** A rare kanji such as 𠮷 is two code units, and the candidates count in units. */
+function splitsCharacter(
+  { start, end, surnameLength = 0 }: NameCandidate,
+  text: string
+): boolean {
+  return [start, start + surnameLength, end].some((offset) =>
+    LOW_SURROGATE_PATTERN.test(text.charAt(offset))
+  )
 }
 
 /** Each part of a full name is a range of its own, so that it is masked when said alone. */
@@ -37,7 +48,9 @@ function findNames(line: Line): TextRange[] {
     ...findKatakanaCandidates(text),
     ...(hasCue ? findReadingCandidates(text) : []),
   ]
-    .filter(({ score }) => score >= minFormScore)
+    .filter(
+      (name) => name.score >= minFormScore && !splitsCharacter(name, text)
+    )
     .map((name) => ({
       ...name,
       score: name.score + scoreNameContext(line, name),

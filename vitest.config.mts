@@ -10,6 +10,7 @@ const LOADER_NOTICES = [
   'ProgressBarAndroid has been extracted',
   "'react-freeze' resolves to two different files",
   "'react-native-svg' resolves to two different files",
+  "'css-select' resolves to two different files",
 ]
 
 /** Runs React Native's real JavaScript. Presets are listed, because detection mocks navigation too. */
@@ -30,7 +31,13 @@ function defineNativeProject(
         ],
       }),
     ],
-    test: { name, include, setupFiles: ['test/setupNative.ts'] },
+    test: {
+      name,
+      include,
+      setupFiles: ['test/setupNative.ts'],
+      // Loading the app takes longer than a file's tests, and it has no module-level store.
+      isolate: false,
+    },
   }
 }
 

@@ -70,7 +70,7 @@ export function CardSlice({
   )
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={useStyles().divider} />
 }
 

@@ -5,7 +5,7 @@ import type { ColorName } from '@/theme/colors'
 import { radius } from '@/theme/metrics'
 import { useColors } from '@/theme/useTheme'
 
-export const LEVEL_METER_BAR_COUNT = 48
+const LEVEL_METER_BAR_COUNT = 48
 
 interface LevelMeterProps {
   /** Recent levels from 0 to 1, newest last. Missing bars are drawn at 0. */

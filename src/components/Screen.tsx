@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes, spacing } from '@/theme/metrics'
@@ -16,7 +16,6 @@ interface ScreenProps extends ScreenHeaderProps {
   /** `bar` is the action bar; `plain` has no background, as a `FloatingCard` needs. */
   footerVariant?: 'bar' | 'plain'
   contentStyle?: StyleProp<ViewStyle>
-  scrollViewRef?: Ref<ScrollView>
   children: ReactNode
 }
 
@@ -27,7 +26,6 @@ export function Screen({
   footer,
   footerVariant = 'bar',
   contentStyle,
-  scrollViewRef,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -51,7 +49,6 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
-          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             columnStyle,

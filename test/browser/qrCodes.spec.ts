@@ -1,11 +1,8 @@
-import { expect, test as baseTest, type Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import type { ScannerProfile } from '@/types/scannerProfile'
 import { buildLongSoap, SHIFT_JIS_SECTION } from '../fakes/qrNotes'
 import { ALL_SCANNER_PROFILES } from '../fakes/scannerProfiles'
-import {
-  openScenarioPage,
-  type ScenarioPage,
-} from '../screenshots/harness/scenarioPage'
+import { scenarioTest as test } from '../screenshots/harness/scenarioTest'
 import { getVariant } from '../screenshots/harness/variants'
 import { decodeQrBytes } from './decodeQrCode'
 
@@ -35,17 +32,7 @@ const SYMBOL_NOTE_BYTES = {
   },
 }
 
-const test = baseTest.extend<object, { scenarioPage: ScenarioPage }>({
-  scenarioPage: [
-    async ({ browser }, provide) => {
-      const harnessUrl = process.env.HARNESS_URL ?? ''
-      await provide(
-        await openScenarioPage(browser, harnessUrl, DEVICE_SCALE_FACTOR)
-      )
-    },
-    { scope: 'worker' },
-  ],
-})
+test.use({ scenarioScaleFactor: DEVICE_SCALE_FACTOR })
 
 // One worker loads the page once for all of these tests.
 test.describe.configure({ mode: 'default' })

@@ -1,19 +1,35 @@
-import { expect, test as baseTest } from '@playwright/test'
-import {
-  listAreas,
-  openScenarioPage,
-  type ScenarioPage,
-} from './harness/scenarioPage'
+import { expect } from '@playwright/test'
+import { listAreas } from './harness/scenarioPage'
+import { scenarioTest as test } from './harness/scenarioTest'
 import { getVariant } from './harness/variants'
 
-const test = baseTest.extend<object, { scenarioPage: ScenarioPage }>({
-  scenarioPage: [
-    async ({ browser }, provide) => {
-      const harnessUrl = process.env.HARNESS_URL ?? ''
-      await provide(await openScenarioPage(browser, harnessUrl))
-    },
-    { scope: 'worker' },
-  ],
+const FAULTY_HTML = `
+  <div role="button" tabindex="0">&nbsp;</div>
+  <div tabindex="0">Control</div>
+  <div style="color: #ccc; background: #fff">Pale</div>
+  <div style="width: 20px; overflow: hidden"><div dir="auto">Overflowing</div></div>
+  <div dir="auto">lock.unlock</div>`
+
+test('the checks report each kind of fault', async ({
+  scenarioPage: { page, checkScenario },
+}) => {
+  await checkScenario('lock', 'locked', getVariant('en-light-320'))
+
+  const problems = await page.evaluate(async (html) => {
+    const container = document.createElement('div')
+    container.innerHTML = html
+    container.style.cssText = 'position: absolute; z-index: 1'
+    document.querySelector('[role="dialog"]')?.append(container)
+    return window.harness.findProblems()
+  }, FAULTY_HTML)
+
+  expect(problems.map((problem) => problem.split(':')[0]).sort()).toEqual([
+    'aria-command-name',
+    'clipped-text',
+    'color-contrast',
+    'missing-role',
+    'untranslated-text',
+  ])
 })
 
 for (const area of listAreas()) {

@@ -2,12 +2,13 @@ import SharedClipboard from '@react-native-clipboard/clipboard'
 import NetInfo from '@react-native-community/netinfo'
 import SherpaOnnx from '@siteed/sherpa-onnx.rn'
 import { initLlama } from 'llama.rn'
-import { AppState, Linking, Platform } from 'react-native'
+import { AppState, Linking, Platform, Vibration } from 'react-native'
 import { AudioManager, AudioRecorder } from 'react-native-audio-api'
 import Biometrics from 'react-native-biometrics'
 import BlobUtil from 'react-native-blob-util'
 import BootSplash from 'react-native-bootsplash'
 import { isPinOrFingerprintSet } from 'react-native-device-info'
+import { trigger as triggerFeedback } from 'react-native-haptic-feedback'
 import * as Keychain from 'react-native-keychain'
 import { findBestLanguageTag } from 'react-native-localize'
 import QuickCrypto from 'react-native-quick-crypto'
@@ -23,7 +24,7 @@ import { codec } from './codec'
 import { deviceInfo } from './deviceInfo'
 import { createDisplayController } from './displayController'
 import { createFileServices, resolvePath } from './files/createFileServices'
-import { haptics } from './haptics'
+import { createHaptics } from './haptics'
 import { createHttpClient } from './httpClient'
 import { createLanguageModel } from './llama/languageModel'
 import { createMicrophone } from './microphone/microphone'
@@ -75,7 +76,10 @@ export function createNativeServices(): Services {
     codec,
     deviceInfo,
     displayController: createDisplayController(NativeDisplay),
-    haptics,
+    haptics: createHaptics({
+      triggerFeedback,
+      vibrate: () => Vibration.vibrate(),
+    }),
     httpClient: createHttpClient(NativeHttpPost, BlobUtil, resolvePath),
     languageModel: createLanguageModel({
       initLlama,

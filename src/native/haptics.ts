@@ -1,20 +1,28 @@
-import { trigger } from 'react-native-haptic-feedback'
 import type { HapticPattern, Haptics } from '@/services/device'
 
 const FEEDBACK_TYPES = {
   impact: 'impactMedium',
   selection: 'selection',
   success: 'notificationSuccess',
-  warning: 'notificationWarning',
-} as const satisfies Record<HapticPattern, string>
+} as const satisfies Record<Exclude<HapticPattern, 'warning'>, string>
 
-export const haptics: Haptics = {
-  trigger(pattern) {
-    // A warning, such as a paused recording, must be felt on any hardware and setting.
-    const isWarning = pattern === 'warning'
-    trigger(FEEDBACK_TYPES[pattern], {
-      enableVibrateFallback: isWarning,
-      ignoreAndroidSystemSettings: isWarning,
-    })
-  },
+interface HapticsLibraries {
+  triggerFeedback(
+    type: (typeof FEEDBACK_TYPES)[keyof typeof FEEDBACK_TYPES]
+  ): void
+  vibrate(): void
+}
+
+export function createHaptics({
+  triggerFeedback,
+  vibrate,
+}: HapticsLibraries): Haptics {
+  return {
+    trigger(pattern) {
+      // A warning, such as a paused recording, must be felt with the screen off. The
+      // library uses Core Haptics, which iOS stops in the background and during a call.
+      if (pattern === 'warning') vibrate()
+      else triggerFeedback(FEEDBACK_TYPES[pattern])
+    },
+  }
 }

@@ -28,7 +28,8 @@ export function createFileServices(): Pick<
       resolvePath,
       appendFile: (destinationPath, sourcePath) =>
         BlobUtil.fs.appendFile(destinationPath, sourcePath, 'uri'),
-      getFreeDiskStorage: () => getFreeDiskStorage(),
+      getFreeDiskStorage: () => getFreeDiskStorage('important'),
+      isAndroid: Platform.OS === 'android',
     }),
     shareSheet: createShareSheet({
       files,

@@ -7,7 +7,7 @@ import { createPathResolver } from './paths'
 
 const BYTES = Uint8Array.of(0, 255, 128)
 
-function setUp({ deviceInfoFreeBytes = 10 ** 11 } = {}) {
+function setUp({ deviceInfoFreeBytes = 10 ** 11, isAndroid = false } = {}) {
   const { root, files, state } = createFakeFileLibrary()
   const fileSystem = createFileSystem({
     files,
@@ -19,6 +19,7 @@ function setUp({ deviceInfoFreeBytes = 10 ** 11 } = {}) {
       fs.appendFileSync(destinationPath, fs.readFileSync(sourcePath))
     },
     getFreeDiskStorage: async () => deviceInfoFreeBytes,
+    isAndroid,
   })
   return { root, files, state, fileSystem }
 }
@@ -97,11 +98,29 @@ it.each([
   [5, 5],
   [10 ** 11, 10 ** 10],
   [-1, 10 ** 10],
-])('given %d from device-info, has %d free', async (reported, expected) => {
-  const { fileSystem } = setUp({ deviceInfoFreeBytes: reported })
+])(
+  'given %d from device-info, has %d free on Android',
+  async (reported, expected) => {
+    const { fileSystem } = setUp({
+      deviceInfoFreeBytes: reported,
+      isAndroid: true,
+    })
 
-  expect(await fileSystem.getFreeBytes()).toBe(expected)
-})
+    expect(await fileSystem.getFreeBytes()).toBe(expected)
+  }
+)
+
+it.each([
+  [10 ** 11, 10 ** 11],
+  [0, 10 ** 10],
+])(
+  'given %d with purgeable space, has %d free on iOS',
+  async (reported, expected) => {
+    const { fileSystem } = setUp({ deviceInfoFreeBytes: reported })
+
+    expect(await fileSystem.getFreeBytes()).toBe(expected)
+  }
+)
 
 it('removes leftover photos, imports and exports, and no system cache', async () => {
   const { files, fileSystem } = setUp()

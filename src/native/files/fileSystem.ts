@@ -18,12 +18,13 @@ interface FileSystemLibraries {
   resolvePath: PathResolver
   /** Streams `sourcePath` onto `destinationPath`; iOS ignores write errors. */
   appendFile(destinationPath: string, sourcePath: string): Promise<unknown>
-  /** Resolves -1 on failure. */
+  /** On iOS it includes purgeable space. Resolves 0 on failure there, and -1 on Android. */
   getFreeDiskStorage(): Promise<number>
+  isAndroid: boolean
 }
 
 export function createFileSystem(libraries: FileSystemLibraries): FileSystem {
-  const { files, codec, resolvePath } = libraries
+  const { files, codec, resolvePath, isAndroid } = libraries
   let isDataDirectoryPrepared = false
 
   /** Restoring a device can drop the backup exclusion, so each launch sets it. */
@@ -50,20 +51,30 @@ export function createFileSystem(libraries: FileSystemLibraries): FileSystem {
       await prepareDataDirectory()
       await operation()
     } catch (error) {
-      const isFull = (await getFreeBytes()) < FULL_STORAGE_THRESHOLD_BYTES
+      const isFull = (await getUnusedBytes()) < FULL_STORAGE_THRESHOLD_BYTES
       const code = isFull ? 'storageFull' : 'storageFailed'
       throw toAppError(error, code, operationName)
     }
   }
 
   /** On Android one source counts reserved blocks and the other the root partition. */
-  function getFreeBytes(): Promise<number> {
-    return callNative('storageFailed', 'getFreeBytes', async () => {
+  function getUnusedBytes(): Promise<number> {
+    return callNative('storageFailed', 'getUnusedBytes', async () => {
       const { freeSpace } = await files.getFSInfo()
+      if (!isAndroid) return freeSpace
       const availableBytes = await libraries.getFreeDiskStorage()
       return availableBytes < 0
         ? freeSpace
         : Math.min(freeSpace, availableBytes)
+    })
+  }
+
+  /** iOS fills the disk with caches that it purges on demand, and shows that space as free. */
+  function getFreeBytes(): Promise<number> {
+    return callNative('storageFailed', 'getFreeBytes', async () => {
+      const unusedBytes = await getUnusedBytes()
+      if (isAndroid) return unusedBytes
+      return Math.max(unusedBytes, await libraries.getFreeDiskStorage())
     })
   }
 

@@ -1,6 +1,7 @@
 import type { Codec } from '@/services/cipher'
 import type { SystemSpeechEngine, TimedText } from '@/services/speech'
 import type { Language } from '@/types/language'
+import { convertToInt16 } from '@/utils/pcm'
 import { callNative } from './nativeError'
 import type {
   SpeechWord,
@@ -8,13 +9,6 @@ import type {
 } from './specs/NativeSystemSpeech'
 
 const LOCALE_TAGS: Record<Language, string> = { en: 'en-US', ja: 'ja-JP' }
-
-function encodePcm(samples: Float32Array): Uint8Array {
-  const pcm = Int16Array.from(samples, (sample) =>
-    Math.round(Math.max(-1, Math.min(1, sample)) * 0x7fff)
-  )
-  return new Uint8Array(pcm.buffer)
-}
 
 /** iOS attaches the space between two words to one of them. */
 function trimWords(words: SpeechWord[]): TimedText[] {
@@ -38,10 +32,11 @@ export function createSystemSpeechEngine(
         speech.startSession(LOCALE_TAGS[language])
       ),
     async appendSamples(samples) {
+      const pcmBytes = new Uint8Array(convertToInt16(samples).buffer)
       const update = await callNative(
         'transcriptionFailed',
         'appendAudio',
-        () => speech.appendAudio(codec.encodeBase64(encodePcm(samples)))
+        () => speech.appendAudio(codec.encodeBase64(pcmBytes))
       )
       return {
         finalTexts: trimWords(update.finalTexts),

@@ -33,7 +33,7 @@ const SETTING_ROWS: [filePath: string, purpose: string, pattern: RegExp][] = [
   [`${ANDROID_CODE}/MainActivity.kt`, 'FLAG_SECURE', /addFlags\(WindowManager\.LayoutParams\.FLAG_SECURE\)/],
   [`${ANDROID_CODE}/modules/HttpPostModule.kt`, 'the refusal of redirects', /\.followRedirects\(false\)/],
   [`${ANDROID_CODE}/modules/LocalClipboardModule.kt`, 'the sensitive clip flag', /putBoolean\(IS_SENSITIVE_EXTRA, true\)/],
-  [`${ANDROID_CODE}/modules/SpeechSession.kt`, 'the on-device recogniser', /createOnDeviceSpeechRecognizer\(/],
+  [`${ANDROID_CODE}/modules/SystemSpeechModule.kt`, 'the on-device recogniser', /createOnDeviceSpeechRecognizer\(/],
   ['ios/Shinroku/AppDelegate.swift', 'the empty URL cache', /URLCache\(memoryCapacity: 0, diskCapacity: 0/],
   ['ios/Shinroku/SceneDelegate.swift', 'the app switcher cover', /sceneWillResignActive[^]*addSubview\(coverView\)/],
   ['ios/Shinroku/Info.plist', 'the scene delegate', /\.SceneDelegate</],

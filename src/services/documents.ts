@@ -1,5 +1,8 @@
 export interface ShareSheet {
-  /** Removes its temporary file afterwards. */
+  /**
+   * Removes its temporary file afterwards. On Android a shared file stays until the
+   * next export or launch, because the target reads it after this resolves.
+   */
   shareJsonFile(fileName: string, json: string): Promise<'shared' | 'cancelled'>
 }
 

@@ -13,7 +13,7 @@ import { buildServer, MAX_BODY_BYTES } from './buildServer'
 
 const KEY = 'a-key-for-the-tests'
 const OUTPUT = '{"s": ["Cough", "No fever"], "o": [], "a": [], "p": []}'
-const tls = createTestCertificate()
+const tls = await createTestCertificate()
 
 function buildCompletion(content: string, finishReason = 'stop') {
   return { choices: [{ finish_reason: finishReason, message: { content } }] }

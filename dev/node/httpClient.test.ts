@@ -9,7 +9,7 @@ import { describe, expect, it, onTestFinished } from 'vitest'
 import { createTestCertificate } from '../../test/fakes/createTestCertificate'
 import { createNodeHttpClient } from './httpClient'
 
-const tls = createTestCertificate()
+const tls = await createTestCertificate()
 const { signal } = new AbortController()
 
 async function startServer(

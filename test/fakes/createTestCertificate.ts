@@ -1,26 +1,22 @@
-import { execFileSync } from 'node:child_process'
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
+import { generate } from 'selfsigned'
 
-const OPENSSL_ARGUMENTS = [
-  'req -x509 -nodes -days 1 -newkey ec -pkeyopt ec_paramgen_curve:prime256v1',
-  '-subj /CN=test -addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem',
-].flatMap((line) => line.split(' '))
+/** The `GeneralName` tag of an IP address in X.509. */
+const IP_ADDRESS_TYPE = 7
 
-/** Returns a new self-signed PEM certificate for 127.0.0.1, and its key. Needs `openssl`. */
-export function createTestCertificate(): { cert: string; key: string } {
-  const directory = mkdtempSync(path.join(tmpdir(), 'shinroku-tls-'))
-  try {
-    execFileSync('openssl', OPENSSL_ARGUMENTS, {
-      cwd: directory,
-      stdio: 'pipe',
-    })
-    return {
-      cert: readFileSync(path.join(directory, 'cert.pem'), 'utf8'),
-      key: readFileSync(path.join(directory, 'key.pem'), 'utf8'),
-    }
-  } finally {
-    rmSync(directory, { recursive: true })
-  }
+/** Returns a new self-signed PEM certificate for 127.0.0.1, and its key. */
+export async function createTestCertificate(): Promise<{
+  cert: string
+  key: string
+}> {
+  const pems = await generate([{ name: 'commonName', value: 'test' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [
+      {
+        name: 'subjectAltName',
+        altNames: [{ type: IP_ADDRESS_TYPE, ip: '127.0.0.1' }],
+      },
+    ],
+  })
+  return { cert: pems.cert, key: pems.private }
 }

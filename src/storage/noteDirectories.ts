@@ -53,7 +53,8 @@ export async function deleteNoteDirectory(
   const deletedDirectory = directory + DELETED_SUFFIX
 
   if ((await fileSystem.listDirectory(directory)).length > 0) {
-    await fileSystem.move(directory, deletedDirectory)
+    // A full disk can refuse the rename, and deletion is what frees it.
+    await Promise.allSettled([fileSystem.move(directory, deletedDirectory)])
   }
   await secretStore.remove(getNoteKeyName(address))
   await fileSystem.remove(deletedDirectory)

@@ -20,6 +20,7 @@ export function startBackgroundWork({
   function refreshInForeground(): void {
     void Promise.allSettled([
       loadAndSweepNotes(),
+      pipeline.getState().flushUnwrittenAudio(),
       billing.getState().refreshEntitlement(),
     ])
   }

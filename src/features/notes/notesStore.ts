@@ -22,9 +22,13 @@ import {
 export interface NotesState {
   notesById: Record<string, Note>
   isLoaded: boolean
+  /** True while the notes directory cannot be listed. */
+  hasLoadFailed: boolean
   unreadableNotes: UnreadableNote[]
   /** The note that Note Result shows. */
   openNoteId: string | null
+  /** The note that this launch last copied whole, until Stop or another copy replaces it. */
+  clipboardNoteId: string | null
   /** Reads the stored notes once, newest first. A call after a failure tries again. */
   loadNotes(): Promise<void>
   reloadUnreadableNotes(): Promise<void>
@@ -36,6 +40,8 @@ export interface NotesState {
   getAudioFiles(id: string): AudioChunkFiles
   /** Hides the note before it returns. A failed deletion waits for `retryDeletions`. */
   deleteNote(id: string): Promise<void>
+  /** Like `deleteNote`, with one change of the state for all of `ids`. */
+  deleteNotes(ids: string[]): Promise<void>
   /** Deletes the note from storage and keeps it in memory. */
   deleteStoredCopy(id: string): Promise<void>
   retryDeletions(): Promise<void>
@@ -121,8 +127,10 @@ export function createNotesStore(
     return {
       notesById: {},
       isLoaded: false,
+      hasLoadFailed: false,
       unreadableNotes: [],
       openNoteId: null,
+      clipboardNoteId: null,
 
       loadNotes() {
         loading ??= readStoredNotes(services, {
@@ -130,9 +138,10 @@ export function createNotesStore(
           restoreNote,
           onBatch: publishBatch,
         }).then(
-          () => set({ isLoaded: true }),
+          () => set({ isLoaded: true, hasLoadFailed: false }),
           (error: unknown) => {
             loading = null
+            set({ hasLoadFailed: true })
             throw error
           }
         )
@@ -169,19 +178,27 @@ export function createNotesStore(
         return files
       },
 
-      async deleteNote(id) {
-        const entry = entries.get(id)
-        if (entry === undefined) return
-        entries.delete(id)
+      deleteNote: (id) => get().deleteNotes([id]),
+
+      async deleteNotes(ids) {
+        const deletedEntries = ids.flatMap((id) => entries.get(id) ?? [])
+        if (deletedEntries.length === 0) return
         const notesById = { ...get().notesById }
-        delete notesById[id]
+        for (const id of ids) {
+          entries.delete(id)
+          delete notesById[id]
+        }
         set({
           notesById,
-          unreadableNotes: get().unreadableNotes.filter(
-            (note) => note.id !== id
+          unreadableNotes: get().unreadableNotes.filter(({ id }) =>
+            entries.has(id)
           ),
         })
-        await entry.enqueue(() => deleteFiles(entry.address))
+        await Promise.all(
+          deletedEntries.map(({ address, enqueue }) =>
+            enqueue(() => deleteFiles(address))
+          )
+        )
       },
 
       async deleteStoredCopy(id) {

@@ -19,6 +19,8 @@ export async function beginVisit(
   { label, notification }: VisitOptions
 ): Promise<Visit> {
   const { notes, progress, services, settings } = context
+  // Storing the note takes time, in which an earlier note must not open or be copied.
+  progress.setState({ awaitedNoteId: null })
   const endBackgroundWork = await keepRunning(services, notification)
   const { id: noteId } = await addNewNote(context, (note) => ({
     ...note,
@@ -33,7 +35,6 @@ export async function beginVisit(
   const audio = createVisitAudio(notes.getState().getAudioFiles(noteId))
   context.audioByNoteId.set(noteId, audio)
   progress.setState({
-    awaitedNoteId: null,
     hasSilentVisitNotice: false,
     deliveryIssue: null,
     liveTranscript: settings.getState().settings.liveTranscription
@@ -73,6 +74,7 @@ async function finishVisit(
   audio: VisitAudio
 ): Promise<void> {
   progress.setState({ awaitedNoteId: noteId, liveTranscript: null })
+  notes.setState({ clipboardNoteId: null })
   // If clearing fails, the automatic copy still replaces the text or reports its own failure.
   void Promise.allSettled([clearClipboardWhenActive(services)])
 
@@ -104,22 +106,17 @@ async function clearClipboardWhenActive({
   await clipboard.clear()
 }
 
-/**
- * Keeps the process alive, and the screen on because the built-in model runs only
- * in the foreground. Returns the function that ends both; it never rejects.
- */
+/** Keeps the process alive in the background. Returns the function that ends this; it never rejects. */
 async function keepRunning(
-  { appLifecycle, displayController }: Services,
+  { appLifecycle }: Services,
   notification: BackgroundNotification
 ): Promise<() => Promise<void>> {
   const backgroundTask = await appLifecycle.beginBackgroundTask(notification)
-  const releaseWakeLock = displayController.acquireWakeLock()
   let hasEnded = false
 
   return async () => {
     if (hasEnded) return
     hasEnded = true
-    releaseWakeLock()
     await Promise.allSettled([backgroundTask.end()])
   }
 }

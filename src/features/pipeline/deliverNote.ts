@@ -25,16 +25,18 @@ export async function copyNote(
   } else {
     await services.clipboard.writeShared(formatMaskedNote(note, soapKey))
   }
+  notes.setState({ clipboardNoteId: soapKey === undefined ? noteId : null })
   if (soapKey !== undefined) return
 
   if (note.noHistory && note.status === 'ready') {
     // The copy has succeeded; the next sweep repeats a deletion that fails.
     await Promise.allSettled([notes.getState().deleteStoredCopy(noteId)])
   }
-  await notes.getState().forceUpdateNote(noteId, (current) => ({
-    ...current,
-    copyStatus: current.soap === note.soap ? 'copied' : 'outdated',
-  }))
+  await notes.getState().forceUpdateNote(noteId, (current) => {
+    const isUnchanged =
+      current.soap === note.soap && current.maskMap === note.maskMap
+    return { ...current, copyStatus: isUnchanged ? 'copied' : 'outdated' }
+  })
 }
 
 /** Copies a note that has just become ready, if the clinician is still waiting for it. */

@@ -26,16 +26,21 @@ export interface NoteActions {
 }
 
 export function createNoteActions(context: PipelineDependencies): NoteActions {
-  const { notes } = context
+  const { lock, notes } = context
 
-  // A note can become ready while it is open, so this follows the store and not `openNote`.
-  notes.subscribe(({ notesById, openNoteId, forceUpdateNote }) => {
+  function markOpenNoteAsOpened(): void {
+    const { notesById, openNoteId, forceUpdateNote } = notes.getState()
     const note = openNoteId === null ? undefined : notesById[openNoteId]
     if (note?.status !== 'ready' || note.hasBeenOpened) return
+    if (lock.getState().isLocked) return
     void forceUpdateNote(note.id, (current) =>
       current.hasBeenOpened ? current : { ...current, hasBeenOpened: true }
     )
-  })
+  }
+
+  // An open note can become ready later, and nobody sees it behind the lock.
+  notes.subscribe(markOpenNoteAsOpened)
+  lock.subscribe(markOpenNoteAsOpened)
 
   return {
     copyNote: (noteId, soapKey) => copyNote(context, noteId, soapKey),
@@ -44,18 +49,20 @@ export function createNoteActions(context: PipelineDependencies): NoteActions {
 
     async deleteAllNotes() {
       await notes.getState().loadNotes()
-      const { notesById, unreadableNotes, deleteNote } = notes.getState()
+      const { notesById, unreadableNotes, deleteNotes } = notes.getState()
       const storedNotes = Object.values(notesById).filter(
         ({ status }) => status !== 'recording'
       )
-      await Promise.all(
-        [...storedNotes, ...unreadableNotes].map(({ id }) => deleteNote(id))
+      await deleteNotes(
+        [...storedNotes, ...unreadableNotes].map(({ id }) => id)
       )
     },
 
     async leaveNote(noteId) {
       const { notesById, openNoteId, deleteNote } = notes.getState()
       if (openNoteId === noteId) notes.setState({ openNoteId: null })
+      // Nobody goes back while the app is locked: Android has unmounted the screen.
+      if (lock.getState().isLocked) return
       const note = notesById[noteId]
       if (note && isDeletedOnLeave(note))
         await Promise.allSettled([deleteNote(noteId)])
@@ -70,10 +77,14 @@ export function createNoteActions(context: PipelineDependencies): NoteActions {
         )
       }
       await deleteAudio(context, noteId)
-      await notes.getState().updateNote(noteId, (note) => ({
-        ...maskNewTurns(note, note.transcript),
-        ...READY_FIELDS,
-      }))
+      // A Retry may have started during the deletion.
+      await notes
+        .getState()
+        .updateNote(noteId, (note) =>
+          note.status === 'failed'
+            ? { ...maskNewTurns(note, note.transcript), ...READY_FIELDS }
+            : note
+        )
     },
 
     async createDocumentNote(text) {

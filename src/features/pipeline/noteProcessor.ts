@@ -70,8 +70,10 @@ export function createNoteProcessor(context: PipelineContext): NoteProcessor {
 
 async function runRemainingSteps(job: NoteJob): Promise<void> {
   try {
-    if (getCurrentStep(getNote(job, job.noteId)) === 'transcribing')
-      await runTranscribeStep(job)
+    const firstStep = getCurrentStep(getNote(job, job.noteId))
+    // The note was finished by hand while its Retry was being stored.
+    if (firstStep === null) return
+    if (firstStep === 'transcribing') await runTranscribeStep(job)
     if (getNote(job, job.noteId).status === 'masking') await runMaskStep(job)
     await runSummariseStep(job, getNote(job, job.noteId).preset)
     await deliverNote(job)

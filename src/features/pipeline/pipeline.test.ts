@@ -111,12 +111,10 @@ describe('a visit', () => {
     await app.startVisit()
     await app.speak()
 
-    await app.settings
-      .getState()
-      .updateSettings({
-        summaryAi: 'custom',
-        customServerUrl: 'https://ai.example.org/',
-      })
+    await app.settings.getState().updateSettings({
+      summaryAi: 'custom',
+      customServerUrl: 'https://ai.example.org/',
+    })
     await app.stopVisit()
 
     expect(app.services.httpClient.postRequests).toEqual([])

@@ -4,6 +4,7 @@ import type { BeginVisit } from '@/features/recording/visit'
 import type { Note } from '@/types/note'
 import type { Preset } from '@/types/preset'
 import { beginVisit } from './beginVisit'
+import { keepScreenOn } from './keepScreenOn'
 import { createNoteProcessor } from './noteProcessor'
 import type { PipelineContext, PipelineDependencies } from './pipelineContext'
 import { INITIAL_PROGRESS_STATE, type ProgressState } from './progressStore'
@@ -23,6 +24,8 @@ export interface PipelineState extends ProgressState {
   cancelSummary(noteId: string): void
   /** Continues the notes that an earlier launch left waiting for the speech model. */
   resumeWaitingNotes(): void
+  /** Writes the audio of stopped visits that full storage left in memory. */
+  flushUnwrittenAudio(): Promise<void>
   /** The awaited note then neither opens nor replaces the clipboard by itself. */
   stopAwaitingNote(): void
   dismissSilentVisitNotice(): void
@@ -36,7 +39,7 @@ export type PipelineStore = StoreApi<PipelineState>
 export function createPipelineStore(
   dependencies: PipelineDependencies
 ): PipelineStore {
-  const { models, notes, settings, voiceprint } = dependencies
+  const { models, notes, services, settings, voiceprint } = dependencies
 
   return createStore<PipelineState>()((set, get, store) => {
     const context: PipelineContext = {
@@ -46,6 +49,7 @@ export function createPipelineStore(
       audioByNoteId: new Map(),
     }
     const processor = createNoteProcessor(context)
+    keepScreenOn(store, services.displayController)
 
     notes.subscribe(({ notesById }) => {
       const activeIds = [
@@ -86,6 +90,14 @@ export function createPipelineStore(
         Object.values(notes.getState().notesById)
           .filter(isWaitingForSpeechModel)
           .forEach(({ id }) => void processor.processNote(id))
+      },
+
+      async flushUnwrittenAudio() {
+        await Promise.all(
+          [...context.audioByNoteId.values()]
+            .filter((audio) => audio.isClosed())
+            .map((audio) => audio.flush())
+        )
       },
 
       registerVoice: (samples) =>

@@ -17,6 +17,7 @@ describe('the automatic copy', () => {
       isShared: false,
     })
     expect(app.getNote(noteId).copyStatus).toBe('copied')
+    expect(app.notes.getState().clipboardNoteId).toBe(noteId)
   })
 
   it('leaves the clipboard alone once the next visit has started', async () => {
@@ -107,6 +108,7 @@ describe('the next visit', () => {
     await app.recordVisit(RASH)
 
     expect(app.services.clipboard.content).toBeNull()
+    expect(app.notes.getState().clipboardNoteId).toBeNull()
   })
 
   it('gets its own summary while an earlier one is being written', async () => {

@@ -145,12 +145,37 @@ describe('audio that stops arriving', () => {
     const { app, noteId, getRecorder } = await startRecording()
     app.services.clock.advance(8000)
 
-    await app.staySilent(1)
+    await app.staySilent(0.1)
+    app.services.clock.advance(100)
+    await app.staySilent(0.1)
 
     expect(getRecorder().status).toBe('recording')
-    expect(app.getNote(noteId).gaps).toMatchObject([
-      { reason: 'stalled', durationSec: 8 },
+    expect(app.getNote(noteId).gaps).toEqual([
+      { reason: 'stalled', atMs: 0, durationSec: 8 },
     ])
+  })
+
+  it('leaves a gap when it has not returned by Stop', async () => {
+    const { app, noteId } = await startRecording()
+    await app.speak()
+    app.services.clock.advance(20_000)
+
+    await app.stopVisit()
+
+    expect(app.getNote(noteId).gaps).toMatchObject([
+      { reason: 'stalled', durationSec: 20 },
+    ])
+  })
+
+  it('leaves no gap when its buffers were only delayed', async () => {
+    const { app, noteId } = await startRecording()
+    app.services.clock.advance(8000)
+
+    await app.staySilent(8)
+    app.services.clock.advance(100)
+    await app.staySilent(0.1)
+
+    expect(app.getNote(noteId).gaps).toEqual([])
   })
 })
 

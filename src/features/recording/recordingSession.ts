@@ -1,10 +1,7 @@
 import type { Services } from '@/services'
 import { getErrorCode } from '@/types/appError'
 import { convertSamplesToMs, SAMPLE_RATE_HZ } from '@/types/audio'
-import {
-  createAudioFlowMonitor,
-  type GapWithoutOffset,
-} from './audioFlowMonitor'
+import { createAudioFlowMonitor } from './audioFlowMonitor'
 import type { RecorderSnapshot } from './recorderState'
 import {
   advanceMeter,
@@ -42,18 +39,18 @@ export function createRecordingSession({
   onInterruption,
   onAutoStop,
 }: RecordingSessionOptions): RecordingSession {
-  const flowMonitor = createAudioFlowMonitor(clock, () => {
-    haptics.trigger('warning')
-    setState({ status: 'stalled' })
-    void showWriteResult(visit.flush())
+  let isCapturing = false
+  const flowMonitor = createAudioFlowMonitor(clock, {
+    onGap: (gap) => void visit.addGap(gap),
+    onStall() {
+      haptics.trigger('warning')
+      setState({ status: 'stalled' })
+      void showWriteResult(visit.flush())
+    },
   })
 
-  function addGap(gap: GapWithoutOffset | null): void {
-    if (gap === null) return
-    void visit.addGap({
-      ...gap,
-      atMs: convertSamplesToMs(getState().meter.sampleCount),
-    })
+  function getRecordedMs(): number {
+    return convertSamplesToMs(getState().meter.sampleCount)
   }
 
   function showWriteResult(write: Promise<void>): Promise<void> {
@@ -72,11 +69,13 @@ export function createRecordingSession({
   }
 
   function onSamples(buffer: Float32Array): void {
+    // A native event can still be queued when `microphone.stop` resolves.
+    if (!isCapturing) return
     const { meter, status } = getState()
     const samples = buffer.subarray(0, countSamplesUntilLimit(meter))
     if (samples.length === 0) return
 
-    addGap(flowMonitor.noteSamples())
+    flowMonitor.noteSamples(getRecordedMs(), convertSamplesToMs(samples.length))
     const nextMeter = advanceMeter(meter, samples)
     setState({
       meter: nextMeter,
@@ -96,11 +95,13 @@ export function createRecordingSession({
   /** The visit must be saved even when the audio system reports an error on stopping. */
   async function stopMicrophone(): Promise<void> {
     await Promise.allSettled([microphone.stop()])
+    isCapturing = false
   }
 
   return {
     async capture() {
       if (getState().status === 'stalled') await stopMicrophone()
+      isCapturing = true
       await microphone.start({
         onSamples,
         onInterruption,
@@ -122,13 +123,13 @@ export function createRecordingSession({
 
     async finish() {
       await stopMicrophone()
-      addGap(flowMonitor.finish())
+      flowMonitor.finish(getRecordedMs())
       await visit.finish()
     },
 
     async discard() {
       await stopMicrophone()
-      flowMonitor.finish()
+      flowMonitor.finish(getRecordedMs())
       await visit.discard()
     },
   }

@@ -40,6 +40,18 @@ export function getEndSample(range: AudioChunkRange | undefined): number {
   return range ? range.startSample + range.sampleCount : 0
 }
 
+/** Returns the first of the ordered `chunks` that ends after `sample`, by binary search. */
+function findChunk(chunks: Chunk[], sample: number): Chunk | undefined {
+  let lowIndex = 0
+  let highIndex = chunks.length
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2)
+    if (getEndSample(chunks[middleIndex]) > sample) highIndex = middleIndex
+    else lowIndex = middleIndex + 1
+  }
+  return chunks[lowIndex]
+}
+
 /** Returns the closed audio of a visit that an earlier launch recorded. */
 export async function openVisitAudio(
   files: AudioChunkFiles
@@ -57,6 +69,8 @@ export function createVisitAudio(
     ...range,
     unwrittenPcm: null,
   }))
+  /** Complete chunks that await their write, in order. */
+  const unwrittenChunks = new Set<Chunk>()
   const enqueueWrite = createSerialQueue()
   const listeners = new Set<() => void>()
   let openChunk: Chunk | null = null
@@ -72,13 +86,14 @@ export function createVisitAudio(
   }
 
   function flush(): Promise<void> {
+    if (openChunk) unwrittenChunks.add(openChunk)
     openChunk = null
-    const fullChunks = chunks.filter((chunk) => chunk.unwrittenPcm !== null)
     return enqueueWrite(async () => {
-      for (const chunk of fullChunks) {
-        if (chunk.unwrittenPcm === null) continue
-        await files.writeChunk(chunk.startSample, chunk.unwrittenPcm)
+      for (const chunk of unwrittenChunks) {
+        if (chunk.unwrittenPcm)
+          await files.writeChunk(chunk.startSample, chunk.unwrittenPcm)
         chunk.unwrittenPcm = null
+        unwrittenChunks.delete(chunk)
       }
     })
   }
@@ -131,9 +146,7 @@ export function createVisitAudio(
     append,
     flush,
     countUnwrittenSamples: () =>
-      chunks
-        .filter((chunk) => chunk !== openChunk)
-        .reduce((sum, chunk) => sum + (chunk.unwrittenPcm?.length ?? 0), 0),
+      [...unwrittenChunks].reduce((sum, chunk) => sum + chunk.sampleCount, 0),
     isClosed: () => isClosed,
     waitUntilClosed: (signal) => waitUntil(() => isClosed, subscribe, signal),
 
@@ -148,9 +161,7 @@ export function createVisitAudio(
         subscribe,
         signal
       )
-      const chunk = chunks.find(
-        (candidate) => getEndSample(candidate) > startSample
-      )
+      const chunk = findChunk(chunks, startSample)
       return chunk ? readChunk(chunk, startSample) : null
     },
   }

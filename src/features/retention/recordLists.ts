@@ -1,4 +1,5 @@
-import { isSameDay } from 'date-fns/isSameDay'
+import { endOfDay } from 'date-fns/endOfDay'
+import { startOfDay } from 'date-fns/startOfDay'
 import { sortNewestFirst } from '@/features/notes/noteLists'
 import type { Note } from '@/types/note'
 import { isTransient } from './retentionRules'
@@ -11,21 +12,28 @@ export interface RecordLists {
   latestNotes: Note[]
 }
 
+function isPending(note: Note): boolean {
+  return isTransient(note) || note.errorCode === 'appTerminated'
+}
+
 /** Returns the notes that Record offers, newest first. */
 export function listNotesForRecord(
   notesById: Record<string, Note>,
   now: Date
 ): RecordLists {
-  const notes = sortNewestFirst(
-    Object.values(notesById).filter(({ status }) => status !== 'recording')
+  const notes = Object.values(notesById).filter(
+    ({ status }) => status !== 'recording'
   )
-  const isPending = (note: Note): boolean =>
-    isTransient(note) || note.errorCode === 'appTerminated'
+  // This runs on every change of any note, so it compares ISO text and parses no date.
+  const dayStart = startOfDay(now).toISOString()
+  const dayEnd = endOfDay(now).toISOString()
+  const todaysNotes = notes.filter(
+    ({ createdAt }) => createdAt >= dayStart && createdAt <= dayEnd
+  )
   return {
-    pendingNotes: notes.filter(isPending),
-    latestNotes: notes
-      .filter((note) => !isPending(note))
-      .slice(0, LATEST_NOTE_COUNT)
-      .filter((note) => isSameDay(note.createdAt, now)),
+    pendingNotes: sortNewestFirst(notes.filter(isPending)),
+    latestNotes: sortNewestFirst(
+      todaysNotes.filter((note) => !isPending(note))
+    ).slice(0, LATEST_NOTE_COUNT),
   }
 }

@@ -207,7 +207,7 @@ describe('deletion', () => {
     expect(app.getNote(noteId).copyStatus).toBe('copied')
   })
 
-  it.each([0, 1, 2])(
+  it.each([1, 2, 3])(
     'that fails at write %i is finished by the next sweep',
     async (writeIndex) => {
       const { app, noteId } = await recordNote()

@@ -1,4 +1,5 @@
-import { addHours, isBefore } from 'date-fns'
+import { addHours } from 'date-fns/addHours'
+import { isBefore } from 'date-fns/isBefore'
 import type { NotesStore } from '@/features/notes/notesStore'
 import type { SettingsStore } from '@/features/settings/settingsStore'
 import type { Clock } from '@/services/clock'
@@ -61,7 +62,7 @@ export function createRetention({
   }
 
   async function sweepNotes(): Promise<void> {
-    const { deleteNote, updateNote, retryDeletions, unreadableNotes } =
+    const { deleteNotes, updateNote, retryDeletions, unreadableNotes } =
       notes.getState()
     const now = clock.getNow()
     // An unreadable note's own retention is unknown, so the longest applies.
@@ -71,8 +72,10 @@ export function createRetention({
 
     const operations = [
       retryDeletions(),
-      ...[...findDueNotes(listNotes()), ...expiredUnreadableNotes].map((note) =>
-        deleteNote(note.id)
+      deleteNotes(
+        [...findDueNotes(listNotes()), ...expiredUnreadableNotes].map(
+          ({ id }) => id
+        )
       ),
       ...listNotes()
         .filter((note) => needsSetBackExpiry(note, now))
@@ -85,30 +88,44 @@ export function createRetention({
     await Promise.allSettled(operations)
   }
 
+  async function findNotesDeletedBy(
+    retentionHours: RetentionHours
+  ): Promise<Note[]> {
+    await notes.getState().loadNotes()
+    return findDueNotes(
+      listNotes().map((note) => applyRetentionHours(note, retentionHours))
+    )
+  }
+
+  async function updateNotes(retentionHours: RetentionHours): Promise<void> {
+    const changedNotes = listNotes().filter(
+      (note) => note.retentionHours !== retentionHours
+    )
+    for (const { id } of changedNotes) {
+      await notes
+        .getState()
+        .updateNote(id, (note) => applyRetentionHours(note, retentionHours))
+    }
+  }
+
   return {
     sweepNotes,
-
-    async countNotesDeletedBy(retentionHours) {
-      await notes.getState().loadNotes()
-      return findDueNotes(
-        listNotes().map((note) => applyRetentionHours(note, retentionHours))
-      ).length
-    },
+    countNotesDeletedBy: async (retentionHours) =>
+      (await findNotesDeletedBy(retentionHours)).length,
 
     async changeRetention(retentionHours) {
-      await notes.getState().loadNotes()
+      const dueNotes = await findNotesDeletedBy(retentionHours)
+      // Deletion needs no free space, so it comes before the writes; the sweep repeats a failure.
+      await Promise.allSettled([
+        notes.getState().deleteNotes(dueNotes.map(({ id }) => id)),
+      ])
       // A longer retention must not rescue a note that has already expired.
       await sweepNotes()
-      try {
-        for (const { id } of listNotes()) {
-          await notes
-            .getState()
-            .updateNote(id, (note) => applyRetentionHours(note, retentionHours))
-        }
-        await settings.getState().updateSettings({ retentionHours })
-      } finally {
-        await sweepNotes()
-      }
+      await updateNotes(retentionHours)
+      await settings.getState().updateSettings({ retentionHours })
+      // A visit that started during those writes still has the earlier retention.
+      await updateNotes(retentionHours)
+      await sweepNotes()
     },
   }
 }

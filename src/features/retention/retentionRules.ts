@@ -1,4 +1,5 @@
-import { addHours, isBefore } from 'date-fns'
+import { addHours } from 'date-fns/addHours'
+import { isBefore } from 'date-fns/isBefore'
 import type { Note } from '@/types/note'
 import type { RetentionHours } from '@/types/settings'
 

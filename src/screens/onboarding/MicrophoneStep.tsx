@@ -8,6 +8,7 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { useAsyncAction } from '@/components/useAsyncAction'
+import { DamagedRecordsBanner } from '@/screens/shared/DamagedRecordsBanner'
 import { MicrophoneDeniedBanner } from '@/screens/shared/MicrophoneDeniedBanner'
 import { useMicrophonePermission } from '@/screens/shared/useMicrophonePermission'
 import { StepLayout } from './StepLayout'
@@ -36,6 +37,8 @@ export function MicrophoneStep(): ReactElement {
         />
       }
     >
+      {/* Damaged settings restart onboarding, which would look like a new installation. */}
+      <DamagedRecordsBanner />
       {status === 'denied' && <MicrophoneDeniedBanner />}
       <Card hasDividers>
         <ListRow

@@ -6,12 +6,23 @@ import { useAppState, useAppStores } from '@/stores/useAppStores'
 
 export function UnreadableNotesBanner(): ReactElement | null {
   const { t } = useTranslation()
-  const { reloadUnreadableNotes, deleteNote } = useAppStores().notes.getState()
+  const { reloadUnreadableNotes, deleteNotes } = useAppStores().notes.getState()
   const unreadableNotes = useAppState('notes', (state) => state.unreadableNotes)
+  const hasLoadFailed = useAppState('notes', (state) => state.hasLoadFailed)
   const reload = useAsyncAction(reloadUnreadableNotes)
   const deleteDamagedNotes = useAsyncAction(() =>
-    Promise.all(unreadableNotes.map(({ id }) => deleteNote(id)))
+    deleteNotes(unreadableNotes.map(({ id }) => id))
   )
+  const retryAction = { label: t('common.retry'), onPress: reload.run }
+  if (hasLoadFailed) {
+    return (
+      <Banner
+        tone="caution"
+        message={t('history.loadFailed')}
+        action={retryAction}
+      />
+    )
+  }
   if (unreadableNotes.length === 0) return null
 
   // A keychain or storage error can pass, so deletion is offered only when every note is damaged.
@@ -30,7 +41,7 @@ export function UnreadableNotesBanner(): ReactElement | null {
       action={
         errorCode === 'recordDamaged'
           ? { label: t('common.delete'), onPress: deleteDamagedNotes.run }
-          : { label: t('common.retry'), onPress: reload.run }
+          : retryAction
       }
     />
   )

@@ -1,0 +1,15 @@
+/** Delays every call of `service[methodName]` until the returned function is called. */
+export function delayCalls<Service>(
+  service: Service,
+  methodName: keyof Service
+): () => void {
+  const method = service[methodName] as (...args: unknown[]) => unknown
+  let resume = () => {}
+  const resumed = new Promise<void>((resolve) => {
+    resume = resolve
+  })
+  Object.assign(service, {
+    [methodName]: (...args: unknown[]) => resumed.then(() => method(...args)),
+  })
+  return resume
+}

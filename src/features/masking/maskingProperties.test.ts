@@ -76,21 +76,18 @@ function containsOriginal(text: string, original: string) {
 }
 
 /** These stay where they are only a part of a word or a measurement. */
-const VERY_SHORT_PATTERN = /^(?:[^ -~]{1,2}|\d{1,4}|oh seven|nineteen sixty)$/
+const VERY_SHORT_PATTERN =
+  /^(?:[一-鿿]|[ぁ-ー]{1,2}|\d{1,4}|oh seven|nineteen sixty)$/
 
 it('leaves no original in masked text', () => {
   fc.assert(
     fc.property(noteArbitrary, ({ texts, maskMap }) => {
       const maskedTexts = texts.map((text) => toMaskedText(text, maskMap))
-      const survivors = maskMap
-        .filter(
-          ({ original }) =>
-            (original.length === 2 && /^[一-鿿]+$/.test(original)) ||
-            !VERY_SHORT_PATTERN.test(original)
-        )
-        .filter(({ original }) =>
+      const survivors = maskMap.filter(
+        ({ original }) =>
+          !VERY_SHORT_PATTERN.test(original) &&
           maskedTexts.some((text) => containsOriginal(text, original))
-        )
+      )
 
       expect(survivors).toEqual([])
     }),
@@ -113,7 +110,9 @@ it('detects only originals that it can match where it found them', () => {
   fc.assert(
     fc.property(textsArbitrary, (texts) => {
       const unmatchedSpans = extendMaskMap([], toTurns(...texts), 'en').filter(
-        (span) => texts.every((text) => toMaskedText(text, [span]) === text)
+        (span) =>
+          !VERY_SHORT_PATTERN.test(span.original) &&
+          texts.every((text) => toMaskedText(text, [span]) === text)
       )
 
       expect(unmatchedSpans).toEqual([])

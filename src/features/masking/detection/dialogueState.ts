@@ -40,11 +40,15 @@ export function advanceDialogue(
   state: DialogueState,
   { remainder, questions, identifierEnds }: LineOutcome
 ): DialogueState {
+  const hasTopic = Object.keys({ ...questions, ...identifierEnds }).length > 0
+  const isIdle =
+    state.continuedTypes.length === 0 &&
+    !Object.values(state.remainingLineCounts).some(Boolean)
+  if (isIdle && !hasTopic) return INITIAL_DIALOGUE_STATE
+
   // One question often asks for several things, which arrive a line each.
   const isOnTopic =
-    Object.keys({ ...questions, ...identifierEnds }).length > 0 ||
-    isBackchannel(remainder) ||
-    FOLLOW_UP_PATTERN.test(remainder)
+    hasTopic || isBackchannel(remainder) || FOLLOW_UP_PATTERN.test(remainder)
   const nextState: DialogueState = {
     remainingLineCounts: {},
     continuedTypes: [],

@@ -2,7 +2,7 @@ import { maskTypeSchema, type MaskType } from '@/types/maskSpan'
 import { anyOf, anyTerm } from '../patternParts'
 import type { Line } from './detector'
 
-const OWNER = "(?:your?|his|her|\\w+'s)[, ]{1,2}" // your, the baby's
+const OWNER = "(?:your?|his|her|'s)[, ]{1,2}" // your, the baby's
 const NAME_KIND = '(?:full|first|last|second|middle|family|maiden|given)'
 const PHONE_KIND = anyTerm(`(?:tele)?phone contact mobile cell home work best
   callback nhs hospital patient record insurance policy member security`)

@@ -3,7 +3,7 @@ import { maskTypeSchema } from '@/types/maskSpan'
 import type { Identifier } from '../appendSpans'
 import type { TextRange } from '../matching/tokenize'
 import { PLACEHOLDER_PATTERN } from '../placeholders'
-import { BLANK, findMatches, type Line } from './detector'
+import { BLANK, findMatches, type Line, type Match } from './detector'
 import { selectDetectors } from './detectors'
 import {
   advanceDialogue,
@@ -42,6 +42,19 @@ function readOriginal(text: string, range: TextRange): string {
   return text.slice(start, end)
 }
 
+function getPlaceholderEnds(
+  placeholders: Match[]
+): LineOutcome['identifierEnds'] {
+  const endOffsets: LineOutcome['identifierEnds'] = {}
+  for (const { text, end } of placeholders) {
+    const type = maskTypeSchema.options.find((option) =>
+      text.startsWith(`[${option.toUpperCase()}`)
+    )
+    if (type) endOffsets[type] = end
+  }
+  return endOffsets
+}
+
 /** Runs the detectors in order, and hides what each finds from the later ones. */
 export function scanLine(
   text: string,
@@ -49,36 +62,33 @@ export function scanLine(
   state: DialogueState
 ): { identifiers: Identifier[]; state: DialogueState } {
   const placeholders = findMatches(text, PLACEHOLDER_PATTERN)
-  const identifierEnds: LineOutcome['identifierEnds'] = {}
-  for (const type of maskTypeSchema.options) {
-    const prefix = `[${type.toUpperCase()}`
-    for (const placeholder of placeholders) {
-      if (placeholder.text.startsWith(prefix)) {
-        identifierEnds[type] = placeholder.end
-      }
-    }
-  }
-
-  let remainder = blankRanges(text, placeholders)
-  const questions = findQuestions(remainder)
-  const context: Omit<Line, 'text'> = {
+  const identifierEnds = getPlaceholderEnds(placeholders)
+  const blankedText = blankRanges(text, placeholders)
+  const questions = findQuestions(blankedText)
+  let line: Line = {
+    text: blankedText,
     language,
     answerOffsets: getAnswerOffsets(state, questions),
     continuedTypes: state.continuedTypes,
   }
   const identifiers: (Identifier & TextRange)[] = []
   for (const { type, findRanges } of selectDetectors(text)) {
-    const ranges = findRanges({ ...context, text: remainder })
+    const ranges = findRanges(line)
+    if (ranges.length === 0) continue
     for (const { start, end } of ranges) {
       const original = readOriginal(text, { start, end })
       identifiers.push({ type, original, start, end })
       identifierEnds[type] = Math.max(end, identifierEnds[type] ?? 0)
     }
-    remainder = blankRanges(remainder, ranges)
+    line = { ...line, text: blankRanges(line.text, ranges) }
   }
 
   return {
     identifiers: identifiers.sort((left, right) => left.start - right.start),
-    state: advanceDialogue(state, { remainder, questions, identifierEnds }),
+    state: advanceDialogue(state, {
+      remainder: line.text,
+      questions,
+      identifierEnds,
+    }),
   }
 }

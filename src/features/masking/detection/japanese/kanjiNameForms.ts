@@ -120,7 +120,7 @@ function scoreFullName(text: string, surnameLength: number): number {
   return (
     surnameScore +
     scoreNamePart(text.slice(surnameLength), 'givenName') +
-    (LENGTH_BONUSES[text.length] ?? LONG_NAME_BONUS) -
+    (LENGTH_BONUSES[[...text].length] ?? LONG_NAME_BONUS) -
     (splitsWord ? SPLIT_WORD_PENALTY : 0)
   )
 }

@@ -52,5 +52,16 @@
             android:name=".modules.VisitService"
             android:exported="false"
             android:foregroundServiceType="microphone" />
+
+        <!-- Registers Play Billing's diagnostics uploader, which could run during a visit. -->
+        <service
+            android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+            tools:node="remove" />
+
+        <!-- react-native-blob-util's provider covers the data directory, and the app shares nothing through it. -->
+        <provider
+            android:name="com.ReactNativeBlobUtil.Utils.FileProvider"
+            android:authorities="${applicationId}.provider"
+            tools:node="remove" />
     </application>
 </manifest>

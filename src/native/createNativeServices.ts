@@ -2,7 +2,13 @@ import SharedClipboard from '@react-native-clipboard/clipboard'
 import NetInfo from '@react-native-community/netinfo'
 import SherpaOnnx from '@siteed/sherpa-onnx.rn'
 import { initLlama } from 'llama.rn'
-import { AppState, Linking, Platform, Vibration } from 'react-native'
+import {
+  AppState,
+  Linking,
+  PermissionsAndroid,
+  Platform,
+  Vibration,
+} from 'react-native'
 import { AudioManager, AudioRecorder } from 'react-native-audio-api'
 import Biometrics from 'react-native-biometrics'
 import BlobUtil from 'react-native-blob-util'
@@ -91,6 +97,7 @@ export function createNativeServices(): Services {
     microphone: createMicrophone({
       recorder: new AudioRecorder(),
       audioManager: AudioManager,
+      androidPermissions: PermissionsAndroid,
       isAndroid: Platform.OS === 'android',
       renewBackgroundTask: () => NativeBackgroundTask.renewTask(),
     }),

@@ -4,6 +4,7 @@ import type {
   AudioReadyEvent,
   RecorderLibrary,
 } from '@/native/microphone/audioLibrary'
+import type { AndroidPermissions } from '@/native/microphone/microphonePermission'
 
 function buildDevice(category: string): AudioDeviceInfo {
   return { id: `${category} id`, name: category, category }
@@ -36,7 +37,7 @@ export function createFakeAudioLibrary(platform: 'ios' | 'android') {
     finalFrameCount: 0,
     checkedPermission: 'Undetermined' as PermissionStatus,
     requestedPermission: 'Granted' as PermissionStatus,
-    notificationRequestCount: 0,
+    androidPermissionRequests: [] as string[][],
   }
 
   function deliverBuffer(numFrames: number) {
@@ -103,15 +104,26 @@ export function createFakeAudioLibrary(platform: 'ios' | 'android') {
     setInputDevice: async (id) => void (state.selectedInputId = id),
     checkRecordingPermissions: async () => state.checkedPermission,
     requestRecordingPermissions: async () => state.requestedPermission,
-    async requestNotificationPermissions() {
-      state.notificationRequestCount += 1
-      return 'Denied'
+  }
+
+  const androidPermissions: AndroidPermissions = {
+    async requestMultiple(permissions) {
+      state.androidPermissionRequests.push(permissions)
+      // The declared type has every permission; the result has only the requested ones.
+      return {
+        'android.permission.RECORD_AUDIO':
+          state.requestedPermission === 'Granted'
+            ? 'granted'
+            : 'never_ask_again',
+        'android.permission.POST_NOTIFICATIONS': 'denied',
+      } as Awaited<ReturnType<AndroidPermissions['requestMultiple']>>
     },
   }
 
   return {
     recorder,
     audioManager,
+    androidPermissions,
     state,
     isCapturing: () => isEngineRunning,
     captureBuffers(bufferCount: number) {

@@ -41,5 +41,4 @@ export interface AudioManagerLibrary {
   setInputDevice(deviceId: string): Promise<void>
   checkRecordingPermissions(): Promise<PermissionStatus>
   requestRecordingPermissions(): Promise<PermissionStatus>
-  requestNotificationPermissions(): Promise<PermissionStatus>
 }

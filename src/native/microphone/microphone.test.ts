@@ -182,16 +182,20 @@ describe('permission', () => {
     state.requestedPermission = 'Denied'
 
     expect(await microphone.requestPermission()).toBe('denied')
-    expect(state.notificationRequestCount).toBe(0)
   })
 
-  it('asks once for Android notifications, and ignores a refusal', async () => {
+  it('includes Android notifications in one request, and ignores their refusal', async () => {
     const { microphone, state } = setUp('android')
 
     expect(await microphone.requestPermission()).toBe('granted')
     state.checkedPermission = 'Granted'
     await microphone.requestPermission()
 
-    expect(state.notificationRequestCount).toBe(1)
+    expect(state.androidPermissionRequests).toEqual([
+      [
+        'android.permission.RECORD_AUDIO',
+        'android.permission.POST_NOTIFICATIONS',
+      ],
+    ])
   })
 })

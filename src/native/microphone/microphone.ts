@@ -11,7 +11,10 @@ import type {
 } from './audioLibrary'
 import { closeAudioSession, openAudioSession } from './audioSession'
 import { hasBluetoothDevice } from './inputRoute'
-import { createMicrophonePermission } from './microphonePermission'
+import {
+  createMicrophonePermission,
+  type AndroidPermissions,
+} from './microphonePermission'
 
 const CALLBACK_OPTIONS = {
   sampleRate: SAMPLE_RATE_HZ,
@@ -25,6 +28,7 @@ const BUFFERS_PER_BLUETOOTH_CHECK = 50
 interface MicrophoneLibraries {
   recorder: RecorderLibrary
   audioManager: AudioManagerLibrary
+  androidPermissions: AndroidPermissions
   isAndroid: boolean
   renewBackgroundTask(): Promise<void>
 }
@@ -60,6 +64,7 @@ function createBluetoothCheck(
 export function createMicrophone({
   recorder,
   audioManager,
+  androidPermissions,
   isAndroid,
   renewBackgroundTask,
 }: MicrophoneLibraries): Microphone {
@@ -129,7 +134,7 @@ export function createMicrophone({
   }
 
   return {
-    ...createMicrophonePermission(audioManager, isAndroid),
+    ...createMicrophonePermission(audioManager, androidPermissions, isAndroid),
     start: (listener) => runSerially(() => start(listener)),
     stop: () => runSerially(stop),
   }

@@ -1,3 +1,4 @@
+import type { PermissionsAndroid } from 'react-native'
 import type { Permission, PermissionStatus } from '@/services/permission'
 import type { AudioManagerLibrary } from './audioLibrary'
 
@@ -7,8 +8,14 @@ const PERMISSION_STATUSES = {
   Undetermined: 'undetermined',
 } as const satisfies Record<string, PermissionStatus>
 
+const RECORD_AUDIO = 'android.permission.RECORD_AUDIO'
+const POST_NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS'
+
+export type AndroidPermissions = Pick<PermissionsAndroid, 'requestMultiple'>
+
 export function createMicrophonePermission(
   audioManager: AudioManagerLibrary,
+  androidPermissions: AndroidPermissions,
   isAndroid: boolean
 ): Permission {
   return {
@@ -21,12 +28,18 @@ export function createMicrophonePermission(
     async requestPermission() {
       const earlierStatus = await audioManager.checkRecordingPermissions()
       if (earlierStatus === 'Granted') return 'granted'
-      const status = await audioManager.requestRecordingPermissions()
-      if (isAndroid && status === 'Granted') {
-        // A refusal hides the recording notification; the service still runs.
-        await audioManager.requestNotificationPermissions()
+      if (!isAndroid) {
+        return PERMISSION_STATUSES[
+          await audioManager.requestRecordingPermissions()
+        ]
       }
-      return PERMISSION_STATUSES[status]
+      // Each request locks the app, so a second one would collide with the unlock prompt.
+      // Refusing notifications hides the recording notification; the service still runs.
+      const results = await androidPermissions.requestMultiple([
+        RECORD_AUDIO,
+        POST_NOTIFICATIONS,
+      ])
+      return results[RECORD_AUDIO] === 'granted' ? 'granted' : 'denied'
     },
   }
 }

@@ -23,7 +23,8 @@ export function createFileServices(): Pick<
 > {
   return {
     fileSystem: createFileSystem({
-      files,
+      // On Android, `files.hash` blocks every native module until a whole model is read.
+      files: { ...files, hash: BlobUtil.fs.hash },
       codec,
       resolvePath,
       appendFile: (destinationPath, sourcePath) =>

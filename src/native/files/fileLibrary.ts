@@ -6,7 +6,6 @@ export interface FileLibrary extends Pick<
   | 'CachesDirectoryPath'
   | 'TemporaryDirectoryPath'
   | 'exists'
-  | 'hash'
   | 'mkdir'
   | 'moveFile'
   | 'readFile'
@@ -15,6 +14,7 @@ export interface FileLibrary extends Pick<
   | 'writeFile'
 > {
   getFSInfo(): Promise<{ freeSpace: number }>
+  hash(path: string, algorithm: 'sha256'): Promise<string>
   stat(path: string): Promise<{ size: number }>
 }
 

@@ -188,3 +188,33 @@ describe('refreshEntitlement', () => {
     expect(getEntitlement()).toBe('full')
   })
 })
+
+describe('a purchase during which the app was killed', () => {
+  async function relaunchAfterKill(storeEntitlement: Entitlement) {
+    const { services, actions } = await launch()
+    const buy = vi
+      .spyOn(services.billing, 'buy')
+      .mockReturnValue(new Promise(() => {}))
+    void actions.buyPlan('monthly')
+    await vi.waitFor(() => expect(buy).toHaveBeenCalled())
+    services.billing.setEntitlement(storeEntitlement)
+    return launch(services)
+  }
+
+  it('is found at the next launch', async () => {
+    const { actions, getEntitlement } = await relaunchAfterKill('full')
+
+    await actions.refreshEntitlement()
+
+    expect(getEntitlement()).toBe('full')
+  })
+
+  it('is looked for only once', async () => {
+    const { actions, services } = await relaunchAfterKill('free')
+
+    await actions.refreshEntitlement()
+    await actions.refreshEntitlement()
+
+    expect(services.billing.getRequestCount()).toBe(1)
+  })
+})

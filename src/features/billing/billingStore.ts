@@ -21,6 +21,8 @@ const PENDING_PURCHASE_DAYS = 7
 const billingRecordSchema = z.object({
   countedNotes: z.array(countedNoteSchema),
   pendingUntil: z.iso.datetime().nullable(),
+  /** Set while the store's sheet is open, so that a purchase that outlives the app is found. */
+  isPurchaseStarted: z.boolean(),
 })
 type BillingRecord = z.infer<typeof billingRecordSchema>
 
@@ -58,9 +60,15 @@ export async function createBillingStore({
     type: 'billing',
     version: 1,
     schema: billingRecordSchema,
-    defaultValue: { countedNotes: [], pendingUntil: null },
+    defaultValue: {
+      countedNotes: [],
+      pendingUntil: null,
+      isPurchaseStarted: false,
+    },
   })
   let answerCount = 0
+  // Play refunds a purchase that no query acknowledges within three days.
+  let wasPurchaseInterrupted = record.initialValue.isPurchaseStarted
 
   return createStore<BillingState>()((set, get) => {
     async function updateRecord(
@@ -122,6 +130,8 @@ export async function createBillingStore({
         return fetchPlans(services)
       },
       async buyPlan(planId) {
+        wasPurchaseInterrupted = false
+        await updateRecord(() => ({ isPurchaseStarted: true }))
         const result = await billing.buy(planId)
         if (result === 'purchased') await saveEntitlement('full')
         if (result === 'pending') {
@@ -130,6 +140,7 @@ export async function createBillingStore({
             pendingUntil: pendingUntil.toISOString(),
           }))
         }
+        await updateRecord(() => ({ isPurchaseStarted: false }))
         return result
       },
       async restorePurchases() {
@@ -141,7 +152,11 @@ export async function createBillingStore({
         const isPurchaseKnown =
           hasFullAccess(settings.getState().settings) ||
           get().isPurchasePending()
-        if (isPurchaseKnown) await checkEntitlement()
+        if (isPurchaseKnown || wasPurchaseInterrupted) await checkEntitlement()
+        if (wasPurchaseInterrupted && !get().hasCheckFailed) {
+          wasPurchaseInterrupted = false
+          await updateRecord(() => ({ isPurchaseStarted: false }))
+        }
       },
     }
   })

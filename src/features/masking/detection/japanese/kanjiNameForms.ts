@@ -1,5 +1,5 @@
 import { KANJI_NUMERAL } from '../../numberParts'
-import { splitTerms } from '../../patternParts'
+import { anyOf, splitTerms } from '../../patternParts'
 import {
   getJapaneseTags,
   hasJapaneseTag,
@@ -32,15 +32,13 @@ const AFFIX_PATTERN = /^(?:[年月日家方]$|明治|大正|昭和|平成|令和
 /** Pairs of a traditional form, which family registers keep, and its modern form. */
 const MODERN_FORMS = new Map(
   splitTerms(`澤沢 邊辺 邉辺 齋斎 齊斉 髙高 﨑崎 嶋島 濱浜 廣広 眞真 惠恵 櫻桜 瀧滝 德徳
-    實実 藏蔵 國国 冨富 榮栄 壽寿 條条 與与 龍竜`).map((pair) => [
-    pair.charAt(0),
-    pair.charAt(1),
+    實実 藏蔵 國国 冨富 榮栄 壽寿 條条 與与 龍竜 𠮷吉`).map((pair) => [
+    pair.slice(0, -1),
+    pair.slice(-1),
   ])
 )
 
-const TRADITIONAL_FORM_PATTERN = new RegExp(
-  `[${[...MODERN_FORMS.keys()].join('')}]`
-)
+const TRADITIONAL_FORM_PATTERN = new RegExp(anyOf(...MODERN_FORMS.keys()))
 
 function modernize(text: string): string {
   return [...text]

@@ -201,7 +201,7 @@ describe('a failed note', () => {
 
     await pressControl('Summarise on device')
 
-    await screen.findByText(/^Summarised on this phone/)
+    await screen.findByText(/^Summarised on this device/)
     expect(services.httpClient.postRequests).toEqual([])
   })
 

@@ -140,7 +140,7 @@ it('removes a server after a confirmation', async () => {
   await press('Remove')
 
   expect(
-    await screen.findByText('Summaries send no text off this phone.')
+    await screen.findByText('Summaries send no text off this device.')
   ).toBeOnTheScreen()
   expect(getSettings().customServerUrl).toBe('')
 })

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest'
+import { AppError } from '@/types/appError'
 import { startHeadlessApp, VISIT_TURNS, type HeadlessApp } from '../headlessApp'
+import { interceptNoteListing } from './interceptCalls'
 
 function damageFile({ services }: HeadlessApp, pattern: RegExp) {
   const [, bytes] = [...services.fileSystem.entries].find(([path]) =>
@@ -63,6 +65,24 @@ it('transcribes around a damaged audio chunk, and shows the gap', async () => {
   const { transcript, gaps } = nextLaunch.getNote(noteId)
   expect(transcript.at(-1).text).toContain(VISIT_TURNS[2][1])
   expect(gaps).toMatchObject([{ reason: 'damaged', atMs: 0 }])
+})
+
+it('reports a notes directory that cannot be listed, and loads it on Retry', async () => {
+  const app = await startHeadlessApp()
+  const noteId = await app.recordVisit()
+  let isFailing = true
+  const nextLaunch = await app.restart((services) =>
+    interceptNoteListing(services, async () => {
+      if (isFailing) throw new AppError('storageFailed', 'Injected failure')
+    })
+  )
+  expect(nextLaunch.notes.getState().hasLoadFailed).toBe(true)
+  isFailing = false
+
+  await nextLaunch.notes.getState().reloadUnreadableNotes()
+
+  expect(nextLaunch.notes.getState().hasLoadFailed).toBe(false)
+  expect(nextLaunch.getNote(noteId).status).toBe('ready')
 })
 
 describe('a keychain read error', () => {

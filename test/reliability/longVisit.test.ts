@@ -1,7 +1,12 @@
 import v8 from 'node:v8'
 import vm from 'node:vm'
 import { expect, it } from 'vitest'
-import { startHeadlessApp } from '../headlessApp'
+import { getElapsedSec } from '@/features/recording/recordingMeter'
+import { SAMPLE_RATE_HZ } from '@/types/audio'
+import { startHeadlessApp, waitUntilIdle } from '../headlessApp'
+
+/** The test processes 86 million samples. */
+const TIMEOUT_MS = 180_000
 
 v8.setFlagsFromString('--expose-gc')
 const collectGarbage = vm.runInNewContext('gc')
@@ -22,33 +27,41 @@ function measureMemoryBytes({ services, storage }) {
   )
 }
 
-it('keeps memory flat through a 90-minute visit, which stops by itself', async () => {
-  const app = await startHeadlessApp()
-  const noteId = await app.startVisit()
-  const recordUntil = async (minutes) => {
-    while (
-      app.recorder.getState().meter.sampleCount < minutes * 60 * 16_000 &&
-      app.services.microphone.isStarted()
-    ) {
-      await app.speak([
-        ['clinician', 'How is the pain in your knee today?'],
-        ['patient', 'It is worse on the stairs, and it wakes me at night.'],
-      ])
-      await app.staySilent(20)
+it(
+  'keeps memory flat through a 90-minute visit, which stops by itself',
+  async () => {
+    const app = await startHeadlessApp()
+    const noteId = await app.startVisit()
+    const { microphone, synthesize } = app.services
+    const audioBlocks = [
+      synthesize('How is the pain in your knee today?', 0),
+      new Float32Array(SAMPLE_RATE_HZ),
+      synthesize('It is worse on the stairs, and it wakes me at night.', 1),
+      new Float32Array(21 * SAMPLE_RATE_HZ),
+    ]
+    const recordUntil = async (minutes) => {
+      while (
+        getElapsedSec(app.recorder.getState().meter) < minutes * 60 &&
+        microphone.isStarted()
+      ) {
+        audioBlocks.forEach((samples) => microphone.emitSamples(samples))
+        await waitUntilIdle()
+      }
     }
-  }
 
-  await recordUntil(10)
-  const earlyBytes = measureMemoryBytes(app)
-  await recordUntil(89)
-  const lateBytes = measureMemoryBytes(app)
-  await recordUntil(91)
+    await recordUntil(10)
+    const earlyBytes = measureMemoryBytes(app)
+    await recordUntil(89)
+    const lateBytes = measureMemoryBytes(app)
+    await recordUntil(91)
 
-  // The audio of those 79 minutes is 152 MB.
-  expect(lateBytes - earlyBytes).toBeLessThan(15e6)
-  expect(app.recorder.getState().autoStopReason).toBe('timeLimit')
-  expect(app.getNote(noteId)).toMatchObject({
-    status: 'ready',
-    durationSec: 5400,
-  })
-})
+    // The audio of those 79 minutes is 152 MB.
+    expect(lateBytes - earlyBytes).toBeLessThan(15e6)
+    expect(app.recorder.getState().autoStopReason).toBe('timeLimit')
+    expect(app.getNote(noteId)).toMatchObject({
+      status: 'ready',
+      durationSec: 5400,
+    })
+  },
+  TIMEOUT_MS
+)

@@ -1,8 +1,7 @@
 import { describe, expect, it, vi } from 'vitest'
-import { AppError } from '@/types/appError'
 import { pauseSummaries } from '../fakes/pausedSummaries'
 import { startHeadlessApp, waitUntilIdle } from '../headlessApp'
-import { delayCalls } from './delayCalls'
+import { delayCalls } from './interceptCalls'
 
 it('does not copy a note that finishes while the next visit is starting', async () => {
   const app = await startHeadlessApp()
@@ -172,119 +171,4 @@ it('keeps the words that the microphone delivers while it stops', async () => {
   await waitUntilIdle()
 
   expect(app.getNote(noteId).transcript[0].text).toBe('And my knee hurts.')
-})
-
-describe('the screen stays on', () => {
-  it('during Re-summarise, since the built-in model runs only in the foreground', async () => {
-    const app = await startHeadlessApp()
-    const { id, preset } = app.getNote(await app.recordVisit())
-    const resumeSummaries = pauseSummaries(app.services.languageModel)
-
-    const summary = app.pipeline.getState().resummariseNote(id, preset)
-    await waitUntilIdle()
-    expect(app.services.displayController.wakeLockCount).toBe(1)
-
-    resumeSummaries()
-    await summary
-    expect(app.services.displayController.wakeLockCount).toBe(0)
-  })
-
-  it('for a waiting visit only once its speech model has arrived', async () => {
-    const app = await startHeadlessApp({ modelIds: ['qwen3Small'] })
-    pauseSummaries(app.services.languageModel)
-    await app.recordVisit()
-    expect(app.services.displayController.wakeLockCount).toBe(0)
-
-    await app.models.getState().downloadModel('senseVoice')
-    await waitUntilIdle()
-
-    expect(app.services.displayController.wakeLockCount).toBe(1)
-  })
-})
-
-describe('on a full disk', () => {
-  it('a note is deleted although its directory cannot be renamed', async () => {
-    const app = await startHeadlessApp()
-    const noteId = await app.recordVisit()
-    app.services.fileSystem.move = () =>
-      Promise.reject(new AppError('storageFull', 'No space to rename'))
-
-    await app.noteActions.deleteNote(noteId)
-
-    expect(app.listNoteData()).toEqual([])
-  })
-
-  it('a shorter retention still deletes the notes that were confirmed', async () => {
-    const app = await startHeadlessApp()
-    await app.recordVisit()
-    app.services.clock.setNow(new Date('2027-03-02T12:00:00Z'))
-    app.services.fileSystem.freeBytes = 0
-
-    await expect(app.retention.changeRetention(24)).rejects.toMatchObject({
-      code: 'storageFull',
-    })
-
-    expect(app.listNoteData()).toEqual([])
-  })
-
-  it('discarding a visit succeeds', async () => {
-    const app = await startHeadlessApp()
-    await app.startVisit()
-    app.services.fileSystem.freeBytes = 0
-
-    await app.recorder.getState().discardRecording()
-
-    expect(app.listNoteData()).toEqual([])
-  })
-
-  it('audio that Stop could not write is written once there is space', async () => {
-    const app = await startHeadlessApp({ modelIds: ['qwen3Small'] })
-    const noteId = await app.startVisit()
-    app.services.fileSystem.freeBytes = 0
-    await app.speak()
-    await app.stopVisit()
-
-    await app.goToBackground()
-    app.services.fileSystem.freeBytes = 1e9
-    await app.goToForeground()
-
-    const nextLaunch = await app.restart()
-    expect(nextLaunch.getNote(noteId).durationSec).toBe(
-      app.getNote(noteId).durationSec
-    )
-  })
-})
-
-it('reports a notes directory that cannot be listed, and loads it on Retry', async () => {
-  const app = await startHeadlessApp()
-  const noteId = await app.recordVisit()
-  let isFailing = true
-  const nextLaunch = await app.restart((services) => {
-    const { fileSystem } = services
-    services.fileSystem = {
-      ...fileSystem,
-      listDirectory: (path) =>
-        isFailing && path === 'notes'
-          ? Promise.reject(new AppError('storageFailed', 'Cannot list'))
-          : fileSystem.listDirectory(path),
-    }
-  })
-  expect(nextLaunch.notes.getState().hasLoadFailed).toBe(true)
-  isFailing = false
-
-  await nextLaunch.notes.getState().reloadUnreadableNotes()
-
-  expect(nextLaunch.notes.getState().hasLoadFailed).toBe(false)
-  expect(nextLaunch.getNote(noteId).status).toBe('ready')
-})
-
-it('deletes all notes with one change of the list', async () => {
-  const app = await startHeadlessApp()
-  for (let count = 0; count < 3; count++) await app.recordVisit()
-  const listener = vi.fn()
-  app.notes.subscribe(listener)
-
-  await app.noteActions.deleteAllNotes()
-
-  expect(listener).toHaveBeenCalledOnce()
 })

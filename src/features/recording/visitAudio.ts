@@ -32,8 +32,12 @@ export interface VisitAudio {
 }
 
 interface Chunk extends AudioChunkRange {
-  /** Null once the chunk is written. */
+  /** Its first `sampleCount` values are audio. Null once the chunk is written. */
   unwrittenPcm: Int16Array | null
+}
+
+interface OpenChunk extends Chunk {
+  unwrittenPcm: Int16Array
 }
 
 export function getEndSample(range: AudioChunkRange | undefined): number {
@@ -73,7 +77,7 @@ export function createVisitAudio(
   const unwrittenChunks = new Set<Chunk>()
   const enqueueWrite = createSerialQueue()
   const listeners = new Set<() => void>()
-  let openChunk: Chunk | null = null
+  let openChunk: OpenChunk | null = null
   let isClosed = false
 
   const getSampleCount = (): number => getEndSample(chunks.at(-1))
@@ -90,33 +94,35 @@ export function createVisitAudio(
     openChunk = null
     return enqueueWrite(async () => {
       for (const chunk of unwrittenChunks) {
-        if (chunk.unwrittenPcm)
-          await files.writeChunk(chunk.startSample, chunk.unwrittenPcm)
+        const pcm = chunk.unwrittenPcm?.slice(0, chunk.sampleCount)
+        if (pcm) await files.writeChunk(chunk.startSample, pcm)
         chunk.unwrittenPcm = null
         unwrittenChunks.delete(chunk)
       }
     })
   }
 
+  function openNextChunk(): OpenChunk {
+    const chunk = {
+      startSample: getSampleCount(),
+      sampleCount: 0,
+      unwrittenPcm: new Int16Array(CHUNK_SAMPLE_COUNT),
+    }
+    chunks.push(chunk)
+    return chunk
+  }
+
   async function append(samples: Float32Array): Promise<void> {
     if (samples.length === 0) return
-    if (openChunk === null) {
-      openChunk = {
-        startSample: getSampleCount(),
-        sampleCount: 0,
-        unwrittenPcm: null,
-      }
-      chunks.push(openChunk)
-    }
-
-    const pcm = new Int16Array(openChunk.sampleCount + samples.length)
-    pcm.set(openChunk.unwrittenPcm ?? [])
-    pcm.set(convertToInt16(samples), openChunk.sampleCount)
-    openChunk.unwrittenPcm = pcm
-    openChunk.sampleCount = pcm.length
-
+    const chunk = (openChunk ??= openNextChunk())
+    const head = samples.subarray(0, CHUNK_SAMPLE_COUNT - chunk.sampleCount)
+    chunk.unwrittenPcm.set(convertToInt16(head), chunk.sampleCount)
+    chunk.sampleCount += head.length
     notifyListeners()
-    if (pcm.length >= CHUNK_SAMPLE_COUNT) await flush()
+
+    if (chunk.sampleCount === CHUNK_SAMPLE_COUNT) {
+      await Promise.all([flush(), append(samples.subarray(head.length))])
+    }
   }
 
   async function readChunk(
@@ -129,7 +135,7 @@ export function createVisitAudio(
     try {
       const pcm = chunk.unwrittenPcm ?? (await files.readChunk(chunk))
       return {
-        samples: convertToFloat32(pcm.subarray(offset)),
+        samples: convertToFloat32(pcm.subarray(offset, chunk.sampleCount)),
         isDamaged: false,
       }
     } catch (error) {

@@ -3,6 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest'
 import { buildNote } from '../../../test/fakes/buildNote'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
 import { startHeadlessApp, waitUntilIdle } from '../../../test/headlessApp'
+import { interceptNoteListing } from '../../../test/reliability/interceptCalls'
 import { calculateExpiresAt, isExpired } from './retentionRules'
 
 const HOUR_MS = 3_600_000
@@ -61,14 +62,21 @@ describe('the sweep', () => {
   it('never publishes an expired note at launch', async () => {
     const { app, clock } = await recordNote()
     clock.setNow(addHours(clock.getNow(), 25))
-    // With deletion impossible, only the filter on loading can hide the note.
-    const nextLaunch = await app.restart(({ fileSystem }) => {
-      vi.spyOn(fileSystem, 'move').mockImplementation(
-        () => new Promise(() => {})
-      )
-    })
+    let resumeListing
+    const resumed = new Promise<void>((resolve) => (resumeListing = resolve))
+    const nextLaunch = await app.restart((services) =>
+      interceptNoteListing(services, () => resumed)
+    )
+    const publishedIds = []
+    nextLaunch.notes.subscribe(({ notesById }) =>
+      publishedIds.push(...Object.keys(notesById))
+    )
 
-    expect(nextLaunch.listNotes()).toEqual([])
+    resumeListing()
+    await waitUntilIdle()
+
+    expect(publishedIds).toEqual([])
+    expect(nextLaunch.listNoteData()).toEqual([])
   })
 
   it('hides an expired note in the same tick as the return to the foreground', async () => {
@@ -233,6 +241,17 @@ describe('deletion', () => {
       expect(nextLaunch.listNoteData()).toEqual([])
     }
   )
+
+  it('of all notes changes the list once', async () => {
+    const app = await startHeadlessApp()
+    for (let count = 0; count < 3; count++) await app.recordVisit()
+    const listener = vi.fn()
+    app.notes.subscribe(listener)
+
+    await app.noteActions.deleteAllNotes()
+
+    expect(listener).toHaveBeenCalledOnce()
+  })
 
   it('is not undone by a late summary', async () => {
     const app = await startHeadlessApp()

@@ -32,6 +32,16 @@ it('leads to Record with the models that the choices need', async () => {
   )
 })
 
+it('says why it starts again when the settings were damaged', async () => {
+  await renderApp({
+    prepareServices: ({ fileSystem }) =>
+      fileSystem.writeFile('records/settings.1', new Uint8Array(40)),
+  })
+
+  expect(screen.getByText('Notes that write themselves')).toBeTruthy()
+  expect(screen.getByText(/Damaged on this device and reset/)).toBeTruthy()
+})
+
 it('stays on the microphone step to explain a refusal', async () => {
   const { services } = await renderStep('microphone')
   Object.assign(services.microphone.permission, {

@@ -1,3 +1,5 @@
+import type { TestServices } from '../fakes/createTestServices'
+
 /** Delays every call of `service[methodName]` until the returned function is called. */
 export function delayCalls<Service>(
   service: Service,
@@ -12,4 +14,19 @@ export function delayCalls<Service>(
     [methodName]: (...args: unknown[]) => resumed.then(() => method(...args)),
   })
   return resume
+}
+
+/** Awaits `beforeListing` each time that this launch lists the stored notes. */
+export function interceptNoteListing(
+  services: TestServices,
+  beforeListing: () => Promise<void>
+): void {
+  const { fileSystem } = services
+  services.fileSystem = {
+    ...fileSystem,
+    async listDirectory(path) {
+      if (path === 'notes') await beforeListing()
+      return fileSystem.listDirectory(path)
+    },
+  }
 }

@@ -139,7 +139,7 @@ describe('a failure', () => {
     })
   })
 
-  it('reloads the context, and Retry continues from the failed part', async () => {
+  it('reloads the context, and keeps the finished parts until the cache is cleared', async () => {
     const { model, summarise } = await createTestSummaryRouter()
     const longNote = { ...note, transcript: buildLongTranscript(300) }
     model.answers.push(

@@ -81,7 +81,6 @@ export function createBuiltInModel(
           request,
           options
         ).finally(() => (pendingSummaryCount -= 1))
-        // Finished parts outlive only a failure, so that Retry continues and Re-summarise starts afresh.
         await clearCache(noteId)
         return soap
       },

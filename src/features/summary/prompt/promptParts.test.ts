@@ -1,10 +1,25 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
-import { DEFAULT_PRESET } from '@/types/preset'
+import { CONTEXT_TOKEN_COUNT as BUILT_IN_CONTEXT_TOKEN_COUNT } from '@/features/models/modelCatalogue'
+import {
+  DEFAULT_PRESET,
+  MAX_PRESET_INSTRUCTIONS_LENGTH,
+  MAX_PRESET_NAME_LENGTH,
+} from '@/types/preset'
+import type { SummaryRequest } from '@/types/summaryRequest'
 import { joinMessageContents } from './messages'
 import { buildPromptParts, type PromptPart } from './promptParts'
 
 const CONTEXT_TOKEN_COUNT = 4096
+const LONGEST_PRESET_REQUEST: SummaryRequest = {
+  language: 'ja',
+  preset: {
+    ...DEFAULT_PRESET,
+    name: '詳'.repeat(MAX_PRESET_NAME_LENGTH),
+    instructions: '詳'.repeat(MAX_PRESET_INSTRUCTIONS_LENGTH),
+  },
+  transcript: [{ speaker: 'patient', text: '咳が出ます。' }],
+}
 
 function buildParts(texts: string[], instructions = '') {
   return buildPromptParts(
@@ -89,6 +104,24 @@ it('starts a part with the last line of the part before', async () => {
 
 it('returns no part for a transcript with no text', async () => {
   expect(await buildParts(['', ' '])).toEqual([])
+})
+
+it('fits the longest Japanese preset in the built-in context at two tokens a character', async () => {
+  const parts = await buildPromptParts(LONGEST_PRESET_REQUEST, {
+    contextTokenCount: BUILT_IN_CONTEXT_TOKEN_COUNT,
+    countTokens: async (text) => text.length * 2,
+  })
+
+  expect(parts).toHaveLength(1)
+})
+
+it('fits the longest Japanese preset in 12,288 tokens at one token a byte', async () => {
+  const parts = await buildPromptParts(LONGEST_PRESET_REQUEST, {
+    contextTokenCount: 12_288,
+    countTokens: async (text) => Buffer.byteLength(text),
+  })
+
+  expect(parts).toHaveLength(1)
 })
 
 it('rejects instructions that leave no room for the transcript', async () => {

@@ -16,6 +16,7 @@ export const ASCII_SPELLINGS: Record<string, string> = {
   '\u03bcg': 'mcg',
   '\u00b5': 'micro',
   '\u03bc': 'micro',
+  ℓ: 'L', // "2l" is misread as "21"
   '°C': 'degC',
   '°F': 'degF',
   '°': 'deg',
@@ -39,7 +40,7 @@ export const ASCII_SPELLINGS: Record<string, string> = {
   '\u2212': '-', // minus sign
   '\u2044': '/', // fraction slash
   '\u2215': '/', // division slash
-  '·': '.', // raised decimal point, as in 2·5 mg
+  '·': '*', // a bullet or a product; a raised decimal point has its own rule
   '→': '->',
   '←': '<-',
   '↑': '(up)',

@@ -14,6 +14,10 @@ describe('transliterateText', () => {
     ['left =\u0338 right', 'left != right'],
     ['①5 mg', '(1)5 mg'],
     ['2·5 mg', '2.5 mg'],
+    ['·5 mg warfarin', '*5 mg warfarin'],
+    ['3·10⁹/L', '3*10^9/L'],
+    ['O₂2ℓ/min, B₁₂1000 mcg', 'O2 2L/min, B12 1000 mcg'],
+    ['BSA m²1.6, ㎡1.6, ½5 mg', 'BSA m^2 1.6, m2 1.6, 1/2 5 mg'],
     ['Ménière’s, Me\u0301nie\u0300re', "Meniere's, Meniere"],
     ['β-blocker, stage Ⅲ, ５㎎', 'beta-blocker, stage III, 5mg'],
     ['Na\t140', 'Na 140'],
@@ -24,6 +28,7 @@ describe('transliterateText', () => {
   it.each([
     ['体温 37.8℃、①咳', '体温 37.8℃、①咳'],
     ['SpO₂ ≥ 94%', 'SpO2 ≧ 94%'],
+    ['O₂2L、SpO₂９７％', 'O2 2L、SpO2 ９７％'],
     ['50 \u00b5g', '50 \u03bcg'],
     ['2\u301c3日', '2\uff5e3日'],
     ['10⁴/㎕', '10^4/\u03bcl'],

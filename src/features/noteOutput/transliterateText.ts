@@ -5,13 +5,14 @@ const MICROGRAM = '[\\u00b5\\u03bc]g' // µg
 const TEMPERATURE_UNIT = '°[CF]' // °C
 const EXPONENT = '[⁰¹²³⁴-⁹⁺⁻]+' // the ¹² of 10¹²
 const FRACTION = '[0-9０-９]?[¼-¾⅐-⅞]' // 1½
+const RAISED_DECIMAL_POINT = `[0-9]·(?=[0-9])(?!10${EXPONENT})` // the 2· of 2·5, not the 3· of 3·10⁹
 const CIRCLED_NUMBER = '[①-⑳]' // ①
 const ACCENTED_LETTER = '[À-ÖØ-öø-ɏḀ-ỿ]' // é
 const COMPATIBILITY_FORM = [
   '[！-～]', // full-width ASCII, such as ５
   '[₀-₉]', // the ₂ of SpO₂
   '[Ⅰ-ⅿ]', // Ⅱ
-  '[㎀-㏟ℓ]', // ㎎
+  '[㎀-㏟]', // ㎎
   '[ﬀ-ﬄ]', // the ligature ﬁ, which text recognition returns
   '[\\u00a0\\u2000-\\u200a\\u202f\\u3000]', // spaces of other widths
 ].join('|')
@@ -23,10 +24,14 @@ const SYMBOL_PATTERN = new RegExp(
     TEMPERATURE_UNIT,
     EXPONENT,
     FRACTION,
+    RAISED_DECIMAL_POINT,
     NON_PRINTABLE_OR_NON_ASCII,
   ].join('|'),
   'gu'
 )
+
+/** The ₂ of O₂2L: a symbol whose spelling ends in a digit, directly before a number. */
+const SYMBOL_BEFORE_NUMBER_PATTERN = /[⁰¹²³⁴-⁹₀-₉¼-¾⅐-⅞㎟-㎦](?=[0-9０-９])/g
 
 /**
  * Blanket normalisation would change meaning: it turns 10⁹ into 109, 1½ into
@@ -35,6 +40,7 @@ const SYMBOL_PATTERN = new RegExp(
 const SPELLING_RULES: [RegExp, (symbol: string) => string][] = [
   [new RegExp(EXPONENT), (symbol) => `^${symbol.normalize('NFKC')}`],
   [new RegExp(FRACTION), (symbol) => [...symbol].join(' ').normalize('NFKC')],
+  [/^[0-9]·$/, (symbol) => symbol.replace('·', '.')],
   [new RegExp(CIRCLED_NUMBER), (symbol) => `(${symbol.normalize('NFKC')})`],
   [new RegExp(ACCENTED_LETTER), (symbol) => symbol.normalize('NFD').charAt(0)],
   [new RegExp(COMPATIBILITY_FORM), (symbol) => symbol.normalize('NFKC')],
@@ -69,5 +75,8 @@ export function transliterateText(
   encoding: TextEncoding
 ): string {
   if (encoding === 'utf8') return text
-  return replaceSymbols(text.normalize('NFC'), encoding)
+  const spacedText = text
+    .normalize('NFC')
+    .replace(SYMBOL_BEFORE_NUMBER_PATTERN, '$& ')
+  return replaceSymbols(spacedText, encoding)
 }

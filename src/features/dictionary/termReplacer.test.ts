@@ -59,6 +59,8 @@ describe('word boundaries', () => {
     ['a Latin word', 'ace', 'face aces ace2 acé'],
     ['a contraction', 'can', "can't can’t"],
     ['a decimal number', '5 mg', '2.5 mg, 25 mg'],
+    ['a number in kanji', '十ミリ', '五十ミリ、百十ミリ'],
+    ['the start of a number in kanji', 'ラシックス二', 'ラシックス二十'],
     ['a unit with a Greek prefix', 'g', '50 μg, 50 µg'],
     ['the Latin end of a mixed term', 'ビタミンB', 'ビタミンB12'],
     ['a voiced kana', 'ｶ', 'ｶﾞ ガ カ\u3099'],
@@ -75,6 +77,12 @@ describe('word boundaries', () => {
   it('matches a Japanese term with no boundary', () => {
     expect(replaceTerms('慢性新房再動です', { 新房再動: '心房細動' })).toBe(
       '慢性心房細動です'
+    )
+  })
+
+  it('matches a term that starts with a whole number in kanji', () => {
+    expect(replaceTerms('朝に十ミリです', { 十ミリ: '10mg' })).toBe(
+      '朝に10mgです'
     )
   })
 

@@ -40,6 +40,8 @@ export function TermField({
           onChangeText={field.onChange}
           onSubmitEditing={onSubmit}
           autoCapitalize="none"
+          // Autocorrect would replace the misheard spelling, or swap one drug name for another.
+          autoCorrect={false}
           enterKeyHint={name === 'heard' ? 'next' : 'done'}
           submitBehavior="submit"
         />

@@ -50,6 +50,23 @@ describe('undoSummary', () => {
     expect(undoSummary(applySummary(note, buildSummary({})))).toEqual(note)
   })
 
+  it('restores the edits after a second summary that replaced none', () => {
+    const note = editSection(buildVisitNote(), 'a', 'Pneumonia, score 1.')
+    const firstNote = applySummary(note, buildSummary({ a: 'First.' }))
+
+    const secondNote = applySummary(firstNote, buildSummary({ a: 'Second.' }))
+
+    expect(undoSummary(secondNote).soap.a).toBe('Pneumonia, score 1.')
+  })
+
+  it('restores the latest summary when no version has edits', () => {
+    const note = applySummary(buildVisitNote(), buildSummary({ a: 'First.' }))
+
+    const secondNote = applySummary(note, buildSummary({ a: 'Second.' }))
+
+    expect(undoSummary(secondNote).soap.a).toBe('First.')
+  })
+
   it('does not bring back text that was masked in between', () => {
     const note = applySummary(buildVisitNote(), buildSummary({}))
 

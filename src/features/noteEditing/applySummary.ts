@@ -8,9 +8,11 @@ import { updateDerivedFields } from './updateDerivedFields'
 /** A summariser's reply; `soap` may be unmasked. */
 export type Summary = Pick<SummaryVersion, 'soap' | 'summaryOrigin' | 'preset'>
 
-/** Returns null before the first summary, when there is nothing to undo to. */
-function getCurrentVersion(note: Note): SummaryVersion | null {
+/** Returns the version for Undo to restore, or null before the first summary. */
+function getUndoVersion(note: Note): SummaryVersion | null {
   const { preset, soap, summaryOrigin, acceptedLines, hasEdits } = note
+  // No warning precedes this summary, so it must not discard the last copy of the edits.
+  if (!hasEdits && note.previousSummary?.hasEdits) return note.previousSummary
   if (summaryOrigin === null && !hasEdits) return null
   return { preset, soap, summaryOrigin, acceptedLines, hasEdits }
 }
@@ -30,13 +32,13 @@ export function applySummary(note: Note, summary: Summary): Note {
     {
       ...maskedNote,
       ...mergeCapturedLines(version, capturedLines, capturedLines),
-      previousSummary: getCurrentVersion(maskedNote),
+      previousSummary: getUndoVersion(maskedNote),
     },
     note
   )
 }
 
-/** Restores the version that the last `applySummary` replaced. */
+/** Restores the version that `applySummary` kept. */
 export function undoSummary(note: Note): Note {
   if (note.previousSummary === null) return note
   return updateDerivedFields(

@@ -5,13 +5,13 @@ import {
   type TermInput,
 } from '@/features/dictionary/termInput'
 import {
+  hasSameTemplate,
   MAX_CUSTOM_PRESET_COUNT,
   presetInputSchema,
   type PresetInput,
 } from '@/features/presets/presetInput'
 import { DEFAULT_PRESET } from '@/types/preset'
 import { foldText } from '@/utils/foldText'
-import { hasSameTemplate } from './exportFile'
 import type { EntryField, EntryList } from './importIssue'
 
 /** What parsing and merging need to know about one list of the file. */

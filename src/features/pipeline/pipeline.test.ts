@@ -269,13 +269,16 @@ describe('Re-summarise', () => {
     expect(app.getNote(note.id)).toEqual(note)
   })
 
-  it('refuses a custom preset on the free tier', async () => {
+  it.each([
+    ['a custom preset', { isDefault: false }],
+    ['an edited default preset', { instructions: 'Be brief.' }],
+  ])('refuses %s on the free tier', async (_name, changes) => {
     const app = await startHeadlessApp()
     const { id, preset } = app.getNote(await app.recordVisit())
 
     const result = app.pipeline
       .getState()
-      .resummariseNote(id, { ...preset, isDefault: false })
+      .resummariseNote(id, { ...preset, ...changes })
 
     await expect(result).rejects.toMatchObject({ code: 'fullAccessRequired' })
   })

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand'
 import { assertFullAccess } from '@/features/billing/freeTier'
+import { isCustomised } from '@/features/presets/selectPreset'
 import type { BeginVisit } from '@/features/recording/visit'
 import type { Note } from '@/types/note'
 import type { Preset } from '@/types/preset'
@@ -77,7 +78,7 @@ export function createPipelineStore(
       },
 
       async resummariseNote(noteId, preset) {
-        if (!preset.isDefault) assertFullAccess(settings.getState().settings)
+        if (isCustomised(preset)) assertFullAccess(settings.getState().settings)
         await processor.resummariseNote(noteId, preset)
       },
 

@@ -15,3 +15,13 @@ export const presetInputSchema = z.object({
   sections: presetSchema.shape.sections,
 })
 export type PresetInput = z.infer<typeof presetInputSchema>
+
+export function hasSameTemplate(
+  first: PresetInput,
+  second: PresetInput
+): boolean {
+  return (
+    first.instructions === second.instructions &&
+    first.sections.join() === second.sections.join()
+  )
+}

@@ -1,12 +1,18 @@
 import { hasFullAccess } from '@/features/billing/freeTier'
 import { DEFAULT_PRESET, type Preset } from '@/types/preset'
 import type { Settings } from '@/types/settings'
+import { hasSameTemplate } from './presetInput'
+
+/** False only for the default preset without edits, which is all that the free tier has. */
+export function isCustomised(preset: Preset): boolean {
+  return !preset.isDefault || !hasSameTemplate(preset, DEFAULT_PRESET)
+}
 
 export function isPresetLocked(
   preset: Preset,
   settings: Pick<Settings, 'entitlement'>
 ): boolean {
-  return !preset.isDefault && !hasFullAccess(settings)
+  return isCustomised(preset) && !hasFullAccess(settings)
 }
 
 /**

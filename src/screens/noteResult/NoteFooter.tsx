@@ -7,13 +7,22 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
 import { useAsyncAction } from '@/components/useAsyncAction'
-import { useAppStores } from '@/stores/useAppStores'
+import { useAppState, useAppStores } from '@/stores/useAppStores'
 import type { Note } from '@/types/note'
 
 export function NoteFooter({ note }: { note: Note }): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { noteActions, services } = useAppStores()
+  // Stop, or another copy, may have replaced this note on the clipboard.
+  const isOnClipboard = useAppState(
+    'notes',
+    (state) => state.clipboardNoteId === note.id
+  )
+  const copyStatus =
+    note.copyStatus === 'copied' && !isOnClipboard
+      ? 'outdated'
+      : note.copyStatus
   const copyNote = useAsyncAction(async () => {
     await noteActions.copyNote(note.id)
     services.haptics.trigger('success')
@@ -22,8 +31,8 @@ export function NoteFooter({ note }: { note: Note }): ReactElement {
     <ButtonRow>
       <Button
         variant="tinted"
-        icon={note.copyStatus === 'copied' ? Check : Copy}
-        label={t(`note.copy.${note.copyStatus}`)}
+        icon={copyStatus === 'copied' ? Check : Copy}
+        label={t(`note.copy.${copyStatus}`)}
         onPress={copyNote.run}
       />
       <Button

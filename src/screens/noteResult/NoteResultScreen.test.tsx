@@ -38,9 +38,21 @@ async function resummarise() {
   await pressControl(/SOAP/, 'radio')
 }
 
+it('does not say Copied once the clipboard holds something else', async () => {
+  await openNote()
+  await pressControl('Copy')
+  await screen.findByRole('button', { name: 'Copied' })
+
+  await pressControl('Copy Plan')
+
+  expect(await screen.findByRole('button', { name: 'Copy again' })).toBeTruthy()
+})
+
 describe('editing', () => {
   it('asks for a new copy after a flagged line is edited', async () => {
-    const { services } = await openNote({ copyStatus: 'copied' })
+    const { services } = await openNote()
+    await pressControl('Copy')
+    await screen.findByRole('button', { name: 'Copied' })
 
     await pressControl('1 to check')
     await pressControl('Edit line')

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react'
 import {
   findReadinessIssues,
   type ReadinessIssue,
 } from '@/features/pipeline/readiness'
-import { useAppState, useAppStores } from '@/stores/useAppStores'
+import { useAppState } from '@/stores/useAppStores'
+import { useIsConnected } from './useIsConnected'
 import { useSettings } from './useSettings'
 import { useSystemSpeechStatus } from './useSystemSpeechStatus'
 
@@ -19,16 +19,4 @@ export function useReadinessIssues(): ReadinessIssue[] {
     isConnected,
     systemSpeechStatus,
   })
-}
-
-function useIsConnected(): boolean {
-  const { networkMonitor } = useAppStores().services
-  const [isConnected, setIsConnected] = useState(true)
-  useEffect(() => {
-    networkMonitor
-      .isConnected()
-      .then(setIsConnected, () => setIsConnected(false))
-    return networkMonitor.subscribe(setIsConnected)
-  }, [networkMonitor])
-  return isConnected
 }

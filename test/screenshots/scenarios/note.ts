@@ -46,7 +46,10 @@ async function pickPreset({ press, t }: ScenarioContext): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  createScenario({ name: 'ready', note: { copyStatus: 'copied' } }),
+  createScenario({
+    name: 'ready',
+    run: ({ stores }) => stores.noteActions.copyNote('note-1'),
+  }),
   createScenario({ name: 'evidence', run: openFlag }),
   createScenario({
     name: 'edit-line',

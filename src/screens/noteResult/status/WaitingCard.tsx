@@ -1,23 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
 import Download from 'lucide-react-native/icons/download'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { useEffect, useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { StatusCard } from '@/components/EmptyState'
-import { useAppStores } from '@/stores/useAppStores'
+import { useIsConnected } from '@/screens/shared/useIsConnected'
 
 /** A recording whose transcription waits for the speech model's download. */
 export function WaitingCard(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { networkMonitor } = useAppStores().services
-  const [isConnected, setIsConnected] = useState(true)
-  useEffect(() => {
-    void networkMonitor.isConnected().then(setIsConnected)
-    return networkMonitor.subscribe(setIsConnected)
-  }, [networkMonitor])
+  const isConnected = useIsConnected()
 
   return (
     <StatusCard

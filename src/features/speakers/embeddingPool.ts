@@ -3,12 +3,19 @@ import { findMaxIndex } from './viterbi'
 
 /** The duration at which half of an embedding's variance is the speaker's voice. */
 const HALF_RELIABILITY_SEC = 1.3
-/** Between the cosines of long samples of one speaker (0.9) and of two (up to 0.4). */
-const SAME_SPEAKER_COSINE = 0.6
+/**
+ * Between the cosines of long samples of one speaker (0.9) and of two (up to 0.5). It is
+ * set high: a voice split in two still gets the right label, but two merged voices do not.
+ */
+const SAME_SPEAKER_COSINE = 0.7
 /** The gap between those two cosines, over the variance of an observed cosine. */
 const LOG_LIKELIHOOD_SCALE = 50
-/** The log odds against a new speaker, so that a doubtful turn joins a known one. */
-const NEW_SPEAKER_COST = 1
+// The log odds against a new speaker, so that doubtful speech joins a known one. A
+// visit nearly always has a second speaker, and seldom a third.
+const SECOND_SPEAKER_COST = 1
+const FURTHER_SPEAKER_COST = 4
+/** A smaller pool can be a cough or a laugh, so it does not count as a speaker. */
+const MIN_SPEAKER_SEC = 2
 
 /** The duration-weighted sum of unit embeddings. */
 export interface EmbeddingPool {
@@ -86,5 +93,10 @@ export function findSpeakerIndex(
   const scores = speakerPools.map((speakerPool) =>
     scoreSameSpeaker(speakerPool, pool)
   )
-  return findMaxIndex([...scores, -NEW_SPEAKER_COST])
+  const speakerCount = speakerPools.filter(
+    ({ durationSec }) => durationSec >= MIN_SPEAKER_SEC
+  ).length
+  const newSpeakerCost =
+    speakerCount < 2 ? SECOND_SPEAKER_COST : FURTHER_SPEAKER_COST
+  return findMaxIndex([...scores, -newSpeakerCost])
 }

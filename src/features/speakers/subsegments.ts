@@ -10,7 +10,7 @@ const MIN_SOUND_FRAME_COUNT = 100 / FRAME_MS
 /** The silence threshold, as a fraction of the way from the noise floor to the peak. */
 const SILENCE_FRACTION = 0.25
 /** Limits the range for clean audio, in which breaths stand far above the floor. */
-const MAX_DYNAMIC_RANGE_DB = 40
+const MAX_DYNAMIC_RANGE_DB = 30
 
 function getSilenceThreshold(levels: number[]): number {
   const sortedLevels = Float32Array.from(levels).sort()
@@ -26,7 +26,7 @@ export function getFrameCount({ startFrame, endFrame }: FrameRange): number {
 }
 
 /** Returns the stretches between pauses, without clicks. */
-function findSounds(levels: number[]): FrameRange[] {
+export function findSounds(levels: number[]): FrameRange[] {
   const thresholdDb = getSilenceThreshold(levels)
   const sounds: FrameRange[] = []
   levels.forEach((levelDb, frame) => {

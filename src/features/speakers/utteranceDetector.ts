@@ -23,9 +23,9 @@ const VOICE_ACTIVITY_OPTIONS: VoiceActivityOptions = {
 /** The detector decides once for each call, so every call gets this many samples. */
 export const BUFFER_SAMPLE_COUNT = convertMsToSamples(100)
 /** The detector's ranges clip soft onsets and endings, which the recogniser needs. */
-const PADDING_SAMPLE_COUNT = convertMsToSamples(300)
+const PADDING_SAMPLE_COUNT = convertMsToSamples(500)
 /** Kept during silence: the padding, and the detector's delay in reporting speech. */
-const HISTORY_SAMPLE_COUNT = convertMsToSamples(600)
+const HISTORY_SAMPLE_COUNT = convertMsToSamples(800)
 /** Bounds the audio in memory, the delay of live text and the work left at Stop. */
 const MAX_UTTERANCE_SAMPLE_COUNT = convertMsToSamples(10_000)
 const MIN_CUT_FRAME = 4000 / FRAME_MS

@@ -1,13 +1,33 @@
 import { sliceClip } from '@/features/speakers/audioClip'
+import type { SpeakerRun } from '@/features/speakers/speakerTracker'
+import type { Utterance } from '@/features/speakers/utteranceDetector'
 import type { SpeechRecognizer } from '@/services/speech'
 import { AppError } from '@/types/appError'
-import { convertSamplesToMs } from '@/types/audio'
+import { convertMsToSamples, convertSamplesToMs } from '@/types/audio'
 import type { Language } from '@/types/language'
 import type { ReadyModels } from '@/types/readyModels'
 import type { Phrase, SpeechAnalysis, Transcriber } from './transcriber'
+import { trimSilence } from './trimSilence'
 
 /** A recogniser answers a cough or a door with bare punctuation. */
 const LETTER_OR_DIGIT = new RegExp('[\\p{L}\\p{N}]', 'u')
+
+/** Shorter sounds are often breaths, for which a recogniser invents a word. */
+const MIN_RETRY_SAMPLE_COUNT = convertMsToSamples(400)
+
+/** A recogniser can skip a whole sentence that follows silence, so it gets a second try. */
+async function recognizeRun(
+  recognizer: SpeechRecognizer,
+  utterance: Utterance,
+  run: SpeakerRun
+): Promise<string> {
+  const text = await recognizer.recognize(sliceClip(utterance, run).samples)
+  if (LETTER_OR_DIGIT.test(text)) return text
+  const { samples } = trimSilence(utterance, run)
+  return samples.length < MIN_RETRY_SAMPLE_COUNT
+    ? text
+    : recognizer.recognize(samples)
+}
 
 async function recognizeRuns(
   recognizer: SpeechRecognizer,
@@ -16,12 +36,12 @@ async function recognizeRuns(
   const phrases: Phrase[] = []
   for (const utterance of utterances) {
     for (const run of utterance.runs) {
-      const text = await recognizer.recognize(sliceClip(utterance, run).samples)
+      const text = await recognizeRun(recognizer, utterance, run)
       if (!LETTER_OR_DIGIT.test(text)) continue
       phrases.push({
         startMs: convertSamplesToMs(run.startSample),
         endMs: convertSamplesToMs(run.endSample),
-        text: text.trim(),
+        text,
         turn: run.turn,
         isContinuation: utterance.isContinuation,
       })

@@ -180,6 +180,21 @@ describe('the downloadable engine', () => {
     expect(result).toMatchObject({ segments: [], hasSpeech: true })
   })
 
+  it('recognises a run again, without its silence, when it got no text', async () => {
+    const services = createScriptedSpeech()
+    const recognize = vi
+      .spyOn(services.speechRecognizer, 'recognize')
+      .mockResolvedValueOnce('')
+
+    const { segments } = await transcribeSamples(QUESTION, { services })
+
+    const [firstLength = 0, secondLength] = recognize.mock.calls.map(
+      ([samples]) => samples.length
+    )
+    expect(formatSegments(segments)).toEqual(['clinician: Where does it hurt?'])
+    expect(secondLength).toBeLessThan(firstLength)
+  })
+
   it("replaces a library's error, which can quote the visit", async () => {
     const services = createScriptedSpeech()
     vi.spyOn(services.speechRecognizer, 'recognize').mockRejectedValue(

@@ -98,6 +98,19 @@ describe('checkNoteEvidence', () => {
     expect(JSON.stringify(evidence)).not.toContain('Allegra')
   })
 
+  it('reuses its results when a span is only unmasked', () => {
+    const span = buildNameSpan('Grace')
+    const note = { ...buildCheckedNote(TURNS, 'Cough.'), maskMap: [span] }
+    const [before] = checkNoteEvidence(note).lines
+
+    const [after] = checkNoteEvidence({
+      ...note,
+      maskMap: [{ ...span, userUnmasked: false }],
+    }).lines
+
+    expect(after?.segmentIndexes).toBe(before?.segmentIndexes)
+  })
+
   it('returns valid turns and terms for any text', () => {
     const words = `no|left|knee|pain|5|mg|of|aspirin|?|.|,|/|and|a|half|point|allergic|to|[NAME1]|any|if|mother|BP|右|熱|度|分|十|ない|ですか|😷|constructor`
     const text = fc

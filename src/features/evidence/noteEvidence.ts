@@ -1,11 +1,11 @@
 import { toMaskedText } from '@/features/masking/maskedText'
-import type { MaskSpan } from '@/types/maskSpan'
 import type { Note } from '@/types/note'
 import type { Turn } from '@/types/segment'
 import { SOAP_KEYS, splitLines } from '@/types/soap'
 import { checkLine, type CheckedLine } from './checkLine'
 import type { LineEvidence, NoteEvidence } from './evidenceTypes'
-import { findOmissions } from './omissions/findOmissions'
+import { findOmissions, findSpokenFacts } from './omissions/findOmissions'
+import type { SpokenFact } from './omissions/spokenFact'
 import type { Mention } from './text/mentions'
 import {
   buildTranscriptIndex,
@@ -20,24 +20,41 @@ export interface CheckedNote extends Pick<
 }
 
 interface CheckCache {
-  maskMap: MaskSpan[]
+  signature: string
   index: TranscriptIndex
+  spokenFacts: SpokenFact[]
   checkedLineByText: Map<string, CheckedLine>
 }
 
 /** Lets an edit cost only its changed lines. An entry is freed with its transcript. */
 const cacheByTranscript = new WeakMap<Turn[], CheckCache>()
 
-function getCache({ transcript, maskMap }: CheckedNote): CheckCache {
+/** Leaves out `userUnmasked`, which does not change the masked text. */
+function getCacheSignature({ maskMap, language }: CheckedNote): string {
+  const spans = maskMap.map(({ placeholder, original }) => [
+    placeholder,
+    original,
+  ])
+  return JSON.stringify([language, spans])
+}
+
+function getCache(note: CheckedNote): CheckCache {
+  const { transcript, maskMap, language } = note
   const existingCache = cacheByTranscript.get(transcript)
-  if (existingCache?.maskMap === maskMap) return existingCache
+  const signature = getCacheSignature(note)
+  if (existingCache?.signature === signature) return existingCache
   const index = buildTranscriptIndex(
     transcript.map(({ speaker, text }) => ({
       speaker,
       text: toMaskedText(text, maskMap),
     }))
   )
-  const cache = { maskMap, index, checkedLineByText: new Map() }
+  const cache = {
+    signature,
+    index,
+    spokenFacts: findSpokenFacts(index, language),
+    checkedLineByText: new Map(),
+  }
   cacheByTranscript.set(transcript, cache)
   return cache
 }
@@ -51,10 +68,16 @@ function checkLines(
     splitLines(note.soap[soapKey]).map((text) => {
       const checkedLine = checkedLineByText.get(text) ?? checkLine(text, index)
       checkedLineByText.set(text, checkedLine)
-      const { mentions, flags, ...turns } = checkedLine
+      const { mentions, flags, segmentIndexes, highlightTerms } = checkedLine
       const isAccepted = note.transcript.length === 0 || acceptedLines.has(text)
       return {
-        evidence: { soapKey, text, flags: isAccepted ? [] : flags, ...turns },
+        evidence: {
+          soapKey,
+          text,
+          flags: isAccepted ? [] : flags,
+          segmentIndexes,
+          highlightTerms,
+        },
         mentions,
       }
     })
@@ -67,9 +90,8 @@ export function checkNoteEvidence(note: CheckedNote): NoteEvidence {
   return {
     lines: lines.map(({ evidence }) => evidence),
     omissions: findOmissions(
-      lines.map(({ mentions }) => mentions),
-      getCache(note).index,
-      note.language
+      getCache(note).spokenFacts,
+      lines.map(({ mentions }) => mentions)
     ),
   }
 }

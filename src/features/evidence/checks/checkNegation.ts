@@ -13,18 +13,43 @@ const UNPROMPTED_MENTION_WEIGHT = 0.4
 const SHARED_CONTEXT_FACTOR = 3
 /** In content tokens. */
 const MAX_SHORT_LINE_LENGTH = 4
+/** `問題ない` and `正常` agree, and `no change` denies nothing in particular. */
+const UNSPECIFIC_KEYS = ['normal', 'change', 'test']
 
 function isDecided({ polarity }: Mention): boolean {
   return polarity === 'affirmed' || polarity === 'negated'
 }
 
-/** Chest pain is not knee pain, and a mother's asthma is not the patient's. */
-function isSameFinding(mention: Mention, spoken: Mention): boolean {
-  if (Boolean(spoken.relative) !== Boolean(mention.relative)) return false
+/** Chest pain is not knee pain. */
+function hasSameSite(mention: Mention, spoken: Mention): boolean {
   if (mention.site === spoken.site) return true
-  return mention.site
-    ? spoken.context.some(({ key }) => key === mention.site)
-    : countSharedContext(mention, spoken) > 0
+  if (!mention.site) return countSharedContext(mention, spoken) > 0
+  // Speech and chart often name one sided part differently: `右の親指の関節`, `右母趾`.
+  const side =
+    mention.key === 'pain'
+      ? undefined
+      : mention.context.find(({ kind }) => kind === 'side')
+  return spoken.context.some(
+    ({ key }) => key === mention.site || key === side?.key
+  )
+}
+
+/** A line with only `tender`, or a visit with only `tender here?`, cannot tell one body part from another. */
+function findSameFindings(
+  mention: Mention,
+  spokenMentions: SpokenMention[]
+): SpokenMention[] {
+  const decided = spokenMentions.filter(
+    (spoken) =>
+      isDecided(spoken) &&
+      Boolean(spoken.relative) === Boolean(mention.relative)
+  )
+  const isSiteIgnored =
+    (!mention.site && mention.context.length <= 1) ||
+    spokenMentions.every(({ site }) => !site)
+  return isSiteIgnored
+    ? decided
+    : decided.filter((spoken) => hasSameSite(mention, spoken))
 }
 
 function isHistorical({ context }: Mention): boolean {
@@ -55,7 +80,6 @@ function findMajorityConflict(
   let balance = 0
   let strongest: { spoken?: SpokenMention; weight: number } = { weight: 0 }
   for (const spoken of spokenMentions) {
-    if (!isDecided(spoken) || !isSameFinding(mention, spoken)) continue
     const weight = getWeight(mention, spoken)
     const isAgreement = spoken.polarity === mention.polarity
     balance += isAgreement ? weight : -weight
@@ -82,8 +106,22 @@ function isUnlistedFinding(mention: Mention, lineMentions: Mention[]): boolean {
   return (
     mention.kind === 'word' &&
     mention.text.length > 1 &&
+    !UNSPECIFIC_KEYS.includes(mention.key) &&
     lineMentions.length <= MAX_SHORT_LINE_LENGTH &&
     !lineMentions.some(isFinding)
+  )
+}
+
+/** `Any surgery? No` contradicts `had surgery`, but not a long plan or `CT negative for bleeding`. */
+function isInterventionClaim(
+  mention: Mention,
+  lineMentions: Mention[]
+): boolean {
+  if (mention.kind !== 'intervention') return false
+  return (
+    mention.polarity === 'negated' ||
+    (lineMentions.length <= MAX_SHORT_LINE_LENGTH &&
+      lineMentions.every(({ polarity }) => polarity !== 'negated'))
   )
 }
 
@@ -93,8 +131,13 @@ function findConflict(
   lineMentions: Mention[]
 ): SpokenMention | undefined {
   const spokenMentions = findSpokenMentions(index, mention)
-  if (isFinding(mention)) return findMajorityConflict(mention, spokenMentions)
-  if (mention.kind === 'drug' || mention.kind === 'intervention') {
+  if (isFinding(mention)) {
+    return findMajorityConflict(
+      mention,
+      findSameFindings(mention, spokenMentions)
+    )
+  }
+  if (mention.kind === 'drug' || isInterventionClaim(mention, lineMentions)) {
     return findUnanimousConflict(mention, spokenMentions)
   }
   if (!isUnlistedFinding(mention, lineMentions)) return undefined

@@ -13,6 +13,10 @@ describe('isUnsupported', () => {
     [ENGLISH_TURNS, 'No palpitations.'],
     [ENGLISH_TURNS, 'Shoulder pain.'],
     [ENGLISH_TURNS, 'Enjoys gardening and crosswords.'],
+    [ENGLISH_TURNS, 'Knee pain and vomiting.'],
+    [ENGLISH_TURNS, 'Ibuprofen for the left shoulder.'],
+    [['C: Your lungs are clear.'], 'Crackles.'],
+    [['C: Blood pressure is 118 over 76.'], 'Hypertension.'],
     [JAPANESE_TURNS, '心電図で心房細動。'],
   ])('flags a line that %j does not support: “%s”', (turns, line) => {
     expect(findLineFlags(turns, line)).toEqual([{ kind: 'unsupported' }])
@@ -22,6 +26,9 @@ describe('isUnsupported', () => {
     [ENGLISH_TURNS, 'Knee pain with insomnia.'],
     [ENGLISH_TURNS, 'Simple analgesia.'],
     [ENGLISH_TURNS, 'Plan:'],
+    [['C: Your lungs are clear.'], 'No crackles or wheeze.'],
+    [['P: I sleep on three pillows.'], 'Orthopnoea.'],
+    [['C: The veins in your neck are up.'], 'JVD.'],
     [JAPANESE_TURNS, '頭痛あり。'],
     [JAPANESE_TURNS, '項部硬直なし。'],
   ])('accepts a paraphrase of %j: “%s”', (turns, line) => {

@@ -1,6 +1,7 @@
 import type { Language } from '@/types/language'
-import { findAllergens, isAllergy, REACTIONS } from '../transcript/allergens'
-import type { SpokenSentence } from '../transcript/spokenSentences'
+import { isAllergy, isReaction } from '../transcript/allergens'
+import type { TranscriptIndex } from '../transcript/transcriptIndex'
+import { OTHER_PERSON_PATTERN, OUTGROWN_ALLERGY_PATTERN } from './qualifiers'
 import type { SpokenFact } from './spokenFact'
 
 const FORMAT_BY_LANGUAGE = {
@@ -9,23 +10,28 @@ const FORMAT_BY_LANGUAGE = {
 }
 
 export function findSpokenAllergies(
-  sentence: SpokenSentence,
+  { allergens }: TranscriptIndex,
   language: Language
 ): SpokenFact[] {
-  return findAllergens(sentence).map(({ allergen, segmentIndex }) => ({
-    key: allergen.key,
-    omission: {
-      kind: 'allergy',
-      soapKey: 's',
-      text: FORMAT_BY_LANGUAGE[language](allergen.text),
-      segmentIndex,
-    },
-    isInLine: (lineMentions) =>
-      lineMentions.some(({ key }) => key === allergen.key) &&
-      lineMentions.some(
-        (mention) =>
-          mention.polarity !== 'negated' &&
-          (isAllergy(mention) || REACTIONS.includes(mention.key))
-      ),
-  }))
+  return allergens
+    .filter(
+      ({ sentence: { text } }) =>
+        !OTHER_PERSON_PATTERN.test(text) && !OUTGROWN_ALLERGY_PATTERN.test(text)
+    )
+    .map(({ allergen, sentence }) => ({
+      key: allergen.key,
+      omission: {
+        kind: 'allergy',
+        soapKey: 's',
+        text: FORMAT_BY_LANGUAGE[language](allergen.text),
+        segmentIndex: sentence.segmentIndex,
+      },
+      isInLine: (lineMentions) =>
+        lineMentions.some(({ key }) => key === allergen.key) &&
+        lineMentions.some(
+          (mention) =>
+            mention.polarity !== 'negated' &&
+            (isAllergy(mention) || isReaction(mention))
+        ),
+    }))
 }

@@ -57,6 +57,38 @@ const CASES: [string[], string[]][] = [
     ['C: Your blood pressure is 150 over 95, we want 130 over 80.'],
     ['BP 150/95.'],
   ],
+  [
+    ['C: Take paracetamol 500 mg, two tablets four times a day.'],
+    ['Paracetamol 500 mg two tablets four times a day.'],
+  ],
+  [
+    ['C: Take metformin 500 mg in the morning and at night.'],
+    ['Metformin 500 mg in the morning and at night.'],
+  ],
+  [
+    ['C: Switch from atorvastatin 20 mg to rosuvastatin 10 mg.'],
+    ['Rosuvastatin 10 mg.'],
+  ],
+  [['C: How much lisinopril?', 'P: 20 mg.'], ['Lisinopril 20 mg.']],
+  [
+    [
+      'C: Any allergies?',
+      'P: Ibuprofen is fine but penicillin gives me a rash.',
+    ],
+    ['Allergy: penicillin.'],
+  ],
+  [
+    ["P: I'm allergic to penicillin, azithromycin works."],
+    ['Allergy: penicillin.'],
+  ],
+  [
+    ['C: アムロジピンを5ミリから10ミリに増やします。'],
+    ['アムロジピン10ミリ。'],
+  ],
+  [
+    ['C: カロナール200ミリを2錠、1日3回飲んでください。'],
+    ['カロナール200ミリ 2錠 1日3回。'],
+  ],
   [['C: 熱は37度8分、血圧は128の76です。'], ['血圧128/76。', '体温37.8℃。']],
 ]
 
@@ -99,6 +131,34 @@ describe('findOmissions', () => {
     [['C: Last month your blood pressure was 160 over 100.']],
     [['C: We want your blood pressure below 130 over 80.']],
     [['C: 体温が38度を超えたら来てください。']],
+    [['P: I was taking lisinopril 10 mg last year.']],
+    [['P: I take lisinopril 10 mg.', "C: Let's stop the lisinopril."]],
+    [['C: Take amoxicillin 250 mg.', 'C: Actually make that 500.']],
+    [['C: Take two 500 mg paracetamol tablets.']],
+    [['C: The maximum dose of paracetamol is 4 grams a day.']],
+    [['C: Increase the lisinopril by 10 mg.']],
+    [['C: Prednisone 40 mg daily for three days then 20 mg daily.']],
+    [['C: Amoxicillin 40 mg per kilo per day.']],
+    [["C: You're on warfarin. Limit salt to 2 grams a day."]],
+    [["C: You're on warfarin.", 'P: I eat 50 grams of spinach.']],
+    [['P: I take lisinopril and glucosamine 500 mg.']],
+    [['P: My friend takes sertraline 50 mg.']],
+    [['C: What do you take for your allergies?', 'P: Zyrtec.']],
+    [['C: Are you allergic to penicillin or sulfa?', 'P: Yes.']],
+    [['P: I thought I was allergic to penicillin but the test was negative.']],
+    [['C: A normal blood pressure is 120 over 80.']],
+    [['C: Call me for a fever of 101.']],
+    [['C: The fetal heart rate is 140.']],
+    [['P: 以前はアムロジピン5ミリを飲んでいました。']],
+    [
+      [
+        'P: アムロジピン5ミリを飲んでいます。',
+        'C: アムロジピンは中止しましょう。',
+      ],
+    ],
+    [['C: ラシックスを飲んで、塩分は6グラムにしてください。']],
+    [['P: アレルギーはアレグラで抑えています。']],
+    [['C: 血圧は130の80を目指しましょう。']],
   ])('lists nothing for %j', (turns) => {
     expect(findOmissions(turns)).toEqual([])
   })

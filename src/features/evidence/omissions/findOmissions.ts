@@ -4,6 +4,7 @@ import type { Mention } from '../text/mentions'
 import type { TranscriptIndex } from '../transcript/transcriptIndex'
 import { findSpokenAllergies } from './allergies'
 import { findSpokenMedications } from './medications'
+import type { SpokenFact } from './spokenFact'
 import { findSpokenVitalSigns } from './vitalSigns'
 
 const FACT_FINDERS = [
@@ -12,17 +13,22 @@ const FACT_FINDERS = [
   findSpokenVitalSigns,
 ]
 
-/** Returns the allergies, then the drugs with doses, then the vital signs that no line holds. */
-export function findOmissions(
-  mentionsByLine: Mention[][],
-  { sentences }: TranscriptIndex,
+/** Returns the allergies, then the drugs with doses, then the vital signs. */
+export function findSpokenFacts(
+  index: TranscriptIndex,
   language: Language
-): Omission[] {
+): SpokenFact[] {
   return FACT_FINDERS.flatMap((findFacts) => {
-    const facts = sentences.flatMap((sentence) => findFacts(sentence, language))
-    const lastFactByKey = new Map(facts.map((fact) => [fact.key, fact]))
-    return [...lastFactByKey.values()]
-      .filter((fact) => !mentionsByLine.some(fact.isInLine))
-      .map(({ omission }) => omission)
+    const facts = findFacts(index, language)
+    return [...new Map(facts.map((fact) => [fact.key, fact])).values()]
   })
+}
+
+export function findOmissions(
+  facts: SpokenFact[],
+  mentionsByLine: Mention[][]
+): Omission[] {
+  return facts
+    .filter((fact) => !mentionsByLine.some(fact.isInLine))
+    .map(({ omission }) => omission)
 }

@@ -2,6 +2,8 @@ import type { Language } from '@/types/language'
 import { isOwnReport, type Mention } from '../text/mentions'
 import { isDuration } from '../text/quantities'
 import type { SpokenSentence } from '../transcript/spokenSentences'
+import type { TranscriptIndex } from '../transcript/transcriptIndex'
+import { INDIRECT_READING_PATTERN, OTHER_PERSON_PATTERN } from './qualifiers'
 import type { SpokenFact } from './spokenFact'
 
 interface VitalSign {
@@ -48,22 +50,18 @@ const VITAL_SIGNS: VitalSign[] = [
   },
 ]
 
-const THRESHOLD_PATTERN =
-  /\b(?:below|under|above|(?:less|more|higher|lower) than)\b|以上|以下|未満/i
-
 /** A threshold, or a reading from home or from another day, does not belong among today's findings. */
 function isMeasuredInVisit({
   speaker,
   questionType,
   tokens,
-  turnText,
+  text,
 }: SpokenSentence): boolean {
   return (
     speaker !== 'patient' &&
     !questionType &&
-    !THRESHOLD_PATTERN.test(
-      turnText.slice(tokens[0]?.start, tokens.at(-1)?.end)
-    ) &&
+    !INDIRECT_READING_PATTERN.test(text) &&
+    !OTHER_PERSON_PATTERN.test(text) &&
     !tokens.some(
       ({ kind, quantity }) =>
         kind === 'pastTime' ||
@@ -102,11 +100,10 @@ function readValues(
   return isPlausible ? values : null
 }
 
-export function findSpokenVitalSigns(
+function readVitalSigns(
   sentence: SpokenSentence,
   language: Language
 ): SpokenFact[] {
-  if (!isMeasuredInVisit(sentence)) return []
   return VITAL_SIGNS.flatMap((vitalSign): SpokenFact[] => {
     const values = readValues(vitalSign, sentence.mentions)
     if (!values) return []
@@ -129,4 +126,17 @@ export function findSpokenVitalSigns(
       },
     ]
   })
+}
+
+export function findSpokenVitalSigns(
+  { sentences }: TranscriptIndex,
+  language: Language
+): SpokenFact[] {
+  return sentences
+    .filter(
+      (sentence) =>
+        sentence.mentions.some(({ quantity }) => quantity) &&
+        isMeasuredInVisit(sentence)
+    )
+    .flatMap((sentence) => readVitalSigns(sentence, language))
 }

@@ -34,43 +34,50 @@ function getNeighbours(
   return boundaryIndex < 0 ? neighbours : neighbours.slice(0, boundaryIndex)
 }
 
+function isContextBoundary({ kind }: Token): boolean {
+  return kind === 'contrast' || kind === 'denial'
+}
+
 /** Returns the other content tokens and history cues near `index`, up to a `but` or `no`. */
 export function findContext(tokens: Token[], index: number): Token[] {
-  const isBoundary = ({ kind }: Token): boolean =>
-    kind === 'contrast' || kind === 'denial'
-  return [-CONTEXT_RADIUS, CONTEXT_RADIUS]
-    .flatMap((offset) => getNeighbours(tokens, index, offset, isBoundary))
-    .filter((token) => isContent(token) || token.kind === 'history')
-    .filter(({ key }) => key !== tokens[index]?.key)
+  const key = tokens[index]?.key
+  return getNeighbours(tokens, index, -CONTEXT_RADIUS, isContextBoundary)
+    .concat(getNeighbours(tokens, index, CONTEXT_RADIUS, isContextBoundary))
+    .filter(
+      (token) =>
+        token.key !== key && (isContent(token) || token.kind === 'history')
+    )
 }
 
 function isBodyPart(token: Token | undefined): token is Token {
   return token?.kind === 'bodyPart'
 }
 
+function isFindingBoundary(token: Token): boolean {
+  return CLAUSE_BREAKS.has(token.kind) || isFinding(token)
+}
+
 /** Returns the body part of a finding: `chest pain`, `pain in my chest`, `my chest hurts`. */
 export function findFindingSite(tokens: Token[], index: number): Token | null {
   const previous = tokens[index - 1]
   if (isBodyPart(previous)) return previous
-  const isBoundary = (token: Token): boolean =>
-    CLAUSE_BREAKS.has(token.kind) || isFinding(token)
   return (
-    [MAX_SITE_DISTANCE, -MAX_SITE_DISTANCE]
-      .flatMap((offset) => getNeighbours(tokens, index, offset, isBoundary))
-      .find(isBodyPart) ?? null
+    getNeighbours(tokens, index, MAX_SITE_DISTANCE, isFindingBoundary).find(
+      isBodyPart
+    ) ??
+    getNeighbours(tokens, index, -MAX_SITE_DISTANCE, isFindingBoundary).find(
+      isBodyPart
+    ) ??
+    null
   )
 }
 
-/** Returns the body part or condition that follows `left` or `right`. */
+/** Returns the body part or condition that follows `left` or `right`, with only unlisted words between. */
 export function findSideSite(tokens: Token[], index: number): Token | null {
-  const isSite = ({ kind }: Token): boolean =>
-    kind === 'bodyPart' || kind === 'condition'
-  const isBoundary = (token: Token): boolean =>
-    !isSite(token) && token.kind !== 'word'
-  return (
-    getNeighbours(tokens, index, MAX_SITE_DISTANCE, isBoundary).find(isSite) ??
-    null
-  )
+  const site = tokens
+    .slice(index + 1, index + 1 + MAX_SITE_DISTANCE)
+    .find(({ kind }) => kind !== 'word')
+  return site?.kind === 'bodyPart' || site?.kind === 'condition' ? site : null
 }
 
 export function isDose(token: Token): boolean {

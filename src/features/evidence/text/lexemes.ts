@@ -23,19 +23,13 @@ const BARE_FRACTION = String.raw`(?<!\S)\.\d+`
 const CHARACTER = String.raw` - |[^\s-]`
 
 const LEXEME_PATTERN = new RegExp(
-  `(${PLACEHOLDER})|(${LATIN_WORD})|(${DECIMAL}|${BARE_FRACTION})|([ァ-ヺー])|(${KANJI})|${CHARACTER}`,
-  'g'
+  `(${PLACEHOLDER})|(${LATIN_WORD})|(${DECIMAL}|${BARE_FRACTION})|${CHARACTER}`,
+  'y'
 )
 const KANJI_PATTERN = new RegExp(KANJI, 'g')
-const TYPE_BY_GROUP = [
-  'placeholder',
-  'latin',
-  'digits',
-  'katakana',
-  'kanji',
-] as const
+const TYPE_BY_GROUP = ['placeholder', 'latin', 'digits'] as const
 
-const NORMALISED_PATTERN = /^[a-z0-9.,ぁ-ー一-鿿]+$/
+const NORMALISED_PATTERN = /^[a-z0-9.,?/、。・]+$/
 
 const MIN_STEM_LENGTH = 4
 /** The stem of each of these is a different word. */
@@ -73,15 +67,42 @@ function stemCharacter(
   return isParticle && previous?.type === 'kanji' ? 'が' : character
 }
 
+/** Returns the type of a kana or kanji, and null for any other character. */
+function getJapaneseType(character: string): Lexeme['type'] | null {
+  if (character < '々' || character > '鿿') return null
+  if (character >= '一' || character === '々') return 'kanji'
+  if ((character >= 'ァ' && character <= 'ヺ') || character === 'ー')
+    return 'katakana'
+  return character >= 'ぁ' && character <= 'ゖ' ? 'other' : null
+}
+
+/** Returns the lexeme at `start`, or null for a space or a hyphen. */
+function readLexeme(
+  text: string,
+  start: number,
+  previous: Lexeme | undefined
+): Lexeme | null {
+  const character = text.charAt(start)
+  const japaneseType = getJapaneseType(character)
+  if (japaneseType) {
+    const stem = stemCharacter(character, previous)
+    return { type: japaneseType, word: character, stem, start, end: start + 1 }
+  }
+  LEXEME_PATTERN.lastIndex = start
+  const match = LEXEME_PATTERN.exec(text)
+  if (!match) return null
+  const type = TYPE_BY_GROUP.find((_, index) => match[index + 1]) ?? 'other'
+  const word = normaliseWord(match[0])
+  const stem = type === 'latin' ? stemWord(word) : word
+  return { type, word, stem, start, end: start + match[0].length }
+}
+
 export function splitLexemes(text: string): Lexeme[] {
   const lexemes: Lexeme[] = []
-  for (const match of text.matchAll(LEXEME_PATTERN)) {
-    const type = TYPE_BY_GROUP.find((_, index) => match[index + 1]) ?? 'other'
-    const word = normaliseWord(match[0])
-    const stem =
-      type === 'latin' ? stemWord(word) : stemCharacter(word, lexemes.at(-1))
-    const start = match.index
-    lexemes.push({ type, word, stem, start, end: start + match[0].length })
+  for (let offset = 0; offset < text.length;) {
+    const lexeme = readLexeme(text, offset, lexemes.at(-1))
+    if (lexeme) lexemes.push(lexeme)
+    offset = lexeme?.end ?? offset + 1
   }
   return lexemes
 }

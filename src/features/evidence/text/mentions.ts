@@ -39,7 +39,9 @@ export interface ParsedSentence extends Sentence {
 }
 
 function toTerm(token: Token | null, text: string): Term | null {
-  return token && { ...token, text: text.slice(token.start, token.end) }
+  if (!token) return null
+  const { kind, key, start, end, quantity } = token
+  return { kind, key, start, end, quantity, text: text.slice(start, end) }
 }
 
 function getPhrase(token: Token, site: Token | null, text: string): string {

@@ -1,5 +1,5 @@
 import { isDefinite } from './attachments'
-import { isContent, type Token, type TokenKind } from './token'
+import { isContent, isFinding, type Token, type TokenKind } from './token'
 
 /** `hypothetical` is a condition, a warning or a doubt; `unclear` is an ambiguous scope. */
 export type Polarity = 'affirmed' | 'negated' | 'hypothetical' | 'unclear'
@@ -37,6 +37,9 @@ const TRAILING_CUES = new Set<TokenKind>([
   'trailingHypothesis',
   'contrast',
 ])
+
+const NORMALITY_KEYS = ['normal', 'regular']
+const EPISODE_KEYS = ['worse', 'attack']
 
 /** How many tokens a list or a Japanese clause may span. */
 const MAX_LOOKAHEAD = 12
@@ -76,6 +79,9 @@ function advanceNegatedScope(
       if (!scope.hasContent) return scope
       return isListContinued(following) ? scope : unclearScope
     case 'word':
+      // Unpunctuated speech: `no murmur regular rhythm`.
+      if (scope.hasContent && NORMALITY_KEYS.includes(token.key))
+        return AFFIRMED_SCOPE
       return scope.remainingWordCount === 0
         ? { ...unclearScope, hasContent: true }
         : {
@@ -107,13 +113,18 @@ function canNegateAcross(token: Token, negation: Token): boolean {
 }
 
 /** Returns the polarity that a later cue gives: `strep test is negative`, `咳や鼻水はない`. */
-function findTrailingPolarity(following: Token[]): Polarity | null {
+function findTrailingPolarity(
+  token: Token,
+  following: Token[]
+): Polarity | null {
   const cueIndex = following.findIndex(({ kind }) => TRAILING_CUES.has(kind))
   const cue = following[cueIndex]
   if (cue?.kind === 'trailingNegation') {
-    const isReached = following
-      .slice(0, cueIndex)
-      .every((token) => canNegateAcross(token, cue))
+    const between = following.slice(0, cueIndex)
+    // `X線で骨折なし` denies the fracture and not the X-ray.
+    const isSetting = !isFinding(token) && between.some(isFinding)
+    const isReached =
+      !isSetting && between.every((other) => canNegateAcross(other, cue))
     return isReached ? 'negated' : 'unclear'
   }
   const isConditional =
@@ -136,9 +147,27 @@ function orientCue(token: Token, index: number, tokens: Token[]): Token {
     return { ...token, kind: 'denial' }
   }
   const isLast = !next || next.kind === 'sentenceEnd'
-  return token.kind === 'denial' && isAfterContent && isLast
+  const isDenial = token.kind === 'denial' || token.key === 'never'
+  return isDenial && isAfterContent && isLast
     ? { ...token, kind: 'trailingNegation' }
     : token
+}
+
+/** `No other rash`, `not the pain` and `no gout flares` do not deny the finding. */
+function isPresupposed(tokens: Token[], index: number): boolean {
+  return (
+    isDefinite(tokens, index) ||
+    EPISODE_KEYS.includes(tokens[index + 1]?.key ?? '')
+  )
+}
+
+/** `Stop ibuprofen` agrees both with `I take it` and with `don't take it`. */
+function isStoppedDrug(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index]?.kind === 'drug' &&
+    (tokens[index - 1]?.kind === 'stopping' ||
+      tokens[index + 1]?.kind === 'stopping')
+  )
 }
 
 /** Returns the polarity of each token of one sentence. */
@@ -148,11 +177,12 @@ export function getPolarities(sentenceTokens: Token[]): Polarity[] {
   return tokens.map((token, index) => {
     const following = getFollowingTokens(tokens, index)
     scope = advanceScope(scope, token, following)
-    // `No other rash` and `not the pain` do not deny the finding.
-    if (scope.polarity === 'negated' && isDefinite(tokens, index))
+    if (scope.polarity === 'negated' && isPresupposed(tokens, index))
+      return 'unclear'
+    if (scope.polarity === 'affirmed' && isStoppedDrug(tokens, index))
       return 'unclear'
     return scope.polarity === 'affirmed' && isContent(token)
-      ? (findTrailingPolarity(following) ?? 'affirmed')
+      ? (findTrailingPolarity(token, following) ?? 'affirmed')
       : scope.polarity
   })
 }

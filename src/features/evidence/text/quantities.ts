@@ -15,8 +15,17 @@ const UNIT_GAP_PATTERN = /^[\s-]*(?:of |more |a |an )?$/i
 
 export const RANGE_GAP_PATTERN = /^\s*(?:-|~|〜|to)\s*$/
 
-function buildNumberToken(token: Token, quantity: Quantity): Token {
-  return { ...token, kind: 'number', key: String(quantity.values[0]), quantity }
+function buildNumberToken(
+  { start, end }: Pick<Token, 'start' | 'end'>,
+  quantity: Quantity
+): Token {
+  return {
+    kind: 'number',
+    key: String(quantity.values[0]),
+    start,
+    end,
+    quantity,
+  }
 }
 
 /** Reads `HR 72` and `L knee`, whose abbreviations are units only after a number. */
@@ -130,22 +139,23 @@ export function mergeQuantities(tokens: Token[], text: string): Token[] {
     )
     index += absorbedCount
     const end = tokens[index]?.end ?? token.end
-    mergedTokens.push(buildNumberToken({ ...token, end }, quantity))
+    mergedTokens.push(buildNumberToken({ start: token.start, end }, quantity))
   }
   return mergedTokens
+}
+
+function getAmountKey(value: number, unit: string): string {
+  const scale = SCALE_BY_UNIT[unit]
+  if (!scale) return `${value} ${unit}`
+  return `${Math.round(value * scale.size * 1000) / 1000} ${scale.dimension}`
 }
 
 /** Returns keys that two quantities share when they are equal: 1 g and 1000 mg. */
 export function getAmountKeys({ values, unit }: Quantity): string[] {
   if (unit === null) return []
-  const units = unit === 'milli' ? MILLI_UNITS : [unit]
+  if (unit !== 'milli') return values.map((value) => getAmountKey(value, unit))
   return values.flatMap((value) =>
-    units.map((name) => {
-      const scale = SCALE_BY_UNIT[name]
-      return scale
-        ? `${Number((value * scale.size).toFixed(3))} ${scale.dimension}`
-        : `${value} ${name}`
-    })
+    MILLI_UNITS.map((name) => getAmountKey(value, name))
   )
 }
 

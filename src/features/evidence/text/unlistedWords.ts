@@ -71,6 +71,7 @@ function promoteDosedName(
   lexeme: Lexeme,
   text: string
 ): TokenMatch {
+  if (match.concepts[0]?.kind !== 'word') return match
   DOSED_NAME_PATTERN.lastIndex = lexeme.start
   if (!DOSED_NAME_PATTERN.test(text)) return match
   return {

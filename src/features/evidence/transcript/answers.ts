@@ -18,17 +18,36 @@ const ANSWER_BY_CUE: [TokenKind, Polarity][] = [
   ['trailingAffirmation', 'affirmed'],
 ]
 
-function getAnswer({ tokens, replies }: SpokenSentence): Polarity {
+/** `白いのが出ます` and `毎晩あります` say yes at their end. */
+const JAPANESE_REPORT_PATTERN = /(?:あり|出|出てい?)ま(?:す|した)[ねよ]?。?$/
+
+function isJapaneseReport(reply: SpokenSentence | undefined): boolean {
+  return (
+    reply !== undefined &&
+    !reply.mentions.some(isFinding) &&
+    JAPANESE_REPORT_PATTERN.test(reply.text)
+  )
+}
+
+function getAnswer({ tokens, mentions, replies }: SpokenSentence): Polarity {
   // An unpunctuated turn can hold both: `any fever no`.
   if (tokens.at(-1)?.kind === 'denial') return 'negated'
-  const replyTokens = replies.flatMap((reply) => reply.tokens)
+  // A reply may echo the question's verb before its cue: `混じっていません`.
+  const replyTokens = replies
+    .flatMap((reply) => reply.tokens)
+    .filter(
+      ({ kind, key }) =>
+        kind !== 'word' || !mentions.some((asked) => asked.key === key)
+    )
   const contentIndex = replyTokens.findIndex(isContent)
   const openingKinds = replyTokens
     .slice(0, contentIndex < 0 ? undefined : contentIndex)
     .map(({ kind }) => kind)
   const [, answer = 'unclear'] =
     ANSWER_BY_CUE.find(([kind]) => openingKinds.includes(kind)) ?? []
-  return answer
+  return answer === 'unclear' && isJapaneseReport(replies[0])
+    ? 'affirmed'
+    : answer
 }
 
 /** Whether the reply to a list of findings reports others of them, and not this one. */

@@ -10,48 +10,39 @@ const MAX_MENTION_COUNT = 30
 /** A further turn is shown when it adds this share of the first turn's score. */
 const MIN_RELATIVE_SCORE = 0.3
 
-interface Candidate {
-  weightByKey: Map<string, number>
-  sentences: Set<SpokenSentence>
+/** One term of a line, with the sentences that hold it. */
+interface QueryTerm {
+  weight: number
+  sentences: SpokenSentence[]
 }
 
-function getWeight(mention: Mention, spokenCount: number): number {
+function buildQueryTerm(mention: Mention, index: TranscriptIndex): QueryTerm {
+  const spokenMentions = findSpokenMentions(index, mention)
   const importance = isSubject(mention) ? 3 : isClinical(mention) ? 2 : 1
-  return importance / Math.sqrt(spokenCount)
-}
-
-function findCandidates(
-  mentions: Mention[],
-  index: TranscriptIndex
-): Candidate[] {
-  const candidateBySegment = new Map<number, Candidate>()
-  for (const mention of mentions) {
-    const spokenMentions = findSpokenMentions(index, mention)
-    const weight = getWeight(mention, spokenMentions.length)
-    for (const { sentence } of spokenMentions.slice(0, MAX_MENTION_COUNT)) {
-      const candidate = candidateBySegment.get(sentence.segmentIndex) ?? {
-        weightByKey: new Map(),
-        sentences: new Set(),
-      }
-      candidateBySegment.set(sentence.segmentIndex, candidate)
-      candidate.weightByKey.set(mention.key, weight)
-      candidate.sentences.add(sentence)
-    }
+  return {
+    weight: importance / Math.sqrt(spokenMentions.length),
+    sentences: spokenMentions
+      .slice(0, MAX_MENTION_COUNT)
+      .map(({ sentence }) => sentence),
   }
-  return [...candidateBySegment.values()]
 }
 
-function findBestCandidate(
-  candidates: Candidate[],
-  coveredKeys: Set<string>
-): { candidate?: Candidate; score: number } {
-  let best: { candidate?: Candidate; score: number } = { score: 0 }
-  for (const candidate of candidates) {
-    let score = 0
-    candidate.weightByKey.forEach((weight, key) => {
-      if (!coveredKeys.has(key)) score += weight
-    })
-    if (score > best.score) best = { candidate, score }
+/** Returns the turn that holds the greatest weight of `terms`; its score is 0 when none does. */
+function findBestTurn(terms: QueryTerm[]): {
+  segmentIndex: number
+  score: number
+} {
+  const scoreBySegment = new Map<number, number>()
+  let best = { segmentIndex: -1, score: 0 }
+  for (const { weight, sentences } of terms) {
+    const countedSegments = new Set<number>()
+    for (const { segmentIndex } of sentences) {
+      if (countedSegments.has(segmentIndex)) continue
+      countedSegments.add(segmentIndex)
+      const score = (scoreBySegment.get(segmentIndex) ?? 0) + weight
+      scoreBySegment.set(segmentIndex, score)
+      if (score > best.score) best = { segmentIndex, score }
+    }
   }
   return best
 }
@@ -61,16 +52,27 @@ export function findEvidenceSentences(
   mentions: Mention[],
   index: TranscriptIndex
 ): SpokenSentence[] {
-  const candidates = findCandidates(mentions, index)
-  const coveredKeys = new Set<string>()
-  const sentences: SpokenSentence[] = []
+  const mentionByKey = new Map(
+    mentions.map((mention) => [mention.key, mention])
+  )
+  const terms = [...mentionByKey.values()].map((mention) =>
+    buildQueryTerm(mention, index)
+  )
+  const evidence = new Set<SpokenSentence>()
+  let uncoveredTerms = terms
   let minScore = 0
   for (let turnCount = 0; turnCount < MAX_TURN_COUNT; turnCount++) {
-    const { candidate, score } = findBestCandidate(candidates, coveredKeys)
-    if (!candidate || score < minScore) break
+    const { segmentIndex, score } = findBestTurn(uncoveredTerms)
+    if (score === 0 || score < minScore) break
     minScore ||= score * MIN_RELATIVE_SCORE
-    candidate.weightByKey.forEach((_, key) => coveredKeys.add(key))
-    sentences.push(...candidate.sentences)
+    for (const { sentences } of terms) {
+      for (const sentence of sentences) {
+        if (sentence.segmentIndex === segmentIndex) evidence.add(sentence)
+      }
+    }
+    uncoveredTerms = uncoveredTerms.filter(
+      ({ sentences }) => !sentences.some((sentence) => evidence.has(sentence))
+    )
   }
-  return sentences
+  return [...evidence]
 }

@@ -7,6 +7,8 @@ import { getAskedPolarity } from './answers'
 export interface SpokenSentence extends ParsedSentence {
   segmentIndex: number
   speaker: Speaker
+  /** The sentence as spoken, with its stop words. */
+  text: string
   /** The masked text of the whole turn, which token offsets refer to. */
   turnText: string
   /** The sentences that reply to this one; empty unless it is a question. */
@@ -87,26 +89,31 @@ function parseTurn(
   segmentIndex: number
 ): SpokenSentence[] {
   return parseText(text)
+    .map(
+      (
+        { tokens, questionType, mentions },
+        index,
+        sentences
+      ): SpokenSentence => ({
+        text: text.slice(
+          sentences[index - 1]?.tokens.at(-1)?.end,
+          index + 1 < sentences.length ? tokens.at(-1)?.end : undefined
+        ),
+        tokens,
+        questionType,
+        mentions,
+        segmentIndex,
+        speaker,
+        turnText: text,
+        replies: [],
+      })
+    )
     .filter(hasWords)
-    .map(({ tokens, questionType, mentions }) => ({
-      tokens,
-      questionType,
-      mentions,
-      segmentIndex,
-      speaker,
-      turnText: text,
-      replies: [],
-    }))
 }
 
 /** Parses every turn, and gives what a question asks about the polarity of its answer. */
 export function parseTurns(turns: Turn[]): SpokenSentence[] {
   const sentences = turns.flatMap(parseTurn)
-  if (isChildThePatient(sentences)) {
-    for (const sentence of sentences) {
-      sentence.mentions = sentence.mentions.map(removeChildRelative)
-    }
-  }
   sentences.forEach((sentence, index) => {
     if (sentence.questionType) {
       const following = sentences.slice(index + 1, index + MAX_REPLY_DISTANCE)
@@ -117,5 +124,10 @@ export function parseTurns(turns: Turn[]): SpokenSentence[] {
       resolveMention(mention, sentence, sentences[index - 1])
     )
   })
+  if (isChildThePatient(sentences)) {
+    for (const sentence of sentences) {
+      sentence.mentions = sentence.mentions.map(removeChildRelative)
+    }
+  }
   return sentences
 }

@@ -2,6 +2,7 @@ import type { Turn } from '@/types/segment'
 import { findKanji } from '../text/lexemes'
 import type { Mention } from '../text/mentions'
 import { getAmountKeys } from '../text/quantities'
+import { findAllergens, type SpokenAllergen } from './allergens'
 import { parseTurns, type SpokenSentence } from './spokenSentences'
 
 export interface SpokenMention extends Mention {
@@ -14,6 +15,7 @@ export interface TranscriptIndex {
   /** The non-clinical words in lower case, each alone and joined to the next. */
   words: string[]
   kanji: Set<string>
+  allergens: SpokenAllergen[]
 }
 
 /** A number is found by each of its readings, and by its amount in any unit. */
@@ -24,15 +26,17 @@ function getLookupKeys({ key, quantity }: Mention): string[] {
 }
 
 function listWords(sentences: SpokenSentence[]): string[] {
-  const words = sentences.flatMap(({ mentions }) =>
-    mentions.flatMap(({ kind, text, end }, index) => {
-      if (kind !== 'word') return []
+  const words = new Set<string>()
+  for (const { mentions } of sentences) {
+    mentions.forEach(({ kind, text, end }, index) => {
+      if (kind !== 'word') return
+      words.add(text)
       const next = mentions[index + 1]
-      const isPair = next?.kind === 'word' && next.start - end <= 1
-      return isPair ? [text, text + next.text] : [text]
+      if (next?.kind === 'word' && next.start - end <= 1)
+        words.add(text + next.text)
     })
-  )
-  return [...new Set(words)].map((word) => word.toLowerCase())
+  }
+  return [...words].map((word) => word.toLowerCase())
 }
 
 export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
@@ -48,18 +52,24 @@ export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
       }
     }
   }
-  const kanji = new Set(maskedTurns.flatMap(({ text }) => findKanji(text)))
-  return { sentences, mentionsByKey, words: listWords(sentences), kanji }
+  const kanji = new Set(findKanji(maskedTurns.map(({ text }) => text).join('')))
+  return {
+    sentences,
+    mentionsByKey,
+    words: listWords(sentences),
+    kanji,
+    allergens: sentences.flatMap(findAllergens),
+  }
 }
 
 export function findMentionsByKeys(
   index: TranscriptIndex,
   keys: string[]
 ): SpokenMention[] {
-  const [first = [], ...rest] = keys.map(
-    (key) => index.mentionsByKey.get(key) ?? []
+  const noMentions: SpokenMention[] = []
+  return noMentions.concat(
+    ...keys.map((key) => index.mentionsByKey.get(key) ?? [])
   )
-  return rest.length === 0 ? first : first.concat(...rest)
 }
 
 /** Returns the mentions of the same concept, word or value. */
@@ -67,5 +77,7 @@ export function findSpokenMentions(
   index: TranscriptIndex,
   mention: Mention
 ): SpokenMention[] {
-  return findMentionsByKeys(index, getLookupKeys(mention))
+  return mention.quantity
+    ? findMentionsByKeys(index, getLookupKeys(mention))
+    : (index.mentionsByKey.get(mention.key) ?? [])
 }

@@ -3,14 +3,14 @@
 /** Words that decide the scope and polarity of the clinical terms near them. */
 export const CUES = {
   sentenceEnd: `. , ! , 。, okay, ok, alright, all right`,
-  denial: `no, nil, none, nope, nah, deny, denies, denied, without, negative for, neg for, free of, neither, nothing, absence of, non, nad, いいえ, いえ, いや`,
-  verbNegation: `not, cannot, never, dont, doesnt, didnt, havent, hasnt, isnt, wasnt, arent, cant, wont, unable`,
+  denial: `no, nil, none, nope, nah, deny, denies, denied, without, w/o, negative for, neg for, free of, neither, nothing, absence of, non, nad, いいえ, いえ, いや`,
+  verbNegation: `never; not, cannot, dont, doesnt, didnt, havent, hasnt, isnt, wasnt, arent, cant, wont, unable`,
   // The first concept denies that something exists; the second negates a verb.
   trailingNegation: `
-    negative, neg, absent, ruled out, なし, 無し, ありません, ございません, 認めず, みられず, 見られず, 陰性, 否定
-    ない, 無い, なく, 無く, なかっ, ません, せず, 大丈夫, ていない, ていなく, ていなかっ, ていません, てない, てません, てはいない, てはいません, てもいません, ておらず, ておりません, 飲みません, 飲まない, 飲んでいません, 飲んでいない, 使っていません, 使っていない`,
+    negative, neg, absent, ruled out, not indicated, not needed, not required, not present, not seen, 不要, 未接種, 未施行, 未使用, 未受診, いりません, 認めない, 認めません, なし, 無し, ありません, ございません, 認めず, みられず, 見られず, 陰性, 否定
+    ない, 無い, なく, 無く, なかっ, ません, せず, 大丈夫, ていない, ていなく, ていなかっ, ていません, 気になりません, 気にならない, 感じません, 感じない, てない, てません, てはいない, てはいません, てもいません, ておらず, ておりません, 飲みません, 飲まない, 飲んでいません, 飲んでいない, 使っていません, 使っていない`,
   affirmation: `has, have, had, having, report, endorse, admit, complain, positive for, some, got, there is, there are, there was, does have`,
-  trailingAffirmation: `positive, あり, 有り, ある, あっ, ます, ました, です, でした, て, 陽性, 認める, 認め, 治らない, 治りません, 止まらない, 止まりません, 取れない, 取れません, 下がらない, 下がりません, おさまらない, おさまりません, ならない, なりません, ひかない, ひきません`,
+  trailingAffirmation: `positive, あり, 有り, ある, あっ, ます, ました, です, でした, て, 陽性, 認める, 認め, 治らない, 治りません, 止まらない, 止まりません, 取れない, 取れません, 下がらない, 下がりません, おさまらない, おさまりません, ならない, なりません, ひかない, ひきません, 治らなく, 止まらなく, 止まらず, 取れなく, 下がらなく`,
   circumstance: `with, when, while, during, after`,
   yes: `yes, yeah, yep, yup, yea, uh huh, a little, a bit, sometimes, definitely, absolutely, はい, ええ, うん, そうです, 少し`,
   contrast: `but, however, although, though, except, apart from, other than, besides, aside from, just, only, because, cause, so, which, whereas, still, due to, since, けど, けれど, でも, ので, のみ, だけ`,
@@ -58,10 +58,11 @@ export const STOP_WORDS = `
   experience, appreciate, hear, heard, show, reveal, demonstrate, describe, mention, indicate, develop, suffer, present, find, found, keep
   today, currently, current, recent, recently, approximately, approx, mainly, mostly, generally, general, overall, further, additional
   additionally, regarding, regard, associated, related, including, include, significant, obvious, evidence, sign, symptom, sx, issue, problem
-  history, hx, pmh, pmhx, dh, dhx, sh, shx, hpc, hpi, pc, ros, se, ice, imp, impression, dx, ddx, diagnosis, rx, tx, mx, management, plan
+  by mouth, orally, surgical history, history, hx, pmh, pmhx, dh, dhx, sh, shx, hpc, hpi, pc, ros, se, ice, imp, impression, dx, ddx, diagnosis, rx, tx, mx, management, plan
   assessment, subjective, objective, medical, social, exam, examination, o/e, c/o, s/p, status, post, result, finding, level
   advise, advice, discuss, explain, encourage, counsel, educate, instruct, provide, perform, obtain, undergo, underwent, agree, understand
   male, female, man, woman, gentleman, lady, mr, mrs, ms, miss, dr, old, aged, pleasant, complaint, evaluation, evaluate, treatment, treat
   likely, probable, probably, consistent, suggestive, acute, chronic, mild, mildly, moderate, slight, slightly, regimen, dose, dosage, total, max, maximum, single, initial, usual, titrate, taper, within, limit, etc, eg, ie
   的, 性, 症, 中, 部, 感, 上, 様, 等, 他, 後, 前, 間, 方, 出, 見, 特, 何, 今, 本日, 今日, 現在, 所見, 症状, 状態, 軽度, 急性, 慢性, 程度, 説明, 指導, 方針, 予定, 施行, 自覚, 出現, 訴え, 明らか, 経過
-  認, 伴, 思, 言, 気, 診, 受, 行, 希望, 必要, 相談, 可, 頃, 約, 以上, 以下, 以内, 本, 型, 十分な, 不十分, 十分に`
+  認, 伴, 思, 言, 気, 診, 受, 行, 希望, 必要, 相談, 可, 頃, 約, 以上, 以下, 以内, 本, 型, 十分な, 不十分, 十分に
+  一度も, 全然, 全く, 別に, 最近, 両方とも, 記載, 合併, 聴取, 著明, 随伴, 処置, 評価, 検討, 依頼, 適宜, 使用, 実施, 目的`

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest'
 import { tokenise } from '../text/tokenise'
+import { isContent } from '../text/token'
 import { BODY_PARTS, MEASUREMENTS } from './anatomy'
 import { EXPANSIONS } from './care'
 import { DRUGS } from './drugs'
 import { CONDITIONS, GENERAL_FINDINGS, LOCAL_FINDINGS } from './findings'
+import { DENIAL_TOPICS, TOPICS } from './topics'
 
 function listKeys(text: string) {
   return tokenise(text).map(({ key }) => key)
@@ -39,6 +41,16 @@ describe('the lexicon', () => {
         expect(listKeys(term), term).toEqual(listKeys(expansion))
       }
     }
+  })
+
+  it('finds content in each term and cue of the topics', () => {
+    const phrases = listEntries(TOPICS + DENIAL_TOPICS).flatMap((entry) =>
+      entry.split(/ = |, /)
+    )
+
+    expect(
+      phrases.filter((phrase) => !tokenise(phrase).some(isContent))
+    ).toEqual([])
   })
 
   it('matches inflections and American spellings', () => {

@@ -1,62 +1,149 @@
-// Model-written. Each line is `concepts = topics`, by the keys of the other lists.
+// Model-written.
 
-/** A chart term that sums up a topic has some support when the topic was spoken of. */
-const TOPICS = `
-  hypertension, hypotension = blood pressure
+/**
+ * Each line is `terms = cues`. A chart term that was not spoken may be a
+ * paraphrase when one of its cues was. The words of a cue must share a
+ * sentence, in any order, and stand for their synonyms in both languages.
+ */
+export const TOPICS = `
+  hypertension = blood pressure elevated, blood pressure medication, blood pressure stable, antihypertensive, amlodipine, lisinopril, losartan, ramipril, telmisartan, candesartan, olmesartan, hydrochlorothiazide
   diabetes, hyperglycaemia, hypoglycaemia = glucose, hba1c, insulin, metformin
-  hyperlipidaemia = cholesterol, ldl, statin
-  hypothyroidism, hyperthyroidism, thyromegaly = thyroid, levothyroxine
+  glucose, hba1c = diabetes
+  hyperlipidaemia = cholesterol, ldl, triglyceride, statin, atorvastatin, rosuvastatin, simvastatin
+  hyperuricaemia = uric acid, gout
+  hypothyroidism, hyperthyroidism, thyromegaly, tsh = thyroid, levothyroxine, tsh
   obesity, weight loss, weight gain = weight, bmi
+  weight = weight loss, weight gain, obesity, scale
+  height = tall
+  anaemia, pallor = haemoglobin, ferritin, iron, pallor, anaemia
   fever, temperature = fever, temperature
-  tachycardia, bradycardia, arrhythmia = pulse, palpitations
-  breathlessness, orthopnoea, wheeze = breathe
-  insomnia, drowsiness = sleep
-  sputum, haemoptysis = cough
-  crackles, rhonchi, murmur, gallop = auscultation
-  guarding, rebound = abdomen
-  joint = knee, hip, shoulder, elbow, wrist, ankle, finger
-  limb = arm, leg, hand, foot
-  lung = chest
-  rhinorrhoea, sneeze = nose, common cold
-  common cold, lrti, bronchitis = viral, infection, influenza
-  uti, pyelonephritis, gastroenteritis, sti, cellulitis, otitis = infection, viral, bacterial
-  urinary frequency, urgency, nocturia, retention, incontinence, urinalysis = urine
-  constipation, diarrhoea = stool
+  sodium = salt
+  blood pressure, pulse, temperature, respiratory rate, oxygen saturation = vital, バイタル
+  blood pressure = hypertension, hypotension
+  tachycardia, bradycardia, arrhythmia = pulse, palpitations, atrial fibrillation, rhythm
+  pulse = heart, arrhythmia, tachycardia
+  heart disease, heart failure = heart, stent, bypass, heart attack, angina
+  heart = heart failure, heart disease, murmur, ecg, pulse, palpitations, chest, atrial fibrillation
+  regurgitation, stenosis = valve, 弁
+  ejection fraction = pump, squeeze, ポンプ
+  jvd = neck vein, jugular, 首 血管
+  breathlessness = breathe, 苦
+  orthopnoea = pillow, flat, 枕, 横 苦, 横 breathlessness
+  lung = chest, breathe, pneumonia, asthma, cough, breathlessness
+  chest = lung, heart, breathe, rib, breast, x ray
+  pleural effusion = lung fluid, chest fluid, effusion
+  rhinorrhoea, sneeze, postnasal drip = nose, common cold, hay fever
+  nose = rhinorrhoea, sinus, sinusitis, hay fever, congestion
+  common cold, lrti, bronchitis = viral, infection, influenza, cold
+  pharyngitis, tonsillitis = throat, tonsil, strep
+  sinusitis = sinus, nose
+  otitis, hearing loss, tinnitus, ear fullness, otorrhoea = ear, 聞
+  ear = hearing loss, tinnitus, otitis, 聞
+  throat, tonsil, mouth = throat, tonsil, mouth, pharyngitis
+  photophobia, blurred vision, diplopia, floaters, conjunctivitis, fundoscopy = vision, eye, 光
+  eye = vision, blurred vision, glaucoma, cataract, conjunctivitis, eye drop
+  hay fever = pollen, allergy
+  uti, pyelonephritis, gastroenteritis, sti, cellulitis, otitis = infection, viral, bacterial, 菌
+  urinary frequency, urgency, nocturia, retention, incontinence, urinalysis, pyuria = urine, bathroom, toilet, トイレ
+  urine, bladder = urine, bladder, urinalysis, uti, urinary frequency, bathroom, トイレ
+  kidney disease = kidney, creatinine, egfr
+  kidney, ureter = creatinine, egfr, kidney disease, kidney, ureter, hydronephrosis, pyelonephritis
+  creatinine, egfr, bun = kidney
+  liver = ast, alt, hepatitis, fatty liver, cirrhosis
+  ast, alt = liver
+  ulcer, erosion, crust = wound, 傷
+  instability = loose
+  sputum = cough green, cough yellow, cough stuff, cough bring
+  arthroplasty = replacement
+  hypotension = blood pressure drop, blood pressure low, dizziness, syncope
+  infiltrate = x ray 白, ct 白
+  bph = prostate
+  percussion tenderness = 叩, 響, tap
+  constipation, diarrhoea, black stool = stool
+  stool = constipation, diarrhoea, black stool, abdomen
   nausea, vomiting = nausea, vomiting
-  dysphagia = swallow
+  heartburn, acid taste, gastritis = heartburn, acid taste, acid, antacid, omeprazole
+  dysphagia = swallow, choking
   loss of appetite = diet
-  photophobia, blurred vision, diplopia = vision, eye
-  hearing loss, tinnitus = ear
-  lymphadenopathy = lymph node
-  hepatomegaly = liver
-  kidney disease = kidney
-  heart disease, heart failure = heart
-  rash, eczema = skin, itch
-  depression, anxiety, suicidal, self harm = depression, anxiety, suicidal, self harm
   dehydration, thirst, alcohol = fluid
-  tenderness = pain
-  painkiller, nsaid = paracetamol, ibuprofen, naproxen, codeine, aspirin, loxoprofen, diclofenac
-  antibiotic = penicillin, amoxicillin, cephalexin, azithromycin, clarithromycin, doxycycline, nitrofurantoin, trimethoprim
-  antihistamine = cetirizine, loratadine, fexofenadine, chlorphenamine
-  steroid = prednisone, hydrocortisone, betamethasone, dexamethasone, methylprednisolone
+  smoking = former smoker, pack
+  former smoker = smoking
+  joint = knee, hip, shoulder, elbow, wrist, ankle, finger, toe
+  limb = arm, leg, hand, foot, ankle, knee
+  leg = ankle, foot, knee, hip, limb
+  foot, toe, ankle = foot, toe, ankle, 足
+  arm = shoulder, elbow, wrist, hand, limb
+  hand, finger, wrist = hand, finger, wrist
+  flank, pelvis, groin = side, abdomen, back, 脇
+  abdomen = flank, pelvis
+  back = flank, neck, sciatica
+  neck = throat, lymph node, thyroid
+  head = migraine, face, concussion
+  face = eye, nose, mouth, sinus, head
+  vagina, uterus, ovary, pelvis = period, pregnancy, uterus, ovary, discharge
+  bone = fracture, x ray, osteoporosis
+  muscle = sprain, strength, cramp, weakness
+  skin = rash, itch, eczema, redness, hives, blister, wound, 傷
+  lymph node, lymphadenopathy = lymph node, lymphadenopathy, neck
+  tenderness = pain, palpation
+  pain = tenderness, cramp, burning, painkiller, migraine
+  numbness, tingling = numbness, tingling, sensation
+  weakness = strength, 力
+  effusion = swelling, fluid
+  swelling = fluid, effusion, pitting, lump
+  injury = fall, twist, accident, hit, sprain, fracture, happen, ぶつけ, 事故, 傷
+  sprain = twist, pull, ligament, overuse, 靭帯
+  tendinitis, bursitis = tendon, rotator, inflammation, overuse, 腱, 炎症
+  dislocation = socket, alignment, 外れ
+  arthritis = cartilage, wear, 軟骨, すり減
+  sciatica, neuropathy = neurological, numbness, tingling
+  osteoporosis = dexa, bone
+  rash, eczema, papule, scaling, wheal = itch, rash, eczema, hives, acne
+  redness = rash
+  insomnia, drowsiness = sleep
+  dementia, memory loss = memory, memory loss, dementia, forget
+  depression, anxiety, suicidal, self harm, anhedonia, homicidal = depression, anxiety, suicidal, self harm, mood, worry, 気分
+  menorrhagia, amenorrhoea, menopause = period
+  physiotherapy = therapy, exercise
+  counselling = therapy
+  surgery = appendectomy, cholecystectomy, hysterectomy, tonsillectomy, arthroscopy, arthroplasty, bypass, repair, release
+  appendectomy, cholecystectomy, hysterectomy, tonsillectomy, arthroscopy = surgery, remove, appendix, gallbladder
+  blood test = creatinine, hba1c, cholesterol, haemoglobin, wbc, crp, tsh, blood test, blood draw, 血液
+  injection = vaccine, insulin, 打
+  vaccine = injection
+  painkiller, nsaid = paracetamol, ibuprofen, naproxen, codeine, aspirin, loxoprofen, diclofenac, meloxicam, celecoxib, painkiller, nsaid
+  opioid = codeine, tramadol, oxycodone, hydrocodone, morphine
+  antibiotic = penicillin, amoxicillin, co amoxiclav, cephalexin, cefcapene, cefditoren, azithromycin, clarithromycin, doxycycline, nitrofurantoin, trimethoprim, ciprofloxacin, levofloxacin
+  antiviral = aciclovir, valaciclovir, oseltamivir, baloxavir
+  antihistamine = cetirizine, levocetirizine, loratadine, fexofenadine, chlorphenamine, diphenhydramine, olopatadine, bilastine
+  steroid = prednisone, hydrocortisone, betamethasone, dexamethasone, methylprednisolone, triamcinolone, fluticasone, budesonide
   anticoagulant = warfarin, apixaban, rivaroxaban, edoxaban, dabigatran
-  inhaler = salbutamol, beclometasone, symbicort`
+  inhaler = salbutamol, beclometasone, symbicort, advair, tiotropium
+  diuretic = furosemide, torsemide, bumetanide, hydrochlorothiazide, spironolactone
+  statin = atorvastatin, rosuvastatin, simvastatin, pravastatin, pitavastatin
+  antacid = omeprazole, lansoprazole, esomeprazole, pantoprazole, vonoprazan, famotidine
+  antidepressant = sertraline, fluoxetine, citalopram, escitalopram, paroxetine, duloxetine
+  antihypertensive, beta blocker, ace inhibitor = blood pressure medication, amlodipine, lisinopril, metoprolol, bisoprolol, carvedilol
+  sleeping pill = sleep medication, zolpidem, zopiclone, lemborexant`
 
-let topicKeysByKey: Map<string, string[]> | undefined
-
-function parseTopics(): Map<string, string[]> {
-  const entries = TOPICS.trim()
-    .split(/\n\s*/)
-    .flatMap((line) => {
-      const [keys = [], topicKeys = []] = line
-        .split(' = ')
-        .map((list) => list.split(', '))
-      return keys.map((key): [string, string[]] => [key, topicKeys])
-    })
-  return new Map(entries)
-}
-
-export function getTopicKeys(key: string): string[] {
-  topicKeysByKey ??= parseTopics()
-  return topicKeysByKey.get(key) ?? []
-}
+/** The same format. `Lungs are clear` supports `no crackles`, and never `crackles`. */
+export const DENIAL_TOPICS = `
+  cardiomegaly = heart
+  crackles, rhonchi, wheeze, stridor = auscultation, lung, breathe
+  murmur, gallop, bruit = auscultation, heart
+  infiltrate = pneumonia, x ray
+  nystagmus = eye
+  hepatomegaly, splenomegaly, hepatosplenomegaly = liver, spleen
+  guarding, rebound, bloating = abdomen
+  fracture, deformity, dislocation, osteophyte = x ray, bone
+  confusion = 意識, oriented, alert
+  hypotension = blood pressure
+  sputum, haemoptysis = cough
+  instability = stable, loose
+  ulcer, erosion, crust = wound, skin, 傷
+  anaemia, pallor, jaundice, cyanosis = eye, face, skin, 顔色
+  rash, pustule, blister, bruising, scaling = skin, rash, discharge
+  allergy = medication worse, medication reaction, 薬 合, rash
+  leg, limb = swelling
+  lump, percussion tenderness = palpation, abdomen
+  lymphadenopathy, thyromegaly, jvd = neck`

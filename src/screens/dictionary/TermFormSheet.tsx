@@ -21,8 +21,8 @@ interface TermFormSheetProps {
   term?: DictionaryTerm
   title?: string
   initialHeard?: string
-  /** Returns a message that refuses the text of either field, or null to accept it. */
-  findTextIssue?(text: string): string | null
+  /** Returns a message that refuses one field of `input`, or null to accept it. */
+  findFieldIssue?(input: TermInput, fieldName: keyof TermInput): string | null
   /** Called after the term is stored, before `onClose`. */
   onSaved?(input: TermInput): void
   /** Shows a Delete button. */
@@ -37,7 +37,7 @@ export function TermFormSheet({
   term,
   title,
   initialHeard = '',
-  findTextIssue,
+  findFieldIssue,
   onSaved,
   onDelete,
   onClose,
@@ -57,7 +57,7 @@ export function TermFormSheet({
   const saving = useAsyncAction(
     handleSubmit(async (input) => {
       for (const fieldName of ['heard', 'corrected'] as const) {
-        const message = findTextIssue?.(input[fieldName])
+        const message = findFieldIssue?.(input, fieldName)
         if (message) return setError(fieldName, { message })
       }
       const result = await (term ? updateTerm(term.id, input) : addTerm(input))

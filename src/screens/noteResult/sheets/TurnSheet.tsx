@@ -49,8 +49,22 @@ export function TurnSheet({
     if (isSaved) onClose()
   }
 
+  function findTermIssue(
+    term: TermInput,
+    fieldName: keyof TermInput
+  ): string | null {
+    // A misheard name becomes a masked span only once the turn is corrected.
+    const { maskMap } = correctTurn(note, segmentIndex, {
+      speaker,
+      text: createTermReplacer([term])(text),
+    })
+    return overlapsMaskedSpan(term[fieldName], maskMap)
+      ? t('note.turn.correctionHasMaskedText')
+      : null
+  }
+
   function applyTerm(term: TermInput): void {
-    setText(createTermReplacer([term]))
+    setText(createTermReplacer([term])(text))
     showToast({ message: t('note.turn.correctionAdded') })
   }
 
@@ -102,11 +116,7 @@ export function TurnSheet({
       {isTermFormVisible && (
         <TermFormSheet
           title={t('note.turn.addCorrection')}
-          findTextIssue={(termText) =>
-            overlapsMaskedSpan(termText, note.maskMap)
-              ? t('note.turn.correctionHasMaskedText')
-              : null
-          }
+          findFieldIssue={findTermIssue}
           onSaved={applyTerm}
           onClose={() => setIsTermFormVisible(false)}
         >

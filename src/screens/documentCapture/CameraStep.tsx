@@ -9,6 +9,7 @@ import { Button } from '@/components/Button'
 import { StatusCard } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import type { ScreenHeaderProps } from '@/components/ScreenHeader'
+import { useAsyncAction } from '@/components/useAsyncAction'
 import { captureDocumentText } from '@/features/documentCapture/captureDocumentText'
 import { useIsScreenVisible } from '@/screens/noteShared/useIsScreenVisible'
 import type { CameraHandle } from '@/services/camera'
@@ -36,6 +37,7 @@ export function CameraStep({
   const permission = useCameraPermission()
   const isVisible = useIsScreenVisible()
   const cameraRef = useRef<CameraHandle>(null)
+  const openSettings = useAsyncAction(() => appLifecycle.openSystemSettings())
   const [status, setStatus] = useState<CaptureStatus>('idle')
 
   function captureText(): void {
@@ -59,7 +61,7 @@ export function CameraStep({
           {reason === 'denied' ? (
             <Button
               label={t('common.openSettings')}
-              onPress={appLifecycle.openSystemSettings}
+              onPress={openSettings.run}
             />
           ) : (
             <Button

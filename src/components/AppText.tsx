@@ -1,8 +1,15 @@
-import { createContext, useContext, type ReactElement } from 'react'
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { Text, type TextProps, type TextStyle } from 'react-native'
 import type { ColorName } from '@/theme/colors'
 import {
   FONT_FAMILIES,
+  LIMITED_FONT_SCALE,
+  MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type FontWeight,
   type TextVariant,
@@ -18,10 +25,21 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean
 }
 
-const MAX_FONT_SCALE = 2
-const MAX_TIMER_FONT_SCALE = 1.3
-
 const IsNestedContext = createContext(false)
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE)
+
+/** Wraps a header or footer, so that large text leaves room for the content between them. */
+export function LimitedFontScale({
+  children,
+}: {
+  children: ReactNode
+}): ReactElement {
+  return (
+    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  )
+}
 
 /** Defaults to `body` in `text`; inside another `AppText` it inherits what is not set. */
 export function AppText({
@@ -35,11 +53,13 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colors = useColors()
   const isNested = useContext(IsNestedContext)
+  const maxFontScale = useContext(MaxFontScaleContext)
+  const isDisplayText = variant === 'timer' || variant === 'title'
   return (
     <IsNestedContext value>
       <Text
         maxFontSizeMultiplier={
-          variant === 'timer' ? MAX_TIMER_FONT_SCALE : MAX_FONT_SCALE
+          isDisplayText ? LIMITED_FONT_SCALE : maxFontScale
         }
         style={[
           !isNested && [TEXT_VARIANTS.body, { color: colors.text }],

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
-import { TEXT_VARIANTS } from '@/theme/typography'
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/theme/typography'
 import { createStylesHook, useColors } from '@/theme/useTheme'
 
 interface AppTextInputProps extends TextInputProps {
@@ -31,7 +31,7 @@ export function AppTextInput({
       }}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
       style={[styles.input, style]}
       {...inputProps}

@@ -5,6 +5,7 @@ import type { Tone } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
 import { AppText } from './AppText'
+import { CenteredMessage } from './CenteredMessage'
 import { IconTile } from './IconTile'
 import { ModalFrame } from './ModalFrame'
 import { Overlay } from './Overlay'
@@ -45,9 +46,7 @@ export function Dialog({
             {title}
           </AppText>
           {message ? (
-            <AppText variant="note" color="textMuted" align="center">
-              {message}
-            </AppText>
+            <CenteredMessage variant="note">{message}</CenteredMessage>
           ) : null}
           <View style={styles.actions}>{children}</View>
         </ScrollView>
@@ -62,7 +61,7 @@ const useStyles = createStylesHook((colors) => ({
     alignSelf: 'center',
     width: '88%',
     maxWidth: 380,
-    marginBottom: spacing.xxl * 2,
+    marginBottom: spacing.xxl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },

@@ -5,6 +5,7 @@ import type { Tone } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
 import { AppText } from './AppText'
 import { Card } from './Card'
+import { CenteredMessage } from './CenteredMessage'
 import { IconTile } from './IconTile'
 
 interface StatusProps {
@@ -48,11 +49,7 @@ export function StatusContent({
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
-        {message ? (
-          <AppText variant="secondary" color="textMuted" align="center">
-            {message}
-          </AppText>
-        ) : null}
+        {message ? <CenteredMessage>{message}</CenteredMessage> : null}
       </View>
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
@@ -63,11 +60,17 @@ const styles = StyleSheet.create({
   emptyState: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
   card: { padding: 20, paddingTop: spacing.xl },
-  content: { alignItems: 'center', gap: spacing.md },
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
   actions: { alignSelf: 'stretch', gap: spacing.sm, paddingTop: spacing.sm },
 })

@@ -5,13 +5,14 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native'
 import type { ColorName } from '@/theme/colors'
 import { sizes, spacing } from '@/theme/metrics'
 import type { FontWeight } from '@/theme/typography'
+import { useWindowClass } from '@/theme/useWindowClass'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { IconTile } from './IconTile'
 import { Touchable } from './Touchable'
 
 export interface ListRowProps extends AccessibilityProps {
-  title: string
+  title: string | ReactElement
   /** Also colours a bare icon: `accentText` for an action, `danger` for a deletion. */
   titleColor?: ColorName
   titleWeight?: FontWeight
@@ -24,6 +25,8 @@ export interface ListRowProps extends AccessibilityProps {
   value?: string
   /** Put a button here only when the row has no `onPress`. */
   trailing?: ReactNode
+  /** A tag or a button. It is trailing, but moves below the subtitle in a narrow window. */
+  accessory?: ReactNode
   hasChevron?: boolean
   /** Shown below the subtitle. */
   children?: ReactNode
@@ -42,12 +45,14 @@ export function ListRow({
   leading,
   value,
   trailing,
+  accessory,
   hasChevron = false,
   children,
   onPress,
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { isNarrow } = useWindowClass()
   const content = (
     <>
       {leading}
@@ -75,7 +80,11 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
+        {isNarrow && accessory ? (
+          <View style={styles.stackedAccessory}>{accessory}</View>
+        ) : null}
       </View>
+      {!isNarrow && accessory}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} />}
     </>
@@ -115,4 +124,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   text: { maxWidth: '100%' },
+  stackedAccessory: { alignItems: 'flex-start', paddingTop: spacing.xs },
 })

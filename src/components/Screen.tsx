@@ -3,6 +3,7 @@ import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
+import { LimitedFontScale } from './AppText'
 import { KeyboardSafeView } from './KeyboardSafeView'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
 
@@ -45,7 +46,9 @@ export function Screen({
       ]}
     >
       <View style={columnStyle}>
-        <ScreenHeader {...headerProps} />
+        <LimitedFontScale>
+          <ScreenHeader {...headerProps} />
+        </LimitedFontScale>
       </View>
       {isScrollable ? (
         <ScrollView
@@ -80,7 +83,7 @@ export function Screen({
           ]}
         >
           <View style={[styles.column, styles.limitedWidth, styles.footer]}>
-            {footer}
+            <LimitedFontScale>{footer}</LimitedFontScale>
           </View>
         </View>
       ) : null}

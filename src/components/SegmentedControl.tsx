@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
+import { useWindowClass } from '@/theme/useWindowClass'
 import { AppText } from './AppText'
 import { Touchable } from './Touchable'
 
@@ -22,6 +23,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles()
+  const { isNarrow } = useWindowClass()
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -34,7 +36,11 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isNarrow ? styles.labelWidth : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="secondary"
@@ -55,12 +61,15 @@ const useStyles = createStylesHook((colors) => ({
   track: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: TRACK_PADDING,
     borderRadius: radius.button,
     backgroundColor: colors.fill,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1 },
   segment: {
-    flex: 1,
+    minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
     justifyContent: 'center',
     padding: spacing.xs,
     borderWidth: 1,

@@ -5,8 +5,9 @@ import { ScrollView, View } from 'react-native'
 import Animated, { FadeInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MOTION_DURATION_MS, radius, sizes, spacing } from '@/theme/metrics'
+import { LIMITED_FONT_SCALE } from '@/theme/typography'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppText } from './AppText'
+import { AppText, LimitedFontScale } from './AppText'
 import { DiscardChangesDialog } from './DiscardChangesDialog'
 import { IconButton } from './IconButton'
 import { ModalFrame } from './ModalFrame'
@@ -89,6 +90,7 @@ function SheetPanel({
           role="heading"
           variant="heading"
           numberOfLines={4}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -111,7 +113,11 @@ function SheetPanel({
       ) : (
         <View style={[styles.body, styles.content]}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <LimitedFontScale>{footer}</LimitedFontScale>
+        </View>
+      ) : null}
     </Animated.View>
   )
 }

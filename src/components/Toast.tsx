@@ -9,7 +9,12 @@ import {
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import Animated, { FadeInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { MOTION_DURATION_MS, radius, sizes } from '@/theme/metrics'
+import {
+  FLOATING_SHADOW,
+  MOTION_DURATION_MS,
+  radius,
+  sizes,
+} from '@/theme/metrics'
 import { TONES } from '@/theme/colors'
 import { useColors } from '@/theme/useTheme'
 import { Banner, type BannerProps } from './Banner'
@@ -107,5 +112,9 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     paddingHorizontal: sizes.gutter,
   },
-  toast: { borderWidth: 1, borderRadius: radius.button + 1 },
+  toast: {
+    borderWidth: 1,
+    borderRadius: radius.button + 1,
+    boxShadow: FLOATING_SHADOW,
+  },
 })

@@ -35,3 +35,7 @@ export const TEXT_VARIANTS = {
   tag: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>
 export type TextVariant = keyof typeof TEXT_VARIANTS
+
+export const MAX_FONT_SCALE = 2
+/** For text that is already large, or that cannot scroll and would cover the content. */
+export const LIMITED_FONT_SCALE = 1.35

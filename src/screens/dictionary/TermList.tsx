@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
 import { CardSlice } from '@/components/Card'
 import { SectionHeader } from '@/components/SectionHeader'
 import { SwipeToDeleteRow } from '@/components/SwipeToDeleteRow'
@@ -38,7 +39,12 @@ export function TermList({
       renderItem={({ item: term, index }) => (
         <CardSlice isFirst={index === 0} isLast={index === terms.length - 1}>
           <SwipeToDeleteRow
-            title={`${term.heard} → ${term.corrected}`}
+            title={
+              <>
+                <AppText color="textMuted">{term.heard} → </AppText>
+                <AppText weight="medium">{term.corrected}</AppText>
+              </>
+            }
             aria-label={t('dictionary.termLabel', {
               heard: term.heard,
               corrected: term.corrected,

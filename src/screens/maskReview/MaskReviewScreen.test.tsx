@@ -23,7 +23,7 @@ it('shows an unmasked span on Note Result after Confirm', async () => {
 
 it('masks missed text as the chosen type, once it is spelled as in the note', async () => {
   const { getNote } = await openNoteScreen('MaskReview', buildVisitNote())
-  await pressControl('Mask something that was missed')
+  await pressControl('Mask a missed detail')
 
   fillField('Text to mask', 'right bas')
   await pressControl('Mask')

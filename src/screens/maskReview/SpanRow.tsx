@@ -5,7 +5,7 @@ import Phone from 'lucide-react-native/icons/phone'
 import User from 'lucide-react-native/icons/user'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { IconTile } from '@/components/IconTile'
@@ -21,12 +21,16 @@ const TYPE_ICONS: Record<MaskType, LucideIcon> = {
   phone: Phone,
 }
 
+/** With less room, the button moves below the text. */
+const MIN_TEXT_WIDTH = 96
+
 export function SpanRow({
   span,
   context,
   onToggle,
 }: SpanWithContext & { onToggle(): void }): ReactElement {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const { type, placeholder, original, userUnmasked } = span
   const action = userUnmasked ? 'maskAgain' : 'unmask'
   return (
@@ -37,7 +41,10 @@ export function SpanRow({
       />
       <View style={styles.body}>
         <View style={styles.header}>
-          <View accessible style={styles.identity}>
+          <View
+            accessible
+            style={[styles.identity, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          >
             <AppText weight="medium">{original}</AppText>
             <AppText variant="caption" color="textMuted">
               {joinDetails([t(`maskReview.types.${type}`), placeholder])}
@@ -79,5 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
-  identity: { flexGrow: 1, flexBasis: 96 },
+  identity: { flexGrow: 1, flexShrink: 1 },
 })

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Tag } from '@/components/Tag'
@@ -21,6 +21,8 @@ interface ModelRowProps {
   onChoose?(): void
 }
 
+const MIN_TEXT_WIDTH = 130
+
 /** One model with its status and its Download, Cancel and Retry buttons. Put it in a `Card`. */
 export function ModelRow({
   modelId,
@@ -29,6 +31,7 @@ export function ModelRow({
   onChoose,
 }: ModelRowProps): ReactElement {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const model = useAppState('models', (state) => state.models[modelId])
   const capacity = useAppState('models', (state) => state.capacity)
   const modelInUseId = useAppState(
@@ -50,7 +53,7 @@ export function ModelRow({
   return (
     <View style={styles.row}>
       <View style={styles.mainLine}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText weight="semibold" color={isOffered ? 'text' : 'textMuted'}>
             {name}
           </AppText>
@@ -109,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 130, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   tag: { paddingTop: spacing.xs },
   actions: {
     flexDirection: 'row',

@@ -70,7 +70,7 @@ export function PresetPickerSheet({
               title={item.preset.name}
               subtitle={item.subtitle}
               isSelected={item.preset.id === selectedPresetId && !item.isLocked}
-              trailing={
+              accessory={
                 <PresetTag preset={item.preset} isLocked={item.isLocked} />
               }
               onPress={() => selectItem(item)}

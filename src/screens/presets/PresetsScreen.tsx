@@ -45,7 +45,7 @@ export function PresetsScreen(): ReactElement {
       title: preset.name,
       titleWeight: 'medium' as const,
       subtitle,
-      trailing: <PresetTag preset={preset} isLocked={isLocked} />,
+      accessory: <PresetTag preset={preset} isLocked={isLocked} />,
       hasChevron: canEdit,
       onPress: () => openForm(preset.id),
     }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { CenteredMessage } from '@/components/CenteredMessage'
 import type { Plan } from '@/services/billing'
 import type { Purchase } from './usePurchase'
 
@@ -42,11 +42,11 @@ export function PurchaseButtons({
       />
       {/* On a small phone the plans are below the fold, so the price is repeated beside Buy. */}
       {plan && (
-        <AppText variant="caption" color="textMuted" align="center">
+        <CenteredMessage variant="caption">
           {t(`subscription.renewal.${plan.period}`, {
             price: plan.displayPrice,
           })}
-        </AppText>
+        </CenteredMessage>
       )}
     </View>
   )

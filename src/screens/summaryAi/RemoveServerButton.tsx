@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
@@ -36,6 +37,7 @@ export function RemoveServerButton({
       />
       <ConfirmDialog
         isVisible={isConfirming}
+        icon={Trash}
         title={t('summaryAi.remove.title', { host })}
         message={t(`summaryAi.remove.${isInUse ? 'messageInUse' : 'message'}`)}
         confirmLabel={t('summaryAi.remove.confirm')}

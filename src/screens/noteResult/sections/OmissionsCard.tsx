@@ -52,7 +52,7 @@ function OmissionRow({
         t(`note.omissions.kinds.${omission.kind}`),
         segment && formatElapsedTime(segment.startMs),
       ])}
-      trailing={
+      accessory={
         <Button
           isCompact
           variant="tinted"

@@ -39,7 +39,7 @@ export function ProcessingCard({ note }: { note: Note }): ReactElement {
           isDeletedOnLeave(note) ? undefined : t('note.processing.hint')
         }
         aria-live="polite"
-        trailing={
+        accessory={
           step === 'summarising' && (
             <Button
               isCompact

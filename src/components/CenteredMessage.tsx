@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react'
+import { AppText, type AppTextProps } from './AppText'
+
+/** A full stop with more text after it, outside a quotation: `です。次に` but not `です。」`. */
+const INNER_JAPANESE_FULL_STOP = /。(?=[^」）])/g
+
+/** Starts each Japanese sentence on a new line, because Japanese wraps in the middle of words. */
+export function CenteredMessage({
+  children,
+  variant = 'secondary',
+}: Pick<AppTextProps, 'variant'> & { children: string }): ReactElement {
+  return (
+    <AppText variant={variant} color="textMuted" align="center">
+      {children.replace(INNER_JAPANESE_FULL_STOP, '。\n')}
+    </AppText>
+  )
+}

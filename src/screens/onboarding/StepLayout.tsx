@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen'
 import { useAndroidBack } from '@/components/useAndroidBack'
 import { PageTitle } from '@/screens/shared/PageTitle'
 import { spacing } from '@/theme/metrics'
+import { useWindowClass } from '@/theme/useWindowClass'
 import { ONBOARDING_STEPS, type OnboardingStep } from '@/types/settings'
 import { useStepNavigation } from './useStepNavigation'
 
@@ -35,6 +36,7 @@ export function StepLayout({
 }: StepLayoutProps): ReactElement {
   const { t } = useTranslation()
   const isFocused = useIsFocused()
+  const { isShort } = useWindowClass()
   const { stepIndex, goBack, goForward } = useStepNavigation(step)
   const stepCount = ONBOARDING_STEPS.length
   return (
@@ -64,7 +66,7 @@ export function StepLayout({
       footer={footer}
     >
       {isFocused && stepIndex > 0 && <AndroidBackHandler onBack={goBack} />}
-      {icon && (
+      {icon && !isShort && (
         <View style={styles.icon}>
           <IconTile icon={icon} size="large" />
         </View>

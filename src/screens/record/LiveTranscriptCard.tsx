@@ -2,14 +2,16 @@ import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
+import { CenteredMessage } from '@/components/CenteredMessage'
 import { IconButton } from '@/components/IconButton'
 import type { LiveTranscript } from '@/features/pipeline/progressStore'
 import { useSettings } from '@/screens/shared/useSettings'
 import { useAppState } from '@/stores/useAppStores'
 import { sizes, spacing } from '@/theme/metrics'
+import { LIMITED_FONT_SCALE } from '@/theme/typography'
 import { LiveTurnList } from './LiveTurnList'
 
 /** Returns why no text is shown, or null when the text is shown. */
@@ -47,6 +49,7 @@ export function LiveTranscriptCard(): ReactElement {
           variant="secondary"
           weight="semibold"
           color="textMuted"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.title}
         >
           {t('record.live.title')}
@@ -63,11 +66,11 @@ export function LiveTranscriptCard(): ReactElement {
       {emptyReason === null && transcript !== null ? (
         <LiveTurnList transcript={transcript} />
       ) : (
-        <View style={styles.message}>
-          <AppText variant="secondary" color="textMuted" align="center">
+        <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
+          <CenteredMessage>
             {t(`record.live.${emptyReason ?? 'off'}`)}
-          </AppText>
-        </View>
+          </CenteredMessage>
+        </ScrollView>
       )}
     </Card>
   )
@@ -84,9 +87,9 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   message: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
 })

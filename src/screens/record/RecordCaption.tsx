@@ -29,19 +29,10 @@ export function RecordCaption({
               captionState !== state && styles.hidden,
             ]}
           >
-            <AppText
-              weight="semibold"
-              align="center"
-              maxFontSizeMultiplier={1.4}
-            >
+            <AppText weight="semibold" align="center">
               {t(title)}
             </AppText>
-            <AppText
-              variant="caption"
-              color="textMuted"
-              align="center"
-              maxFontSizeMultiplier={1.4}
-            >
+            <AppText variant="caption" color="textMuted" align="center">
               {t(hint)}
             </AppText>
           </View>

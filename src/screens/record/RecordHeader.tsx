@@ -18,7 +18,7 @@ export function RecordHeaderBrand(): ReactElement {
       <AppLogo size={28} />
       <AppText
         weight="semibold"
-        maxFontSizeMultiplier={1.3}
+
         style={styles.name}
       >
         {t('common.appName')}

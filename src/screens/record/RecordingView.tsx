@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { LevelMeter } from '@/components/LevelMeter'
 import { getElapsedSec } from '@/features/recording/recordingMeter'
 import { formatElapsedTime } from '@/i18n/formatters'
 import { useAppState } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
+import { useWindowClass } from '@/theme/useWindowClass'
 import { LiveTranscriptCard } from './LiveTranscriptCard'
 import { RecordingBanners } from './RecordingBanners'
 import { RecordingStatus } from './RecordingStatus'
 
 /** Each part subscribes by itself, so the meter's ten updates a second render nothing else. */
 export function RecordingView(): ReactElement {
+  const { isShort } = useWindowClass()
   return (
     <>
       <ScrollView
@@ -20,8 +22,12 @@ export function RecordingView(): ReactElement {
         contentContainerStyle={styles.statusContent}
       >
         <RecordingStatus />
-        <ElapsedTime />
-        <RecordingLevel />
+        <View style={isShort && styles.timeBesideLevel}>
+          <ElapsedTime variant={isShort ? 'title' : 'timer'} />
+          <View style={isShort && styles.level}>
+            <RecordingLevel />
+          </View>
+        </View>
         <RecordingBanners />
       </ScrollView>
       <LiveTranscriptCard />
@@ -29,7 +35,11 @@ export function RecordingView(): ReactElement {
   )
 }
 
-function ElapsedTime(): ReactElement {
+function ElapsedTime({
+  variant,
+}: {
+  variant: 'timer' | 'title'
+}): ReactElement {
   const { t } = useTranslation()
   const time = formatElapsedTime(
     useAppState('recorder', ({ meter }) => getElapsedSec(meter)) * 1000
@@ -38,7 +48,8 @@ function ElapsedTime(): ReactElement {
     <AppText
       role="timer"
       aria-label={t('record.elapsed', { time })}
-      variant="timer"
+      variant={variant}
+      isTabular
       align="center"
     >
       {time}
@@ -62,5 +73,11 @@ function RecordingLevel(): ReactElement {
 
 const styles = StyleSheet.create({
   status: { flexGrow: 0, flexShrink: 1 },
-  statusContent: { gap: spacing.xs },
+  statusContent: { gap: spacing.sm },
+  timeBesideLevel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  level: { flex: 1 },
 })

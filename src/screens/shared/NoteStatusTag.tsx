@@ -1,15 +1,14 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Spinner } from '@/components/Spinner'
 import { Tag } from '@/components/Tag'
 import type { Note } from '@/types/note'
 
+/** The tag of a note that is ready or has failed. */
 export function NoteStatusTag({ note }: { note: Note }): ReactElement {
   const { t } = useTranslation()
   if (note.status === 'failed')
     return <Tag tone="danger" label={t('history.tag.retry')} />
-  if (note.status !== 'ready') return <Spinner isDecorative />
   if (note.flagCount > 0) {
     return (
       <Tag

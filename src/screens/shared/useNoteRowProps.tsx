@@ -3,10 +3,13 @@ import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
 import type { ListRowProps } from '@/components/ListRow'
+import { Spinner } from '@/components/Spinner'
 import { getFirstLine } from '@/features/notes/noteLists'
 import { isWaitingForSpeechModel } from '@/features/pipeline/restoreNote'
 import { joinDetails } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/useFormatters'
+import { LIMITED_FONT_SCALE } from '@/theme/typography'
+import { useWindowClass } from '@/theme/useWindowClass'
 import type { Note } from '@/types/note'
 import { NoteStatusTag } from './NoteStatusTag'
 
@@ -34,6 +37,8 @@ export function useNoteRowProps(
   const { t } = useTranslation()
   const { formatDuration, formatTime } = useFormatters()
   const navigation = useNavigation()
+  const { isNarrow } = useWindowClass()
+  const isFinished = note.status === 'ready' || note.status === 'failed'
   const source =
     note.durationSec > 0
       ? formatDuration(note.durationSec)
@@ -41,17 +46,23 @@ export function useNoteRowProps(
   return {
     title: getNoteTitle(note, t),
     titleWeight: 'medium',
-    titleLineLimit: 1,
+    titleLineLimit: isNarrow ? 2 : 1,
     subtitle: joinDetails([
       describeStatus(note, t) ?? joinDetails([note.preset.name, source]),
       expiry,
     ]),
     leading: (
-      <AppText variant="secondary" color="textMuted" isTabular>
+      <AppText
+        variant="secondary"
+        color="textMuted"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        isTabular
+      >
         {formatTime(note.createdAt)}
       </AppText>
     ),
-    trailing: <NoteStatusTag note={note} />,
+    accessory: isFinished && <NoteStatusTag note={note} />,
+    trailing: !isFinished && <Spinner isDecorative />,
     onPress: () =>
       note.status === 'recording'
         ? navigation.goBack()

@@ -11,6 +11,7 @@ import { ModelRow } from '@/screens/modelManager/ModelRow'
 import { MicrophoneDeniedBanner } from '@/screens/shared/MicrophoneDeniedBanner'
 import { useSettings } from '@/screens/shared/useSettings'
 import { useAppState } from '@/stores/useAppStores'
+import { useWindowClass } from '@/theme/useWindowClass'
 import type { VoiceRegistration } from './useVoiceRegistration'
 
 export function VoiceBody({
@@ -21,6 +22,7 @@ export function VoiceBody({
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
   const { visitLanguage } = useSettings()
+  const { isShort } = useWindowClass()
   const voiceProfile = useAppState('voiceprint', (state) => state.voiceProfile)
 
   if (phase === 'needsModel') {
@@ -54,7 +56,7 @@ export function VoiceBody({
         />
       ) : (
         <Card isPadded>
-          <AppText variant="large">
+          <AppText variant={isShort ? 'note' : 'large'}>
             {t('voice.prompt', { lng: visitLanguage })}
           </AppText>
         </Card>

@@ -46,7 +46,7 @@ export function VoiceRegistrationScreen(): ReactElement {
         </>
       }
     >
-      {phase !== 'registered' && (
+      {phase !== 'registered' && phase !== 'recording' && (
         <AppText color="textMuted">{t('voice.intro')}</AppText>
       )}
       <VoiceBody {...registration} />

@@ -37,6 +37,11 @@ export function CapacityCards({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  card: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  card: {
+    flexGrow: 1,
+    minWidth: '45%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 })

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
@@ -66,13 +66,27 @@ export function LiveTranscriptCard(): ReactElement {
       {emptyReason === null && transcript !== null ? (
         <LiveTurnList transcript={transcript} />
       ) : (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
-          <CenteredMessage>
-            {t(`record.live.${emptyReason ?? 'off'}`)}
-          </CenteredMessage>
-        </ScrollView>
+        <EmptyMessage text={t(`record.live.${emptyReason ?? 'off'}`)} />
       )}
     </Card>
+  )
+}
+
+/** Banners can leave too little height for the text, which is then left out instead of cut. */
+function EmptyMessage({ text }: { text: string }): ReactElement {
+  const [isVisible, setIsVisible] = useState(true)
+  return (
+    <ScrollView
+      role="status"
+      tabIndex={0}
+      style={styles.messageArea}
+      contentContainerStyle={styles.message}
+      onLayout={({ nativeEvent }) =>
+        setIsVisible(nativeEvent.layout.height >= sizes.control)
+      }
+    >
+      {isVisible && <CenteredMessage>{text}</CenteredMessage>}
+    </ScrollView>
   )
 }
 
@@ -86,6 +100,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
   },
   title: { flex: 1 },
+  messageArea: { flex: 1 },
   message: {
     flexGrow: 1,
     justifyContent: 'center',

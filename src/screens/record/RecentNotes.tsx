@@ -98,5 +98,13 @@ function NoteRow({
   note: Note
   expiry?: string
 }): ReactElement {
-  return <ListRow {...useNoteRowProps(note, expiry)} />
+  return (
+    <ListRow {...useNoteRowProps(note)}>
+      {expiry ? (
+        <AppText variant="caption" color="textMuted">
+          {expiry}
+        </AppText>
+      ) : null}
+    </ListRow>
+  )
 }

@@ -19,6 +19,15 @@ const tabletScenarios: Scenario[] = [
     },
   }),
   createScenario({
+    name: 'failed',
+    async run({ services, press, waitForText, t }) {
+      services.textRecognizer.recognizeText = () =>
+        Promise.reject(new Error('Text recognition failed'))
+      await press(t('capture.capture'))
+      await waitForText(t('capture.failed.title'))
+    },
+  }),
+  createScenario({
     name: 'review',
     async run({ services, language, press, waitForText, t }) {
       services.textRecognizer.text = DOCUMENT_TEXTS[language]

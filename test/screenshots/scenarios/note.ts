@@ -64,6 +64,15 @@ export const scenarios: Scenario[] = [
       press(t('note.section.edit', { section: t('common.sections.s') })),
   }),
   createScenario({
+    name: 'discard-changes',
+    async run({ press, fill, t }) {
+      const section = t('common.sections.s')
+      await press(t('note.section.edit', { section }))
+      await fill(section, 'BP 120/80')
+      await press(t('common.close'))
+    },
+  }),
+  createScenario({
     name: 'omissions',
     note: (note) => ({ ...note, soap: { ...note.soap, o: '', p: '' } }),
     run: ({ scrollToText, t }) => scrollToText(t('note.omissions.title')),

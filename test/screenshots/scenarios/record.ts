@@ -8,6 +8,11 @@ import { emitSilence, emitSpeech } from '../../fakes/speech'
 import { buildListNotes } from '../listNotes'
 import type { Scenario, ScenarioContext } from '../scenario'
 
+const WITHOUT_SPEECH_MODEL: AppSetup = {
+  modelIds: ['qwen3Small'],
+  hasVoiceprint: false,
+}
+
 async function startVisit({
   t,
   fill,
@@ -27,7 +32,7 @@ async function recordVisit(context: ScenarioContext) {
   services.microphone.emitSamples(
     services
       .synthesize(SAMPLE_VISITS[language].voiceSampleText, 0)
-      .subarray(0, 60_000)
+      .subarray(0, 80_000)
   )
 }
 
@@ -37,8 +42,23 @@ async function stopVisit(context: ScenarioContext) {
   await context.waitForText(context.t('record.processing.title'))
 }
 
+function setRemainingTime({ stores }: ScenarioContext, remainingSec: number) {
+  const sampleCount = (MAX_RECORDING_SEC - remainingSec) * SAMPLE_RATE_HZ
+  stores.recorder.setState(({ meter }) => ({
+    meter: { ...meter, sampleCount },
+  }))
+}
+
 function withNotes(language: Language): AppSetup {
-  return { notes: buildListNotes(language).slice(1, 3) }
+  const notes = buildListNotes(language).slice(1, 3)
+  return {
+    notes,
+    async prepareStores({ billing }) {
+      for (const { id, createdAt } of notes) {
+        await billing.getState().countNote(id, createdAt)
+      }
+    },
+  }
 }
 
 function withServer(settings: Partial<Settings>): AppSetup {
@@ -56,6 +76,14 @@ export const scenarios: Scenario[] = [
       hasVoiceprint: false,
       prepareServices: ({ networkMonitor }) =>
         networkMonitor.setConnected(false),
+    },
+  },
+  {
+    name: 'model-downloading',
+    setup: { modelIds: ['senseVoice', 'campplus'] },
+    async run({ services, stores }) {
+      services.modelHost.fault = 'stall'
+      await stores.models.getState().downloadModel('qwen3Small')
     },
   },
   {
@@ -122,6 +150,11 @@ export const scenarios: Scenario[] = [
     run: recordVisit,
   },
   {
+    name: 'recording-without-speech-model',
+    setup: WITHOUT_SPEECH_MODEL,
+    run: recordVisit,
+  },
+  {
     name: 'quiet-with-bluetooth',
     async run(context) {
       context.services.microphone.isBluetoothConnected = true
@@ -165,12 +198,17 @@ export const scenarios: Scenario[] = [
     name: 'near-limit',
     async run(context) {
       await recordVisit(context)
-      context.stores.recorder.setState(({ meter }) => ({
-        meter: {
-          ...meter,
-          sampleCount: (MAX_RECORDING_SEC - 200) * SAMPLE_RATE_HZ,
-        },
-      }))
+      setRemainingTime(context, 200)
+    },
+  },
+  {
+    name: 'stopped-at-limit',
+    setup: WITHOUT_SPEECH_MODEL,
+    async run(context) {
+      await recordVisit(context)
+      setRemainingTime(context, 1)
+      emitSilence(context.services, 2)
+      await context.waitForText(context.t('record.notice.timeLimit'))
     },
   },
   {
@@ -215,7 +253,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'waiting-for-model',
-    setup: { modelIds: ['qwen3Small'], hasVoiceprint: false },
+    setup: WITHOUT_SPEECH_MODEL,
     run: stopVisit,
   },
 ]

@@ -36,6 +36,16 @@ export const scenarios: Scenario[] = [
       navigation.navigate('Subscription', {})
     },
   },
+  {
+    name: 'restore-failed',
+    async run(context) {
+      const { services, press, waitForText, t } = context
+      openPaywall(context)
+      await waitForText(t('subscription.periods.yearly'))
+      services.billing.setBehaviour('failing')
+      await press(t('subscription.restore'))
+    },
+  },
   buildPurchaseScenario('pending'),
   buildPurchaseScenario('cancelled'),
   buildPurchaseScenario('failing'),

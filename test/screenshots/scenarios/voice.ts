@@ -20,6 +20,15 @@ export const scenarios: Scenario[] = [
   { name: 'unregistered', setup: { hasVoiceprint: false }, run: openVoice },
   { name: 'registered', run: openVoice },
   {
+    name: 'microphone-denied',
+    setup: { hasVoiceprint: false },
+    async run(context) {
+      context.services.microphone.permission.status = 'denied'
+      openVoice(context)
+      await context.press(context.t('voice.start'))
+    },
+  },
+  {
     name: 'reading',
     async run(context) {
       const { microphone, synthesize } = context.services

@@ -28,7 +28,7 @@ export interface AppTextProps extends TextProps {
 const IsNestedContext = createContext(false)
 const MaxFontScaleContext = createContext(MAX_FONT_SCALE)
 
-/** Wraps a header or footer, so that large text leaves room for the content between them. */
+/** Wraps a header, footer or fixed column, so that large text leaves room for the content. */
 export function LimitedFontScale({
   children,
 }: {

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native'
 import type { Tone } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppText } from './AppText'
+import { AppText, LimitedFontScale } from './AppText'
 import { CenteredMessage } from './CenteredMessage'
 import { IconTile } from './IconTile'
 import { ModalFrame } from './ModalFrame'
@@ -36,20 +36,24 @@ export function Dialog({
   return (
     <Overlay>
       <ModalFrame label={title} position="center" onDismiss={onClose}>
-        <ScrollView
-          bounces={false}
-          style={styles.dialog}
-          contentContainerStyle={styles.content}
-        >
-          {icon && <IconTile icon={icon} tone={tone} size="large" isRound />}
-          <AppText role="heading" variant="heading" align="center">
-            {title}
-          </AppText>
-          {message ? (
-            <CenteredMessage variant="note">{message}</CenteredMessage>
-          ) : null}
-          <View style={styles.actions}>{children}</View>
-        </ScrollView>
+        <View style={styles.dialog}>
+          <ScrollView
+            bounces={false}
+            style={styles.body}
+            contentContainerStyle={styles.content}
+          >
+            {icon && <IconTile icon={icon} tone={tone} size="large" isRound />}
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            {message ? (
+              <CenteredMessage variant="note">{message}</CenteredMessage>
+            ) : null}
+          </ScrollView>
+          <View style={styles.actions}>
+            <LimitedFontScale>{children}</LimitedFontScale>
+          </View>
+        </View>
       </ModalFrame>
     </Overlay>
   )
@@ -57,7 +61,7 @@ export function Dialog({
 
 const useStyles = createStylesHook((colors) => ({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     alignSelf: 'center',
     width: '88%',
     maxWidth: 380,
@@ -65,11 +69,12 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
+  body: { flexGrow: 0, flexShrink: 1 },
   content: {
     alignItems: 'center',
     gap: spacing.md,
-    padding: 20,
+    paddingHorizontal: 20,
     paddingTop: spacing.xl,
   },
-  actions: { alignSelf: 'stretch', gap: spacing.sm, paddingTop: spacing.sm },
+  actions: { gap: spacing.sm, padding: 20 },
 }))

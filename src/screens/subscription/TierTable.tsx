@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { AppText, LimitedFontScale } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { FREE_NOTES_PER_DAY } from '@/features/billing/freeTier'
@@ -31,8 +31,10 @@ function TierRow({ feature, label, free, full }: TierRowProps): ReactElement {
       <AppText variant="secondary" style={styles.feature}>
         {feature}
       </AppText>
-      <View style={styles.freeCell}>{free}</View>
-      <View style={styles.fullCell}>{full}</View>
+      <LimitedFontScale>
+        <View style={styles.freeCell}>{free}</View>
+        <View style={styles.fullCell}>{full}</View>
+      </LimitedFontScale>
     </View>
   )
 }

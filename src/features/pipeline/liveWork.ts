@@ -2,7 +2,7 @@ import type { Segment } from '@/types/segment'
 import { getNote, type NoteJob } from './pipelineContext'
 
 /** Audio between two evaluations of the prompt. */
-const PREFILL_INTERVAL_MS = 15_000
+export const PREFILL_INTERVAL_MS = 20_000
 
 /** The prompt is not evaluated while transcription is further behind than this. */
 const MAX_PREFILL_BACKLOG_MS = 2000

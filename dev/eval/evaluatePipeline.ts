@@ -50,11 +50,11 @@ async function evaluatePipeline(): Promise<void> {
   })
   const [audioPath, ...extraArguments] = positionals
   if (!audioPath || extraArguments.length > 0) throw new Error(USAGE)
-  const samples = readWavFile(audioPath)
+  const samples = await readWavFile(audioPath)
 
   const app = await startHeadlessApp({
     enrollmentSamples: values.enrollment
-      ? readWavFile(values.enrollment)
+      ? await readWavFile(values.enrollment)
       : undefined,
     engines: { ...createNodeSpeechEngines(), ...selectLanguageModel() },
     isLive: !values.batch,

@@ -12,9 +12,9 @@ async function evaluateSpeech(casesPath: string): Promise<void> {
     const app = await startHeadlessApp({
       engines,
       isLive: true,
-      enrollmentSamples: readWavFile(enrollment),
+      enrollmentSamples: await readWavFile(enrollment),
     })
-    const { note } = await recordVisit(app, readWavFile(audio))
+    const { note } = await recordVisit(app, await readWavFile(audio))
     if (note?.errorCode) console.error(`${id} failed: ${note.errorCode}`)
     console.log(JSON.stringify({ id, segments: note?.transcript ?? [] }))
   }

@@ -8,7 +8,7 @@ import { startHeadlessApp } from './headlessApp'
 import { recordVisit } from './recordVisit'
 
 /** Five turns of two synthetic voices; the last one is the clinician's. */
-const CONSULTATION = readWavFile(
+const CONSULTATION = await readWavFile(
   fileURLToPath(
     new URL('../../test/fixtures/consultation.wav', import.meta.url)
   )

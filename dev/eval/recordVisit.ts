@@ -79,13 +79,14 @@ export async function recordVisit(
   ])
   await waitForApp(app, () => !(noteId in pipeline.getState().progressByNoteId))
 
-  const durationMs = Math.max(1, convertSamplesToMs(samples.length))
+  const durationMs = convertSamplesToMs(samples.length)
   return {
     note: getNote() ?? null,
     timings: {
       stopToTranscriptMs: Math.round(transcriptTimeMs - stopTimeMs),
       stopToNoteMs: Math.round(performance.now() - stopTimeMs),
-      realTimeFactor: (transcriptTimeMs - startTimeMs) / durationMs,
+      realTimeFactor:
+        durationMs === 0 ? 0 : (transcriptTimeMs - startTimeMs) / durationMs,
     },
   }
 }

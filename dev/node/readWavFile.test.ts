@@ -42,8 +42,8 @@ it.each([
   [48_000, '32f'],
 ])(
   'keeps the duration and level at %i Hz and bit depth %s',
-  (sampleRateHz, bitDepth) => {
-    const samples = writeAndRead(
+  async (sampleRateHz, bitDepth) => {
+    const samples = await writeAndRead(
       [buildTone(440, sampleRateHz)],
       sampleRateHz,
       bitDepth
@@ -54,24 +54,28 @@ it.each([
   }
 )
 
-it('mixes every channel', () => {
+it('mixes every channel', async () => {
   const tone = buildTone(440, SAMPLE_RATE_HZ)
 
-  const samples = writeAndRead([tone.map(() => 0), tone], SAMPLE_RATE_HZ, '16')
+  const samples = await writeAndRead(
+    [tone.map(() => 0), tone],
+    SAMPLE_RATE_HZ,
+    '16'
+  )
 
   expect(measureRms(samples)).toBeCloseTo(0.177, 2)
 })
 
-it('filters out frequencies that would alias', () => {
-  const samples = writeAndRead([buildTone(13_000, 48_000)], 48_000, '16')
+it('filters out frequencies that would alias', async () => {
+  const samples = await writeAndRead([buildTone(13_000, 48_000)], 48_000, '16')
 
   expect(measureRms(samples)).toBeLessThan(0.02)
 })
 
-it('names a file that is not audio', () => {
+it('names a file that is not audio', async () => {
   writeFileSync(filePath, 'This is a text file.')
 
-  expect(() => readWavFile(filePath)).toThrow(
+  await expect(readWavFile(filePath)).rejects.toThrow(
     `${filePath} is not a readable WAV audio file`
   )
 })

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs'
+import { ConverterType, create } from '@alexanderolsen/libsamplerate-js'
 import { WaveFile } from 'wavefile'
 import { z } from 'zod'
 import { SAMPLE_RATE_HZ } from '@/types/audio'
@@ -36,15 +37,20 @@ function mixChannels(
   return samples
 }
 
-function resample(samples: Float32Array, sampleRateHz: number): Float32Array {
+async function resample(
+  samples: Float32Array,
+  sampleRateHz: number
+): Promise<Float32Array> {
   if (sampleRateHz === SAMPLE_RATE_HZ || samples.length === 0) return samples
-  const wav = new WaveFile()
-  wav.fromScratch(1, sampleRateHz, '32f', samples)
-  wav.toSampleRate(SAMPLE_RATE_HZ)
-  return Float32Array.from(wav.getSamples())
+  const resampler = await create(1, sampleRateHz, SAMPLE_RATE_HZ, {
+    converterType: ConverterType.SRC_SINC_MEDIUM_QUALITY,
+  })
+  const resampledSamples = resampler.simple(samples)
+  resampler.destroy()
+  return resampledSamples
 }
 
-function decodeWav(bytes: Uint8Array): Float32Array {
+function decodeWav(bytes: Uint8Array): Promise<Float32Array> {
   let wav = new WaveFile(bytes)
   const format = formatChunkSchema.safeParse(wav.fmt).data
   if (!format)
@@ -60,10 +66,10 @@ function decodeWav(bytes: Uint8Array): Float32Array {
 }
 
 /** Returns mono samples at `SAMPLE_RATE_HZ`, for any rate, bit depth and channel count. */
-export function readWavFile(filePath: string): Float32Array {
+export async function readWavFile(filePath: string): Promise<Float32Array> {
   const bytes = readFileSync(filePath)
   try {
-    return decodeWav(bytes)
+    return await decodeWav(bytes)
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error)
     throw new Error(`${filePath} is not a readable WAV audio file: ${reason}`)

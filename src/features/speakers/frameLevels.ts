@@ -10,14 +10,15 @@ const MIN_POWER = 1e-10
 const RUMBLE_COEFFICIENT = 0.2
 
 function measureLevel(frame: Float32Array): number {
+  const { length } = frame
   let rumble = frame[0] ?? 0
   let sumOfSquares = 0
-  for (let index = 0; index < frame.length; index++) {
+  for (let index = 0; index < length; index++) {
     const filteredSample = (frame[index] ?? 0) - rumble
     rumble += RUMBLE_COEFFICIENT * filteredSample
     sumOfSquares += filteredSample * filteredSample
   }
-  return 10 * Math.log10(sumOfSquares / frame.length + MIN_POWER)
+  return 10 * Math.log10(sumOfSquares / length + MIN_POWER)
 }
 
 /** Returns the RMS level of each frame of `samples`, in dBFS. */

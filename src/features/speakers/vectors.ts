@@ -1,16 +1,15 @@
-// Index loops, because callbacks are several times slower without a JIT.
+// Index loops with the length read once, which is several times faster without a JIT.
 
 export function computeDotProduct(
   first: Float32Array,
   second: Float32Array
 ): number {
-  if (first.length !== second.length) {
-    throw new Error(
-      `Vector dimensions differ: ${first.length} and ${second.length}`
-    )
+  const { length } = first
+  if (length !== second.length) {
+    throw new Error(`Vector dimensions differ: ${length} and ${second.length}`)
   }
   let sum = 0
-  for (let index = 0; index < first.length; index++) {
+  for (let index = 0; index < length; index++) {
     sum += (first[index] ?? 0) * (second[index] ?? 0)
   }
   return sum
@@ -22,8 +21,9 @@ export function addScaledVector(
   addend: Float32Array,
   scale: number
 ): Float32Array {
-  const result = new Float32Array(base.length)
-  for (let index = 0; index < base.length; index++) {
+  const { length } = base
+  const result = new Float32Array(length)
+  for (let index = 0; index < length; index++) {
     result[index] = (base[index] ?? 0) + scale * (addend[index] ?? 0)
   }
   return result

@@ -1,18 +1,19 @@
-/** Matches one character of a script that is written without spaces. */
+/** The scripts that are written without spaces, for a pattern with the `u` flag. */
 export const JAPANESE_CHARACTER_CLASS = [
   '\\u3001-\\u30ff', // Punctuation and kana: 。 あ ア
   '\\u3400-\\u9fff', // Kanji: 痛
   '\\uf900-\\ufaff', // Compatibility kanji: 﨑
   '\\uff01-\\uff9f', // Full-width and half-width forms: ？ ｱ
-  '\\ud840-\\ud87f\\udc00-\\udfff', // Surrogates of rare kanji: 𠮷
+  '\\u{20000}-\\u{2ffff}', // Rare kanji: 𠮷
 ].join('')
 
-const JAPANESE_CHARACTER = new RegExp(`[${JAPANESE_CHARACTER_CLASS}]`)
+const JAPANESE_START = new RegExp(`^[${JAPANESE_CHARACTER_CLASS}]`, 'u')
+const JAPANESE_END = new RegExp(`[${JAPANESE_CHARACTER_CLASS}]$`, 'u')
 const CLOSING_PUNCTUATION = /^[,.?!;:%)](?!\d)/
 
 function getSeparator(previousText: string, nextText: string): string {
-  const adjacentCharacters = previousText.slice(-1) + nextText.slice(0, 1)
-  return JAPANESE_CHARACTER.test(adjacentCharacters) ||
+  return JAPANESE_END.test(previousText.slice(-2)) ||
+    JAPANESE_START.test(nextText) ||
     CLOSING_PUNCTUATION.test(nextText)
     ? ''
     : ' '

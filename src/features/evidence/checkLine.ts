@@ -5,12 +5,13 @@ import { checkNumber } from './checks/checkNumber'
 import { checkRelative } from './checks/checkRelative'
 import { checkSide } from './checks/checkSide'
 import type { Fault } from './checks/fault'
+import { findKanjiConflicts } from './checks/findKanjiConflicts'
 import { hasUnspokenDrugRole } from './checks/hasUnspokenDrugRole'
 import { isUnsupported } from './checks/isUnsupported'
 import type { LineEvidence } from './evidenceTypes'
 import { findHighlightTerms } from './highlights'
 import { expandChartShorthand } from './text/chartShorthand'
-import { parseText, type Mention } from './text/mentions'
+import { parseText, type Mention, type ParsedSentence } from './text/mentions'
 import { findEvidenceSentences } from './transcript/retrieval'
 import type { SpokenSentence } from './transcript/spokenSentences'
 import type { TranscriptIndex } from './transcript/transcriptIndex'
@@ -28,7 +29,10 @@ const MENTION_CHECKS = [
   checkRelative,
 ]
 
-function findFaults(mentions: Mention[], index: TranscriptIndex): Fault[] {
+function findMentionFaults(
+  mentions: Mention[],
+  index: TranscriptIndex
+): Fault[] {
   const faultByFlag = new Map<string, Fault>()
   for (const check of MENTION_CHECKS) {
     for (const mention of mentions) {
@@ -37,6 +41,23 @@ function findFaults(mentions: Mention[], index: TranscriptIndex): Fault[] {
     }
   }
   return [...faultByFlag.values()]
+}
+
+/** A line gets the flags of the most specific check that finds any. */
+function findFaults(
+  text: string,
+  sentences: ParsedSentence[],
+  mentions: Mention[],
+  index: TranscriptIndex
+): Fault[] {
+  const mentionFaults = findMentionFaults(mentions, index)
+  if (mentionFaults.length > 0) return mentionFaults
+  const kanjiConflicts = findKanjiConflicts(text, mentions, index)
+  if (kanjiConflicts.length > 0) return kanjiConflicts
+  const lacksSupport =
+    isUnsupported(mentions, index) ||
+    sentences.some((sentence) => hasUnspokenDrugRole(sentence, text, index))
+  return lacksSupport ? [{ flag: { kind: 'unsupported' } }] : []
 }
 
 /** Returns the turns of `sentences`, with the reply to each question among them. */
@@ -52,16 +73,7 @@ export function checkLine(line: string, index: TranscriptIndex): CheckedLine {
   const text = expandChartShorthand(line)
   const lineSentences = parseText(text)
   const mentions = lineSentences.flatMap((sentence) => sentence.mentions)
-  const faults = findFaults(mentions, index)
-  if (
-    faults.length === 0 &&
-    (isUnsupported(mentions, index) ||
-      lineSentences.some((sentence) =>
-        hasUnspokenDrugRole(sentence, text, index)
-      ))
-  ) {
-    faults.push({ flag: { kind: 'unsupported' } })
-  }
+  const faults = findFaults(text, lineSentences, mentions, index)
   const sentences = [
     ...findEvidenceSentences(mentions, index),
     ...faults.flatMap(({ spoken }) => spoken?.sentence ?? []),

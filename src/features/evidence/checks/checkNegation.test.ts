@@ -50,6 +50,8 @@ const CASES: [string[], string, string][] = [
   [['P: No fever.'], 'Fever (-)', 'Fever (+)'],
   [['P: 咳が出ます。熱はありません。'], '咳（＋）、発熱（−）', '咳-'],
   [["P: I don't smoke."], 'Smoking: never', 'Smoker'],
+  [['C: 腱は厚くありません。'], '腱の肥厚なし。', '腱の肥厚あり。'],
+  [['joint pains headaches', 'no'], 'No headache.', 'Headache.'],
   [['吐き気は', 'あります'], '嘔気あり。', '嘔気なし。'],
   [['咳が出て熱はありません'], '咳嗽あり、発熱なし。', '咳嗽なし。'],
   [['P: 頭痛が治らないんです。'], '頭痛あり。', '頭痛なし。'],
@@ -79,6 +81,12 @@ describe('checkNegation', () => {
         isNegatedInNote: true,
       },
     ])
+  })
+
+  it('does not take a painless manoeuvre for a denial of pain', () => {
+    const turns = ['P: My heel is bad.', 'C: No pain when I squeeze the heel.']
+
+    expect(findLineFlags(turns, 'Heel pain.')).toEqual([])
   })
 
   it('does not take “never before” for a denial of a present finding', () => {

@@ -1,4 +1,4 @@
-import { countSharedContext, type Mention } from '../text/mentions'
+import { countSharedContext, isDecided, type Mention } from '../text/mentions'
 import { isFinding } from '../text/token'
 import {
   findSpokenMentions,
@@ -6,6 +6,7 @@ import {
   type TranscriptIndex,
 } from '../transcript/transcriptIndex'
 import type { Fault } from './fault'
+import { findSameFindings } from './findSameFindings'
 
 /** A clinician often names a finding without reporting it: `now, in terms of smoking`. */
 const UNPROMPTED_MENTION_WEIGHT = 0.4
@@ -13,44 +14,8 @@ const UNPROMPTED_MENTION_WEIGHT = 0.4
 const SHARED_CONTEXT_FACTOR = 3
 /** In content tokens. */
 const MAX_SHORT_LINE_LENGTH = 4
-/** `問題ない` and `正常` agree, and `no change` denies nothing in particular. */
-const UNSPECIFIC_KEYS = ['normal', 'change', 'test']
-
-function isDecided({ polarity }: Mention): boolean {
-  return polarity === 'affirmed' || polarity === 'negated'
-}
-
-/** Chest pain is not knee pain. */
-function hasSameSite(mention: Mention, spoken: Mention): boolean {
-  if (mention.site === spoken.site) return true
-  if (!mention.site) return countSharedContext(mention, spoken) > 0
-  // Speech and chart often name one sided part differently: `右の親指の関節`, `右母趾`.
-  const side =
-    mention.key === 'pain'
-      ? undefined
-      : mention.context.find(({ kind }) => kind === 'side')
-  return spoken.context.some(
-    ({ key }) => key === mention.site || key === side?.key
-  )
-}
-
-/** A line with only `tender`, or a visit with only `tender here?`, cannot tell one body part from another. */
-function findSameFindings(
-  mention: Mention,
-  spokenMentions: SpokenMention[]
-): SpokenMention[] {
-  const decided = spokenMentions.filter(
-    (spoken) =>
-      isDecided(spoken) &&
-      Boolean(spoken.relative) === Boolean(mention.relative)
-  )
-  const isSiteIgnored =
-    (!mention.site && mention.context.length <= 1) ||
-    spokenMentions.every(({ site }) => !site)
-  return isSiteIgnored
-    ? decided
-    : decided.filter((spoken) => hasSameSite(mention, spoken))
-}
+/** `問題ない` and `正常` agree, and `test` names nothing in particular. */
+const UNSPECIFIC_KEYS = ['normal', 'test']
 
 function isHistorical({ context }: Mention): boolean {
   return context.some(({ kind }) => kind === 'history')
@@ -101,12 +66,13 @@ function findUnanimousConflict(
   return hasAgreement ? undefined : spokenMentions.find(isDecided)
 }
 
-/** In a short line with no listed finding, such as `Lachman negative`, the words are the finding. */
+/** In a short line with no listed finding, such as `Lachman negative`, the words are the finding. `No change in sleep` denies none. */
 function isUnlistedFinding(mention: Mention, lineMentions: Mention[]): boolean {
   return (
     mention.kind === 'word' &&
     mention.text.length > 1 &&
     !UNSPECIFIC_KEYS.includes(mention.key) &&
+    !lineMentions.some(({ key }) => key === 'change') &&
     lineMentions.length <= MAX_SHORT_LINE_LENGTH &&
     !lineMentions.some(isFinding)
   )

@@ -29,6 +29,7 @@ describe('isUnsupported', () => {
     [['C: Your lungs are clear.'], 'No crackles or wheeze.'],
     [['P: I sleep on three pillows.'], 'Orthopnoea.'],
     [['C: The veins in your neck are up.'], 'JVD.'],
+    [['P: My back hurts on the left.'], 'Left-sided back pain.'],
     [JAPANESE_TURNS, '頭痛あり。'],
     [JAPANESE_TURNS, '項部硬直なし。'],
   ])('accepts a paraphrase of %j: “%s”', (turns, line) => {

@@ -34,7 +34,9 @@ function hasSpokenKanji(
 ): boolean {
   if (kind === 'condition') return false
   const kanji = findKanji(text)
-  const spokenKanji = kanji.filter((character) => index.kanji.has(character))
+  const spokenKanji = kanji.filter((character) =>
+    index.mentionsByKanji.has(character)
+  )
   return spokenKanji.length > 0 && spokenKanji.length >= kanji.length / 2
 }
 
@@ -70,12 +72,16 @@ function isFindingList(mentions: Mention[]): boolean {
   )
 }
 
-/** Whether the line is wrong without it, whatever else was spoken. */
-function isEssential(
-  { kind, key, site }: Mention,
-  mentions: Mention[]
-): boolean {
-  if (kind === 'side') return key !== 'both' && site !== null
+/** Whether it alone decides the line: the knee of `left knee`, or an item in a list of findings. */
+function isEssential({ kind, key }: Mention, mentions: Mention[]): boolean {
+  if (kind === 'bodyPart')
+    return (
+      key !== 'side' &&
+      mentions.some(
+        (other) =>
+          other.kind === 'side' && other.key !== 'both' && other.site === key
+      )
+    )
   return kind === 'generalFinding' && isFindingList(mentions)
 }
 

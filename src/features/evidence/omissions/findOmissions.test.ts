@@ -159,6 +159,8 @@ describe('findOmissions', () => {
     [['C: ラシックスを飲んで、塩分は6グラムにしてください。']],
     [['P: アレルギーはアレグラで抑えています。']],
     [['C: 血圧は130の80を目指しましょう。']],
+    [['C: Take paracetamol 500 mg to 1 g.']],
+    [['take lisinopril two twenty milligram tablets']],
   ])('lists nothing for %j', (turns) => {
     expect(findOmissions(turns)).toEqual([])
   })

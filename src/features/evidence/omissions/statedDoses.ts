@@ -24,6 +24,7 @@ export interface StatedDose {
 /** `, you know,`, `up to`, `tablets`, `を1回`, `の坐薬` */
 const LINKING_WORD_PATTERN =
   /[\s,、]|\b(?:of|to|at|is|up|down|from|the|dose|tablets?|you know|u[hm])\b|[をはのも錠]|[1１一]回|から|[坐座]薬/gi
+const TABLET_PATTERN = /^ (?:tablet|pill|capsule)/i
 
 /** Returns the verb that governs `token`, which precedes it in English and follows it in Japanese. */
 export function findVerb(
@@ -59,11 +60,14 @@ function isLinked(
   return gapText.replace(LINKING_WORD_PATTERN, '') === ''
 }
 
-/** Whether a number before the dose multiplies it: `two 500 mg tablets`. */
+/** Whether a number before the dose multiplies it: `two 500 mg tablets`, `two twenty milligram pills`. */
 function isMultiplied(
   value: Mention,
   { mentions, turnText }: SpokenSentence
 ): boolean {
+  const hasTwoReadings = (value.quantity?.values.length ?? 0) > 1
+  if (hasTwoReadings && TABLET_PATTERN.test(turnText.slice(value.end)))
+    return true
   const previous = mentions[mentions.indexOf(value) - 1]
   return (
     previous?.quantity?.unit === null &&
@@ -82,7 +86,10 @@ function readAmount(
   const gapText = turnText.slice(first.end, second.start)
   if (gapText === 'から' || /from\s*$/i.test(turnText.slice(0, first.start)))
     return second.key
-  return RANGE_GAP_PATTERN.test(gapText) ? `${first.key}-${second.key}` : null
+  const isRange =
+    RANGE_GAP_PATTERN.test(gapText) &&
+    first.quantity?.unit === second.quantity?.unit
+  return isRange ? `${first.key}-${second.key}` : null
 }
 
 /** The first of two drugs in a switch is the one that ends. */
@@ -113,10 +120,7 @@ export function readStatedDose(
   ]
   if (qualifiers.some((pattern) => pattern.test(text))) return null
   if (isReplaced(drug, sentence)) return null
-  const isDrugLast = mentions.some(
-    ({ key, start }) =>
-      key === drug.key && start === drug.start && start > last.start
-  )
+  const isDrugLast = mentions[mentions.indexOf(last) + 1]?.key === drug.key
   const directions = readDirections(
     turnText.slice(isDrugLast ? drug.end : last.end)
   )

@@ -38,14 +38,17 @@ function isContextBoundary({ kind }: Token): boolean {
   return kind === 'contrast' || kind === 'denial'
 }
 
-/** Returns the other content tokens and history cues near `index`, up to a `but` or `no`. */
+/** Returns the other content tokens, and the history and circumstance cues, near `index`, up to a `but` or `no`. */
 export function findContext(tokens: Token[], index: number): Token[] {
   const key = tokens[index]?.key
   return getNeighbours(tokens, index, -CONTEXT_RADIUS, isContextBoundary)
     .concat(getNeighbours(tokens, index, CONTEXT_RADIUS, isContextBoundary))
     .filter(
       (token) =>
-        token.key !== key && (isContent(token) || token.kind === 'history')
+        token.key !== key &&
+        (isContent(token) ||
+          token.kind === 'history' ||
+          token.kind === 'circumstance')
     )
 }
 
@@ -92,6 +95,7 @@ function canBeValueOf(value: Token, subject: Token, isNear: boolean): boolean {
   const unit = value.quantity?.unit
   if (!unit) return isNear
   if (subject.kind === 'drug') return isDose(value)
+  if (unit === 'kg' || unit === 'lb') return subject.key === 'weight'
   return unit !== 'time' && !isDuration(value.quantity)
 }
 

@@ -33,7 +33,13 @@ const NORMALISED_PATTERN = /^[a-z0-9.,?/、。・]+$/
 
 const MIN_STEM_LENGTH = 4
 /** The stem of each of these is a different word. */
-const UNSTEMMED_WORDS = new Set(['bloods', 'temperatures', 'evening', 'quite'])
+const UNSTEMMED_WORDS = new Set([
+  'bloods',
+  'temperatures',
+  'evening',
+  'quite',
+  'pounding',
+])
 
 function removeSuffix(word: string, suffix: RegExp): string {
   const stem = word.replace(suffix, '')

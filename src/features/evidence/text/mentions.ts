@@ -112,6 +112,10 @@ export function parseText(text: string): ParsedSentence[] {
   )
 }
 
+export function isDecided({ polarity }: Mention): boolean {
+  return polarity === 'affirmed' || polarity === 'negated'
+}
+
 /** Whether the mention is stated as a fact about the patient. */
 export function isOwnReport({ polarity, relative }: Mention): boolean {
   return polarity === 'affirmed' && !relative

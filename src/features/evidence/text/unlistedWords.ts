@@ -10,9 +10,14 @@ const DRUG_NAME_PATTERN = new RegExp(
   `..(?:${DRUG_SUFFIXES.trim().split(/\s+/).join('|')})$`
 )
 const CODE_PATTERN = /(?:[a-or-s]\d\d?|t\d)(-\d\d?)?(?!\d|\.\d)/iy
-/** A capitalised or katakana name, then a dose: `Zorvexa 500 mg`. */
-const DOSED_NAME_PATTERN =
-  /(?:[A-Z][a-z]{3,}|[ァ-ヺー]{3,}) ?[\d.]+ ?(?:mg(?!\/)|mcg|μg|m\w+gram)/y
+/** `Zorvexa 500 mg` */
+const DOSED_NAME = String.raw`(?:[A-Z][a-z]{3,}|[ァ-ヺー]{3,}) ?[\d.]+ ?(?:mg(?!/)|mcg|μg|m\w+gram)`
+/** `ゾルベキサを5ミリ`, `ゾルベキサ継続` */
+const PRESCRIBED_KATAKANA = String.raw`[ァ-ヺー]{4,}(?<!ング)を?(?:[\d.]+ミリ|処方|内服|頓服|継続|併用|追加|[坐座]薬|錠)`
+const DRUG_USAGE_PATTERN = new RegExp(
+  `${DOSED_NAME}|${PRESCRIBED_KATAKANA}`,
+  'y'
+)
 /** Unlisted words are compared by prefix, so that `allergen` matches `allergenic`. */
 const WORD_KEY_LENGTH = 6
 
@@ -66,14 +71,14 @@ function getUnlistedConcepts({ type, word, stem }: Lexeme): TokenConcept[] {
 }
 
 /** Makes a drug of an unlisted word that is written like one. */
-function promoteDosedName(
+function promoteDrugName(
   match: TokenMatch,
   lexeme: Lexeme,
   text: string
 ): TokenMatch {
   if (match.concepts[0]?.kind !== 'word') return match
-  DOSED_NAME_PATTERN.lastIndex = lexeme.start
-  if (!DOSED_NAME_PATTERN.test(text)) return match
+  DRUG_USAGE_PATTERN.lastIndex = lexeme.start
+  if (!DRUG_USAGE_PATTERN.test(text)) return match
   return {
     ...match,
     concepts: match.concepts.map(({ key }) => ({ kind: 'drug', key })),
@@ -92,5 +97,5 @@ export function matchUnlisted(
       concepts: getUnlistedConcepts(lexeme),
       lexemeCount: 1,
     }
-  return promoteDosedName(match, lexeme, text)
+  return promoteDrugName(match, lexeme, text)
 }

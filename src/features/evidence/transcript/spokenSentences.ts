@@ -78,6 +78,24 @@ function passRelativeToReplies({ mentions, replies }: SpokenSentence): void {
   }
 }
 
+/** A recogniser may write `joint pains? headaches?` with no mark; the `no` after it shows the question. */
+function isUnmarkedQuestion(
+  { tokens, segmentIndex }: SpokenSentence,
+  next: SpokenSentence | undefined
+): boolean {
+  return (
+    next !== undefined &&
+    next.segmentIndex > segmentIndex &&
+    next.tokens[0]?.kind === 'denial' &&
+    tokens.every(
+      (token) =>
+        isFinding(token) ||
+        token.kind === 'bodyPart' ||
+        token.kind === 'conjunction'
+    )
+  )
+}
+
 function hasWords({ tokens }: ParsedSentence): boolean {
   return tokens.some(
     ({ kind }) => kind !== 'sentenceEnd' && kind !== 'questionEnd'
@@ -115,6 +133,8 @@ function parseTurn(
 export function parseTurns(turns: Turn[]): SpokenSentence[] {
   const sentences = turns.flatMap(parseTurn)
   sentences.forEach((sentence, index) => {
+    if (isUnmarkedQuestion(sentence, sentences[index + 1]))
+      sentence.questionType ??= 'yesNo'
     if (sentence.questionType) {
       const following = sentences.slice(index + 1, index + MAX_REPLY_DISTANCE)
       sentence.replies = findReplies(sentence, following)

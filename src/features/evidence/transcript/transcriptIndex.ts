@@ -14,7 +14,7 @@ export interface TranscriptIndex {
   mentionsByKey: Map<string, SpokenMention[]>
   /** The non-clinical words in lower case, each alone and joined to the next. */
   words: string[]
-  kanji: Set<string>
+  mentionsByKanji: Map<string, SpokenMention[]>
   allergens: SpokenAllergen[]
 }
 
@@ -39,25 +39,31 @@ function listWords(sentences: SpokenSentence[]): string[] {
   return [...words].map((word) => word.toLowerCase())
 }
 
-export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
-  const sentences = parseTurns(maskedTurns)
-  const mentionsByKey = new Map<string, SpokenMention[]>()
-  for (const sentence of sentences) {
-    for (const mention of sentence.mentions) {
-      const spokenMention = Object.assign(mention, { sentence })
-      for (const key of getLookupKeys(mention)) {
-        const mentions = mentionsByKey.get(key) ?? []
-        mentionsByKey.set(key, mentions)
-        mentions.push(spokenMention)
-      }
+function groupMentions(
+  mentions: SpokenMention[],
+  getKeys: (mention: Mention) => string[]
+): Map<string, SpokenMention[]> {
+  const groups = new Map<string, SpokenMention[]>()
+  for (const mention of mentions) {
+    for (const key of getKeys(mention)) {
+      const group = groups.get(key)
+      if (group) group.push(mention)
+      else groups.set(key, [mention])
     }
   }
-  const kanji = new Set(findKanji(maskedTurns.map(({ text }) => text).join('')))
+  return groups
+}
+
+export function buildTranscriptIndex(maskedTurns: Turn[]): TranscriptIndex {
+  const sentences = parseTurns(maskedTurns)
+  const mentions = sentences.flatMap((sentence) =>
+    sentence.mentions.map((mention) => Object.assign(mention, { sentence }))
+  )
   return {
     sentences,
-    mentionsByKey,
+    mentionsByKey: groupMentions(mentions, getLookupKeys),
+    mentionsByKanji: groupMentions(mentions, ({ text }) => findKanji(text)),
     words: listWords(sentences),
-    kanji,
     allergens: sentences.flatMap(findAllergens),
   }
 }

@@ -64,8 +64,9 @@ export const SYNONYMS = `
   phq 9, phq; gad 7; 12誘導, 12 lead; second opinion; first line; 一般, 一部, 一時的, 一過性, 一旦, 一応, 一緒, 一番; 十二指腸, duodenum, duodenal
   三叉神経, trigeminal; 三半規管, 半規管; 四頭筋; 二頭筋; 三尖弁, tricuspid; 三角巾; 半身, 片側, unilateral
   vessel, vascular, 血管, 血流, 血行; serum, 血清; 血塊, 凝血; transfusion, 輸血; rbc, red blood cell, 赤血球; 赤ちゃん, 乳児; 平熱; 解熱; 熱中症
-  imaging, 撮影, 画像; 造影; 影響; 石鹸, 石けん; 耳石; 石灰化; exhale, expiratory, 呼気, 息を吐; attack, 発作; red meat
-  mood, 気分, 気持ち`
+  imaging, 撮影, 画像; 造影; 影響; 石鹸, 石けん; 耳石; 石灰, 石灰化; exhale, expiratory, 呼気, 息を吐; attack, 発作; red meat
+  mood, 気分, 気持ち
+  driver, drive, 運転, 運転手; 相手; 苦手; 上手; 手帳; 手続; 選手; 目安; 項目; 満足; 不足; 安心; 中心`
 
 /**
  * Terms that stand for several concepts, as `synonyms = expansion`. An expansion

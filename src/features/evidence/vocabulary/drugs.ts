@@ -2,7 +2,7 @@
 // names are synonyms, so a note may use either.
 
 export const DRUGS = `
-  paracetamol, acetaminophen, tylenol, panadol, calpol, apap, アセトアミノフェン, カロナール, アンヒバ, コカール
+  paracetamol, acetaminophen, tylenol, panadol, calpol, apap, アセトアミノフェン, カロナール, アンヒバ, コカール, アセリオ
   ibuprofen, advil, motrin, nurofen, brufen, イブプロフェン, ブルフェン
   naproxen, aleve, naprosyn, ナプロキセン, ナイキサン, anaprox; loxoprofen, ロキソプロフェン, ロキソニン
   diclofenac, voltaren, voltarol, ジクロフェナク, ボルタレン; celecoxib, celebrex, セレコキシブ, セレコックス
@@ -106,4 +106,5 @@ export const DRUG_SUFFIXES = `
   afil umab imab tinib fibrate
   プリル サルタン ロロール ジピン スタチン プラゾール チジン シリン マイシン サイクリン キサシン
   ナゾール ビル グリプチン フロジン グルチド キサバン トリプタン セトロン ゼパム ゾラム キセチン
-  プロフェン フェナク コキシブ カイン タゾン ゾロン テロール ルカスト セミド チアジド マブ チニブ`
+  プロフェン フェナク コキシブ カイン タゾン ゾロン テロール ルカスト セミド チアジド マブ チニブ
+  ペリドン リジン タジン スチン ゾシン ロシン システイン フィブラート キサート ホルミン`

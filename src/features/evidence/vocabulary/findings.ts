@@ -12,7 +12,7 @@ export const LOCAL_FINDINGS = `
   tingling, tingly, pins and needles, paraesthesia, ピリピリ, ぴりぴり, チクチク, ちくちく
   weakness, weak, paralysis, 脱力, 麻痺, 筋力低下, 力が入らない, 力が入りにく, 力が入りません, 力が入らなく, 力が弱
   stiffness, stiff, rigidity, こわばり, 硬直, 凝り, こり, こわばっ, こわばる, 固縮, 強剛
-  tightness, tight, 圧迫感, 絞扼感, 締め付け
+  tightness, tight, 圧迫感, 絞扼感, 締め付け, 締めつけ, しめつけ
   itch, itchy, itchiness, pruritus, pruritic, かゆ, 痒, 掻痒, 瘙痒, そう痒, 搔痒, むずむず, ムズムズ
   discharge, pus, purulent, exudate, drainage, ooze, 膿, 白苔, 分泌物, 滲出, おりもの, 帯下, 浸出, じゅくじゅく, ジュクジュク
   lump, mass, nodule, bump, しこり, 腫瘤, 結節, できもの, こぶ, 硬結

@@ -14,9 +14,9 @@ export const CUES = {
   circumstance: `with, when, while, during, after`,
   yes: `yes, yeah, yep, yup, yea, uh huh, a little, a bit, sometimes, definitely, absolutely, はい, ええ, うん, そうです, 少し`,
   contrast: `but, however, although, though, except, apart from, other than, besides, aside from, just, only, because, cause, so, which, whereas, still, due to, since, けど, けれど, でも, ので, のみ, だけ`,
-  hypothesis: `if, unless, in case, whether, should, might, may, could, would, possible, possibly, potential, risk, watch for, watch out, look out, monitor for, prevent, avoid, rule out, r/o, exclude, check for, test for, screen for, look for, evaluate for, assess for, make sure, ensure, warn, side effect, s/e, can cause, concern for, concerned about, worried about, not sure, not know, not think, unsure, unclear, unlikely, consider, as needed for, prn for, safety net, red flag, until, goal, target, aim, もし, 目標`,
+  hypothesis: `if, unless, in case, whether, should, might, may, could, would, possible, possibly, potential, risk, watch for, watch out, look out, monitor for, prevent, avoid, refrain, rule out, r/o, exclude, check for, test for, screen for, look for, evaluate for, assess for, make sure, ensure, warn, side effect, s/e, can cause, concern for, concerned about, worried about, not sure, not know, not think, unsure, unclear, unlikely, consider, as needed for, prn for, safety net, red flag, until, goal, target, aim, もし, 目標`,
   trailingHypothesis: `たら, れば, けば, めば, なら, 場合, とき, 時, 際, ようなら, かも, かもしれない, かもしれません, 可能性, 疑い, 予防, 注意, 心配, わからない, わかりません, 分かりません`,
-  questionStart: `do you, did you, have you, are you, were you, had you, is there, are there, was there, has there, have there, does it, did it, is it, was it, has it, does that, is that, does this, does he, does she, has he, has she, is he, is she, did he, did she, does your, is your, has your, does the, is the pain, does anyone, has anyone, how about, what about, can you`,
+  questionStart: `do you, did you, have you, are you, were you, had you, is there, are there, was there, has there, have there, does it, did it, is it, was it, has it, does that, is that, is this, are they, do they, have they, you ever, does this, does he, does she, has he, has she, is he, is she, did he, did she, does your, is your, has your, does the, is the pain, does anyone, has anyone, how about, what about, can you`,
   openQuestionStart: `how, what, where, whereabouts, why, when did, when do, when was, tell me`,
   questionEnd: `? , ますか, ですか, ましたか, でしたか, ませんか, ありませんか, ていませんか, でしょうか, どうでしょう, いかがでしょう`,
   indefinite: `any, anything, anyone, anybody`,
@@ -58,7 +58,7 @@ export const STOP_WORDS = `
   experience, appreciate, hear, heard, show, reveal, demonstrate, describe, mention, indicate, develop, suffer, present, find, found, keep
   today, currently, current, recent, recently, approximately, approx, mainly, mostly, generally, general, overall, further, additional
   additionally, regarding, regard, associated, related, including, include, significant, obvious, evidence, sign, symptom, sx, issue, problem
-  by mouth, orally, surgical history, history, hx, pmh, pmhx, dh, dhx, sh, shx, hpc, hpi, pc, ros, se, ice, imp, impression, dx, ddx, diagnosis, rx, tx, mx, management, plan
+  what we call, what is called, i mean, i guess, by mouth, orally, surgical history, history, hx, pmh, pmhx, dh, dhx, sh, shx, hpc, hpi, pc, ros, se, ice, imp, impression, dx, ddx, diagnosis, rx, tx, mx, management, plan
   assessment, subjective, objective, medical, social, exam, examination, o/e, c/o, s/p, status, post, result, finding, level
   advise, advice, discuss, explain, encourage, counsel, educate, instruct, provide, perform, obtain, undergo, underwent, agree, understand
   male, female, man, woman, gentleman, lady, mr, mrs, ms, miss, dr, old, aged, pleasant, complaint, evaluation, evaluate, treatment, treat

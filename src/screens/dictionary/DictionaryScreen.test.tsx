@@ -26,7 +26,7 @@ it('lists the first term in place of the empty state', async () => {
 
   await submitTerm('a fib', 'AF')
 
-  expect(await screen.findByLabelText('a fib, corrected to AF')).toBeTruthy()
+  expect(await screen.findByText('a fib → AF')).toBeTruthy()
 })
 
 it('explains an empty field and an overlong one', async () => {
@@ -56,7 +56,7 @@ it('restores a deleted term on Undo', async () => {
 
   await pressButton('Undo')
 
-  expect(await screen.findByText('corrected 0')).toBeTruthy()
+  expect(await screen.findByText('heard 0 → corrected 0')).toBeTruthy()
 })
 
 it('renders few of 20,000 terms, and finds the last by search', async () => {
@@ -65,5 +65,5 @@ it('renders few of 20,000 terms, and finds the last by search', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Search terms'), '19999')
 
-  expect(screen.getByText('corrected 19999')).toBeTruthy()
+  expect(screen.getByText('heard 19999 → corrected 19999')).toBeTruthy()
 })

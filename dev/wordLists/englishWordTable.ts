@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { z } from 'zod'
 import { ENGLISH_TAGS } from '@/features/masking/wordLists/englishWords'
+import { readBirthNames } from './birthNames'
 import { buildWordTable, type WordTable } from './wordTable'
 
 const SPELLINGS = ['english', 'british', 'american']
@@ -30,6 +31,14 @@ const fakerPersonSchema = z.object({
   first_name: namesBySexSchema,
   last_name: namesBySexSchema,
 })
+const fakerLocationSchema = z.object({
+  country: wordsSchema.nullish(),
+  state: wordsSchema.nullish(),
+  county: wordsSchema.nullish(),
+  city_name: wordsSchema.nullish(),
+  time_zone: wordsSchema.nullish(),
+})
+const PLACE_LOCALES = ['base', 'en', 'en_GB', 'en_IE', 'en_AU', 'en_CA']
 
 const loadModule = createRequire(join(process.cwd(), 'package.json'))
 
@@ -51,15 +60,23 @@ function readScowlWords(directory: string, sizes: number[]): string[] {
   ).filter((word) => word === word.toLowerCase())
 }
 
-async function readFakerNames(
-  directory: string,
-  field: 'first_name' | 'last_name'
-): Promise<string[]> {
-  const locales = await import(
-    pathToFileURL(join(directory, 'dist/index.js')).href
+type FakerLocales = Record<string, { person?: unknown; location?: unknown }>
+
+/** A time zone such as Europe/London names a city. */
+function readFakerPlaces(locales: FakerLocales): string[] {
+  return PLACE_LOCALES.flatMap((locale) =>
+    Object.values(fakerLocationSchema.parse(locales[locale]?.location ?? {}))
   )
+    .flatMap((places) => places ?? [])
+    .flatMap((place) => place.split('/'))
+}
+
+function readFakerNames(
+  locales: FakerLocales,
+  field: 'first_name' | 'last_name'
+): string[] {
   return FAKER_LOCALES.flatMap((locale) => {
-    const person = fakerPersonSchema.parse(locales[locale].person ?? {})
+    const person = fakerPersonSchema.parse(locales[locale]?.person ?? {})
     return Object.values(person[field] ?? {}).flat()
   })
 }
@@ -67,21 +84,33 @@ async function readFakerNames(
 export async function buildEnglishWordTable(directories: {
   scowl: string
   census: string
+  births: string
   faker: string
 }): Promise<WordTable> {
   const census = censusSchema.parse(
     loadModule(join(directories.census, 'lib/names.js'))
   )
+  const locales: FakerLocales = await import(
+    pathToFileURL(join(directories.faker, 'dist/index.js')).href
+  )
+  const commonWords = readScowlWords(directories.scowl, COMMON_WORD_SIZES)
+  const rareWords = readScowlWords(directories.scowl, RARE_WORD_SIZES)
+  // Children are named after words and places, which keep their usual sense in a consultation.
+  const nonNames = new Set(
+    toKeys([...commonWords, ...rareWords, ...readFakerPlaces(locales)])
+  )
+  const birthNames = toKeys(readBirthNames(directories.births)).filter(
+    (name) => !nonNames.has(name)
+  )
+
   const wordsByTag = {
-    [ENGLISH_TAGS.commonWord]: readScowlWords(
-      directories.scowl,
-      COMMON_WORD_SIZES
-    ),
-    [ENGLISH_TAGS.rareWord]: readScowlWords(directories.scowl, RARE_WORD_SIZES),
+    [ENGLISH_TAGS.commonWord]: commonWords,
+    [ENGLISH_TAGS.rareWord]: rareWords,
     [ENGLISH_TAGS.givenName]: [
       ...census.first_male,
       ...census.first_female,
-      ...(await readFakerNames(directories.faker, 'first_name')),
+      ...birthNames,
+      ...readFakerNames(locales, 'first_name'),
     ],
     [ENGLISH_TAGS.frequentGivenName]: [
       ...census.first_male.slice(0, FREQUENT_MALE_COUNT),
@@ -89,7 +118,7 @@ export async function buildEnglishWordTable(directories: {
     ],
     [ENGLISH_TAGS.surname]: [
       ...census.last.slice(0, SURNAME_COUNT),
-      ...(await readFakerNames(directories.faker, 'last_name')),
+      ...readFakerNames(locales, 'last_name'),
     ],
     [ENGLISH_TAGS.frequentSurname]: census.last.slice(
       0,

@@ -27,7 +27,7 @@ export function serializeWordTable(table: WordTable): string {
   const entries = Object.entries(buckets).map(([bucketKey, bucket]) => [
     bucketKey,
     Object.entries(bucket)
-      .map(([tags, endings]) => `${tags}:${endings.join(' ')}`)
+      .map(([tags, endings]) => `${tags}: ${endings.join(' ')} `)
       .join(';'),
   ])
   // One top-level key, because bundlers make a named export of each.

@@ -48,6 +48,32 @@ describe('toMaskedText', () => {
     )
   })
 
+  it('keeps a verb whose stem is a one-kanji name', () => {
+    expect(
+      toMaskedText('歩くんは歩くと痛い', [buildSpan('歩', '[NAME1]')])
+    ).toBe('[NAME1]くんは歩くと痛い')
+  })
+
+  it.each([
+    ['twenty', 'phone', 'twenty five mg'],
+    ['one', 'phone', 'pressure one twenty over eighty'],
+    ['500', 'phone', 'metformin 500'],
+    ['百二十', 'phone', '血圧は百二十八'],
+    ['十日', 'dob', '二十日に十日分'],
+    ['1日', 'dob', '1日3回'],
+    ['一', 'name', '毎朝一錠'],
+  ] as const)(
+    'keeps the original %s (%s) inside %j',
+    (original, type, text) => {
+      const placeholder = `[${type.toUpperCase()}1]`
+      const maskMap = [buildSpan(original, placeholder, { type })]
+
+      expect(toMaskedText(`${text}\n${original}`, maskMap)).toBe(
+        `${text}\n${placeholder}`
+      )
+    }
+  )
+
   it('masks a span that the user unmasked', () => {
     const maskMap = [buildSpan('Ada', '[NAME1]', { userUnmasked: true })]
 

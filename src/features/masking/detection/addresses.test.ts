@@ -16,6 +16,11 @@ it.each([
   '{札幌市中央区北3条西6丁目}に住んでいます。',
   '{福岡市博多区博多駅前3-2-1 サンライズマンション501号室}になりました。',
   '郵便番号は{一五〇の〇〇〇二}です。',
+  '{千葉県柏市旭町1-2、もみじ荘の二〇一}です。',
+  'ご住所は。 // {町田のつくし野}です。 // 建物名は。 // {メゾン青葉の三〇二}です。',
+  'And your zip? // {94107}.',
+  'Postcode? // {M for Mike, fourteen, five R T}.',
+  'Send it to {PO Box 12, Taos}.',
 ])('masks the address in %j', (example) => {
   expect(markSpans(example, 'address')).toBe(example)
 })

@@ -15,6 +15,10 @@ it.each([
   '生年月日を教えてください。 // {五十五年の六月十日}です。',
   'お生まれは。 // {しょうわさんじゅうねんごがつみっか}です。',
   '{１９５０年}生まれの75歳です。',
+  'and date of birth // {the third of the seventh sixty two}',
+  'When was the baby born? // {March the 4th last year}.',
+  "your birthday? // i'm sixty one {the ninth of may}",
+  '生年月日は{平成二年三月、あ、違う、四月五日}です。',
 ])('masks the birth date in %j', (example) => {
   expect(markSpans(example, 'dob')).toBe(example)
 })

@@ -12,10 +12,14 @@ import {
 import { isBackchannel, isWholeLine } from './fillers'
 
 const DATE_SEPARATOR = ' ?[/.-] ?'
-export const NUMERIC_DATE = anyOf(
-  `\\d{4}${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d\\d?`, // 1985/04/12
-  `\\d\\d?${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d{2,4}` // 12.4.85
-)
+/** 上杉5-3-36 is a block number. */
+export const NOT_AFTER_PLACE = '(?<![一-鿿](?<![日生暦和成正]))'
+export const NUMERIC_DATE =
+  NOT_AFTER_PLACE +
+  anyOf(
+    `\\d{4}${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d\\d?`, // 1985/04/12
+    `\\d\\d?${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d{2,4}` // 12.4.85
+  )
 
 const THREE_PART_PATTERN = /\w\W+\w+\W+\w/
 
@@ -50,7 +54,9 @@ function isBirthDate(match: Match, line: Line, grammar: DateGrammar): boolean {
   if (isExpected(line, 'dob') && isWholeLine(line, match)) return true
   // `twelve, three, eighty four` at the end of a reply.
   const isFullReply =
-    isDate || (THREE_PART_PATTERN.test(match.text) && isBackchannel(textAfter))
+    isDate ||
+    (isBackchannel(textBefore) && textAfter.startsWith('です')) ||
+    (THREE_PART_PATTERN.test(match.text) && isBackchannel(textAfter))
   return (
     ((isAnswer && isFullReply) || grammar.oldDatePattern.test(match.text)) &&
     !grammar.isEventContext(textBefore, textAfter)

@@ -66,3 +66,20 @@ export function findMatches(text: string, pattern: RegExp): Match[] {
   }
   return matches
 }
+
+/** Returns ordered, disjoint ranges that cover the same text as `ranges`. */
+export function mergeRanges(ranges: TextRange[]): TextRange[] {
+  const mergedRanges: TextRange[] = []
+  const sortedRanges = [...ranges].sort(
+    (left, right) => left.start - right.start
+  )
+  for (const { start, end } of sortedRanges) {
+    const lastRange = mergedRanges.at(-1)
+    if (lastRange && start < lastRange.end) {
+      lastRange.end = Math.max(lastRange.end, end)
+    } else {
+      mergedRanges.push({ start, end })
+    }
+  }
+  return mergedRanges
+}

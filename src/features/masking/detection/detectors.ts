@@ -10,6 +10,7 @@ import { spelledNameDetector } from './english/spelledNames'
 import { titledNameDetector } from './english/titledNames'
 import { japaneseAddressDetector } from './japanese/addresses'
 import { JAPANESE_DATE_GRAMMAR } from './japanese/dateGrammar'
+import { kanjiDescriptionDetector } from './japanese/kanjiDescriptions'
 import { japaneseNameDetector } from './japanese/names'
 import { JAPANESE_PHONE_GRAMMAR } from './japanese/phoneGrammar'
 import { createPhoneNumberDetector } from './phoneNumbers'
@@ -39,6 +40,7 @@ const DETECTORS: { detector: Detector; script?: 'japanese' | 'latin' }[] = [
     script: 'latin',
   },
   { detector: englishAddressDetector, script: 'latin' },
+  { detector: kanjiDescriptionDetector, script: 'japanese' },
   { detector: japaneseNameDetector, script: 'japanese' },
   { detector: spelledNameDetector, script: 'latin' },
   { detector: englishNameDetector, script: 'latin' },

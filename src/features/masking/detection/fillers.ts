@@ -7,7 +7,7 @@ export const ENGLISH_FILLER = `${anyTerm(
   'u+[hm]+ e+r+m* a+h+ eh ohh+ m+h*m+ h+m+ sorry no i_mean actually wait'
 )}\\b`
 export const JAPANESE_FILLER = anyTerm(
-  'え[ーえっ]{1,3}と? あの[ーう]? うーん あっ? いや じゃなくて すみません'
+  'え[ーえっ]{1,3}と? あの[ーう]? うーん あっ? い[やえ] 違う 違いました 間違えました じゃなくて じゃない ではなく すみません ごめんなさい'
 )
 
 export const JAPANESE_PAUSE = `[、 ]{0,2}(?:${JAPANESE_FILLER}[、 ]{0,2}){0,3}`

@@ -13,6 +13,9 @@ it.each([
   '娘の携帯が{〇九〇、八七六五、四三二一}です。',
   'お電話番号は。 // {０９０} // {１２３４} // {５６７８}です。',
   '患者ID：{00123456}',
+  'and a good phone number // {five one oh} // uh-huh // {five five five}',
+  'ring me on {020 7946 0958} and then two tablets at night',
+  '電話は{03-5555-0123}、2錠ずつ飲んでください。',
 ])('masks the number in %j', (example) => {
   expect(markSpans(example, 'phone')).toBe(example)
 })

@@ -1,4 +1,8 @@
-import { MEASURE_PREFIX_PATTERN, UNIT_PREFIX_PATTERN } from '../numberParts'
+import {
+  DIGIT_WORD,
+  MEASURE_PREFIX_PATTERN,
+  UNIT_PREFIX_PATTERN,
+} from '../numberParts'
 import { anyOf } from '../patternParts'
 import {
   findMatches,
@@ -22,6 +26,7 @@ export interface PhoneGrammar {
 
 const MIN_FRAGMENT_DIGIT_COUNT = 3
 const MIN_LOCAL_DIGIT_COUNT = 6
+const MIN_FULL_DIGIT_COUNT = 10
 const EMERGENCY_NUMBER_PATTERN = /^(?:999|911|11[0129])$/
 const COUNTING_PATTERN = /12345|98765/
 /** A decimal, a ratio or a time goes on where a phone number would end. */
@@ -31,20 +36,27 @@ const WRITTEN_NUMBER_PATTERN = new RegExp(
   anyOf(
     '\\d{9}',
     '^\\+\\d.{7}', // +44 20 7946 0321
-    '\\d{3}\\)?[ .-]\\d{3}[ .-]\\d{4}$', // (415) 555-0142, 943 476 5919
+    '\\d{3}\\)?[ .-]\\d{3}[ .-]\\d{4}\\b', // (415) 555-0142, 943 476 5919
     '^\\d{3}-\\d\\d-\\d{4}$', // 078-05-1120
     '^0\\d{4}$' // 07700, before the rest
   )
 )
-/** Seven words in a row that are each one digit. */
-const SPOKEN_DIGITS_PATTERN =
-  /(?:\b(?:oh?|zero|one|two|three|four|five|six|seven|eight|nine|double|\d)\b[ ,-]*){7}/i
+const SPOKEN_DIGIT = `\\b${anyOf(DIGIT_WORD, 'o|double|\\d')}\\b[ ,-]*`
+/** Measurements are not read digit by digit, though a long number can end in pairs. */
+const SEVEN_DIGITS_PATTERN = new RegExp(`(?:${SPOKEN_DIGIT}){7}`, 'i')
+const FIVE_DIGITS_PATTERN = new RegExp(`(?:${SPOKEN_DIGIT}){5}`, 'i')
+/** A national number, which a self-correction can lengthen. */
+const TRUNK_NUMBER_PATTERN = /^0[1-9]\d{8,14}$/
 
 function isShapedLikePhoneNumber(text: string, digits: string): boolean {
   if (WRITTEN_NUMBER_PATTERN.test(text)) return true
   if (COUNTING_PATTERN.test(digits.slice(0, 7)) && !digits.startsWith('0'))
     return false
-  return /^0[1-9]\d{8,10}$/.test(digits) || SPOKEN_DIGITS_PATTERN.test(text)
+  return (
+    TRUNK_NUMBER_PATTERN.test(digits) ||
+    SEVEN_DIGITS_PATTERN.test(text) ||
+    (digits.length >= MIN_FULL_DIGIT_COUNT && FIVE_DIGITS_PATTERN.test(text))
+  )
 }
 
 function isPhoneNumber(
@@ -74,7 +86,7 @@ function isPhoneNumber(
   if (isIntroduced) return isBackchannel(textAfter)
   return (
     isInAnswer(line, 'phone', match.start) &&
-    (isLong || isWholeLine(line, match))
+    (isLong || digits.startsWith('0') || isWholeLine(line, match))
   )
 }
 

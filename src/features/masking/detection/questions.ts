@@ -4,6 +4,9 @@ import type { Line } from './detector'
 
 const OWNER = "(?:your?|his|her|'s)[, ]{1,2}" // your, the baby's
 const NAME_KIND = '(?:full|first|last|second|middle|family|maiden|given)'
+const THING =
+  anyTerm(`tablet pill inhaler cream drug medicine medication pharmacy
+  chemist hospital surgery company dog cat`)
 const PHONE_KIND = anyTerm(`(?:tele)?phone contact mobile cell home work best
   callback nhs hospital patient record insurance policy member security`)
 
@@ -14,15 +17,16 @@ export const ADDRESS_LABEL = anyOf(
 
 const ENGLISH_TOPICS: Record<MaskType, string> = {
   name: anyOf(
-    `(?:${OWNER}|${NAME_KIND} |^(?:and )?(?:the )?)names?`,
+    `(?:${OWNER}|${NAME_KIND} |^(?:and )?(?:the )?)names?(?<!${THING}'s name)(?! of \\w+ ${THING})`,
     'surname|forename|next of kin|emergency contact',
     "who(?: am i| is|'s) (?:speaking|talking|calling|this)",
     '(?:like|prefer) to be called|(?:should|do|can) i call you(?=\\?)',
     'spell (?:that|it)'
   ),
-  dob: 'date of birth|d\\.?o\\.?b|birth ?da(?:y|te)|(?:you|s?he) born',
+  dob: 'date of birth|d\\.?o\\.?b|birth ?da(?:y|te)|(?:was|were)(?: \\w+){1,2} born|you born|^born',
   address: anyOf(
     ADDRESS_LABEL,
+    '(?:house|flat|apartment|door) number',
     'where(?:abouts)? (?:do|does|are) (?:you|s?he) (?:live|living|staying)'
   ),
   phone: anyOf(
@@ -33,9 +37,10 @@ const ENGLISH_TOPICS: Record<MaskType, string> = {
 }
 
 const JAPANESE_TOPICS: Record<MaskType, string> = {
-  name: '(?<!薬の)お?名前|氏名|フルネーム|[名苗]字|どなた|どちら様|フリガナ',
-  dob: '生年月日|誕生日|生まれ(?:は|です|まし|た(?:日|年|の))',
-  address: '住所|住まい|住んで|郵便番号|番地|自宅は|引っ?越',
+  name: '(?<!薬の)お?名前|氏名|フルネーム|[名苗]字|どなた|どちら様|フリガナ|本人確認|どんな漢?字|漢字[はで]',
+  dob: '生年月日|誕生日|本人確認|(?:何年|何月|いつ)の?お?生まれ|生まれ(?:は|です|まし|た(?:日|年|の))',
+  address:
+    '住所|住まい|住んで|郵便番号|番地|自宅は|引っ?越|(?:マンション|アパート|建物)名|部屋番号|何号室',
   phone: '番号|電話|携帯|連絡先',
 }
 
@@ -65,12 +70,14 @@ export const FOLLOW_UP_PATTERN =
 /** Returns, for each type that `text` asks for, the offset at which its mention ends. */
 export function findQuestions(text: string): Line['answerOffsets'] {
   const endOffsets: Line['answerOffsets'] = {}
-  const isRequest = REQUEST_PATTERN.test(text)
   for (const { type, pattern } of TOPIC_PATTERNS) {
     const match = pattern.exec(text)
     if (!match) continue
-    const isLabel = match[0].length >= text.trim().length - 1
-    if (isRequest || isLabel) endOffsets[type] = match.index + match[0].length
+    const endOffset = match.index + match[0].length
+    // Without punctuation, a prompt is a line that ends in its topic: `and date of birth`.
+    const isPrompt =
+      endOffset === text.length || match[0].length >= text.length - 1
+    if (isPrompt || REQUEST_PATTERN.test(text)) endOffsets[type] = endOffset
   }
   return endOffsets
 }

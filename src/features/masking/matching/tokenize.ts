@@ -66,3 +66,15 @@ export function getOriginalKey(original: string): string {
     .map((token) => token.key)
     .join(' ')
 }
+
+/** Joins the keys of the tokens from `start` to `end`, with a space wherever the text has one. */
+export function joinKeys(tokens: Token[], start: number, end: number): string {
+  return tokens
+    .slice(Math.max(0, start), end)
+    .map((token, index, slice) =>
+      token.start > (slice[index - 1]?.end ?? Infinity)
+        ? ` ${token.key}`
+        : token.key
+    )
+    .join('')
+}

@@ -7,31 +7,18 @@ export function getBucketKey(word: string): string {
   return word.slice(0, word < '一' ? 2 : 1)
 }
 
-function parseBucket(bucket: string): Map<string, string> {
-  const tagsByEnding = new Map<string, string>()
-  for (const group of bucket.split(';')) {
-    const [tags = '', endings = ''] = group.split(':')
-    for (const ending of endings.split(' ')) tagsByEnding.set(ending, tags)
-  }
-  return tagsByEnding
-}
-
 /**
- * `buckets` maps a prefix to `tags:ending ending;tags:ending`. A bucket is
- * parsed on its first lookup, so importing a list costs no parsing.
+ * `buckets` maps a prefix to `tags: ending ending ;tags: ending `. A lookup
+ * searches that string in place, so a list needs no parsing and no index.
  */
 export function createWordList(buckets: Record<string, string>): WordList {
-  const parsedBuckets = new Map<string, Map<string, string>>()
-
   return (word) => {
     const bucketKey = getBucketKey(word)
-    let tagsByEnding = parsedBuckets.get(bucketKey)
-    if (!tagsByEnding) {
-      const bucket = buckets[bucketKey]
-      if (bucket === undefined) return ''
-      tagsByEnding = parseBucket(bucket)
-      parsedBuckets.set(bucketKey, tagsByEnding)
-    }
-    return tagsByEnding.get(word.slice(bucketKey.length)) ?? ''
+    const bucket = buckets[bucketKey]
+    if (bucket === undefined || word.includes(' ')) return ''
+    const offset = bucket.indexOf(` ${word.slice(bucketKey.length)} `)
+    if (offset < 0) return ''
+    const tagsStart = bucket.lastIndexOf(';', offset) + 1
+    return bucket.slice(tagsStart, bucket.indexOf(':', tagsStart))
   }
 }

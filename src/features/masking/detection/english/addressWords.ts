@@ -56,8 +56,15 @@ function isAttachedWord(word: Word, previousWord: Word): boolean {
 }
 
 /** Before the street type any word can be the street's name; after it, only a place. */
-function isAddressWord(word: Word, addressWords: Word[]): boolean {
+function isAddressWord(
+  word: Word,
+  nextWord: Word | undefined,
+  addressWords: Word[]
+): boolean {
   const { key } = word
+  if (key === 'po') return nextWord?.key === 'box'
+  // The Old Rectory
+  if (word.text === 'The') return nextWord?.casing === 'title'
   if (isStreetType(word) || DWELLING_WORDS.has(key)) return true
   if (LABEL_WORDS.has(key)) return false
   if (getWordKind(key) === 'excluded') {
@@ -68,6 +75,7 @@ function isAddressWord(word: Word, addressWords: Word[]): boolean {
     word.casing === 'title' ||
     PLACE_WORDS.has(key) ||
     !isOrdinaryWord(key) ||
+    STREET_TYPES.has(nextWord?.key ?? '') ||
     !addressWords.slice(1).some(isStreetType)
   )
 }
@@ -86,8 +94,8 @@ export function readAddressWords(
   line: Line
 ): Word[] {
   const addressWords: Word[] = []
-  const endIndex = firstIndex + MAX_ADDRESS_WORD_COUNT
-  for (const word of words.slice(firstIndex, endIndex)) {
+  const nextWords = words.slice(firstIndex, firstIndex + MAX_ADDRESS_WORD_COUNT)
+  for (const [index, word] of nextWords.entries()) {
     const previousWord = addressWords.at(-1)
     if (previousWord && !isJoined(word, previousWord)) break
     const textAfter = getTextAfter(line, word)
@@ -95,7 +103,10 @@ export function readAddressWords(
     const isState =
       word.key.length === MAX_CODE_LENGTH && ZIP_CODE_PATTERN.test(textAfter)
     const isConnector = CONNECTORS.has(word.key) || FILLER_WORDS.has(word.key)
-    if ((previousWord && isState) || isAddressWord(word, addressWords))
+    if (
+      (previousWord && isState) ||
+      isAddressWord(word, nextWords[index + 1], addressWords)
+    )
       addressWords.push(word)
     else if (!previousWord || !isConnector) break
   }

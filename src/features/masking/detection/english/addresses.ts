@@ -31,7 +31,7 @@ const LABEL_PREFIX_PATTERN = new RegExp(`\\b${LABEL}${PAUSE}`, 'i')
 const RESIDENCE_PREFIX_PATTERN = new RegExp(`\\b${RESIDENCE}${PAUSE}`, 'i')
 const CUE_PATTERN = new RegExp(`\\b${anyOf(LABEL, RESIDENCE)}\\b`, 'i')
 const STREET_TYPE_PATTERN = new RegExp(
-  `\\b${anyOf(...STREET_TYPES, ...AMBIGUOUS_STREET_TYPES)}\\b`,
+  `\\b${anyOf(...STREET_TYPES, ...AMBIGUOUS_STREET_TYPES, 'po box')}\\b`,
   'i'
 )
 const ORDINAL_PATTERN = /\d(?:st|nd|rd|th)$/
@@ -39,6 +39,10 @@ const MAX_STREET_WORD_COUNT = 8
 
 function isHouseNumber(word: Word): boolean {
   return isNumber(word) || DWELLING_WORDS.has(word.key)
+}
+
+function canStartStreetAddress(word: Word): boolean {
+  return isHouseNumber(word) || isProperCased(word) || word.key === 'po'
 }
 
 function isStreetName(nameWord: Word, typeWord: Word): boolean {
@@ -53,13 +57,16 @@ function isStreetName(nameWord: Word, typeWord: Word): boolean {
 
 /** `12 Mill Lane` or `Acacia Avenue`: an address even when nothing announced one. */
 function isStreetAddress(firstWord: Word, laterWords: Word[]): boolean {
+  if (firstWord.key === 'po') return laterWords[0]?.key === 'box'
   if (!isHouseNumber(firstWord)) {
-    const [typeWord] = laterWords
+    // Acacia Avenue, or Rose Cottage, Mill Lane
+    const typeIndex = laterWords.findIndex(({ key }) => STREET_TYPES.has(key))
     return (
-      typeWord?.casing === 'title' &&
-      typeWord.gap === ' ' &&
-      STREET_TYPES.has(typeWord.key) &&
-      isProperCased(firstWord)
+      isProperCased(firstWord) &&
+      laterWords[typeIndex]?.gap === ' ' &&
+      laterWords
+        .slice(0, typeIndex + 1)
+        .every(({ casing }) => casing === 'title')
     )
   }
   return laterWords
@@ -80,7 +87,9 @@ function isAnnouncedAddress(
   const hasNumber = words.some(isNumber)
   const hasPlace = words.some(isPlaceName)
   const hasStreet =
-    (words.length > 1 && words.some(isStreetType)) ||
+    (words.length > 1 &&
+      words.some(isStreetType) &&
+      words.at(-1)?.key !== 'number') ||
     (hasNumber && DWELLING_WORDS.has(firstWord.key))
   if (LABEL_PREFIX_PATTERN.test(textBefore)) {
     return hasNumber || hasPlace || hasStreet
@@ -92,8 +101,13 @@ function isAnnouncedAddress(
   const isAnswer = isInAnswer(line, 'address', range.start)
   if (!isAnswer && !line.continuedTypes.includes('address')) return false
   if (hasStreet) return hasNumber || hasPlace || isBackchannel(textBefore)
-  if (!hasPlace) return false
-  if (isNumber(firstWord)) return isAnswer || isWholeLine(line, range)
+  if (!hasPlace)
+    return isAnswer && words.every(isNumber) && isWholeLine(line, range)
+  if (isNumber(firstWord)) {
+    return isAnswer || textBefore.endsWith(' at ') || isWholeLine(line, range)
+  }
+  if (words.some((word) => word.casing === 'lower' && !isNumber(word)))
+    return false
   // `Lives in Leeds` is a statement, and `South Croydon` is a place.
   if (!isPlaceName(firstWord) && words[1]?.start !== firstWord.end + 1)
     return false
@@ -109,7 +123,7 @@ function findAddresses(line: Line): TextRange[] {
   const ranges: TextRange[] = []
   words.forEach((word, index) => {
     if (word.start < (ranges.at(-1)?.end ?? 0)) return
-    if (!isAnnounced && !isHouseNumber(word) && !isProperCased(word)) return
+    if (!isAnnounced && !canStartStreetAddress(word)) return
     const addressWords = readAddressWords(words, index, line)
     if (addressWords.length === 0) return
     if (

@@ -6,7 +6,7 @@ import {
   TENS_WORD,
 } from '../../numberParts'
 import { anyOf, anyTerm } from '../../patternParts'
-import { NUMERIC_DATE, type DateGrammar } from '../birthDates'
+import { NOT_AFTER_PLACE, NUMERIC_DATE, type DateGrammar } from '../birthDates'
 import { ENGLISH_FILLER } from '../fillers'
 
 const MONTH =
@@ -32,11 +32,15 @@ const DATE_PART = `${anyOf(
   NUMBER
 )}(?![\\w'])`
 const CONNECTOR = anyOf(
-  'of|the|in|o',
+  `of(?! \\d{1,4} (?!${MONTH})[a-z]{3})|the|in|o`,
   '(?<=(?:thousand|hundred),? )and',
   ENGLISH_FILLER
 )
 const SEPARATOR = `[ ,/'-]{1,3}(?:${CONNECTOR}[ ,.]{1,3}){0,4}`
+
+/** Either word of the age in `I'm seventy one, the twelfth of May`. */
+const AGE = `(?<=\\b(?:i'm|i am|aged?) (?:${TENS_WORD}[ -])?)(?:\\d\\d?|${NUMBER_WORD})\\b`
+const RELATIVE_YEAR = '(?:,? (?:last|this) year\\b)'
 
 const YEAR = anyOf(
   '(?:19|20)\\d\\d',
@@ -63,7 +67,7 @@ export const ENGLISH_DATE_GRAMMAR: DateGrammar = {
   candidatePattern: new RegExp(
     anyOf(
       '\\bmay\\.$', // With its full stop, so that the verb is not masked too.
-      `\\b(?:the )?(?!oh,)${DATE_PART}(?:${SEPARATOR}${DATE_PART}){0,11}`
+      `\\b${NOT_AFTER_PLACE}(?:the )?(?!oh,|${AGE})${DATE_PART}(?:${SEPARATOR}${DATE_PART}){0,11}${RELATIVE_YEAR}?`
     ),
     'gi'
   ),

@@ -1,6 +1,11 @@
 import { anyTerm } from '../../patternParts'
 import { hasEnglishTag } from '../../wordLists/englishWords'
-import { hasDirectCue, hasSurname, type NameCandidate } from './nameCandidate'
+import {
+  hasDirectCue,
+  hasPersonCue,
+  hasSurname,
+  type NameCandidate,
+} from './nameCandidate'
 import { VERB_OR_MONTH_NAMES } from './vocabulary'
 import { isProperCased } from './words'
 
@@ -41,13 +46,13 @@ function fitsVerbOrMonthName(candidate: NameCandidate): boolean {
   if (word.casing === 'none') {
     return (
       cue === 'greeting' ||
-      (cue === 'person' && NOUN_SUFFIX_PATTERN.test(textAfter))
+      (hasPersonCue(candidate) && NOUN_SUFFIX_PATTERN.test(textAfter))
     )
   }
   if (word.casing !== 'title') return false
   return (
     cue === 'greeting' ||
-    (cue === 'person' && word.gap === ' ' && isProperCased(word)) ||
+    (hasPersonCue(candidate) && word.gap === ' ' && isProperCased(word)) ||
     (isVocative(candidate) && textAfter.startsWith('?')) ||
     (word.gap !== ' ' && opensSentence(candidate)) ||
     (isProperCased(word) && hasSurname(candidate))

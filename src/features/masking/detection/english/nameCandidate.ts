@@ -17,8 +17,12 @@ export interface NameCandidate {
   textAfter: string
 }
 
-export function hasDirectCue({ cue }: NameCandidate): boolean {
-  return cue === 'greeting' || cue === 'person'
+export function hasPersonCue({ cue }: NameCandidate): boolean {
+  return cue === 'relative' || cue === 'person'
+}
+
+export function hasDirectCue(candidate: NameCandidate): boolean {
+  return candidate.cue === 'greeting' || hasPersonCue(candidate)
 }
 
 export function hasSurname({ laterWords }: NameCandidate): boolean {

@@ -1,5 +1,5 @@
 import { splitTerms } from '../../patternParts'
-import { FILLER_WORDS, NAME_PARTICLES } from './vocabulary'
+import { FILLER_WORDS, NAME_PARTICLES, RELATIVE_TERMS } from './vocabulary'
 import { isInitial, type Word } from './words'
 
 export type NameCue =
@@ -8,7 +8,9 @@ export type NameCue =
   /** A title that is an ordinary word too: `doctor`, `miss`. */
   | 'title'
   | 'greeting'
-  /** A relative, a role, the speaker or the listener: `my son`, `I'm`. */
+  /** A relative or a role: `my son`, `our physio`. */
+  | 'relative'
+  /** The speaker, the listener or the patient: `I'm`. */
   | 'person'
   /** Often precedes a name, and as often anything else: `it's`, `spoke to`. */
   | 'mention'
@@ -17,18 +19,16 @@ export type NameCue =
 
 const PHRASES: Record<NameCue, string> = {
   label: `mr mrs mx dr prof mister missus name name_is name_was names_are
-    surname surname_is forename dictating_on signed_by`,
+    surname surname_is forename first_name last_name middle_name family_name
+    maiden_name dictating_on signed_by`,
   title: 'doctor ms miss professor nurse sir dame reverend',
   greeting: `hi hello hey hiya dear bye goodbye thanks thank_you welcome cheers
     good_morning good_afternoon good_evening hi_there hello_there meet_you
-    must_be call_me go_by take_care`,
-  person: `i'm i_am son daughter husband wife partner boyfriend girlfriend
-    fiance fiancee brother sister mother father mum mom dad aunt auntie uncle
-    cousin niece nephew grandson granddaughter grandma grandad grandpa baby boy
-    girl friend neighbour neighbor flatmate roommate colleague boss carer
-    caregiver assistant receptionist midwife therapist physio pharmacist gp
-    patient patient_is pt kin attn cc you_again you_today you_doing
-    doing_today feeling_today to_see_you he's_called she's_called named`,
+    must_be call_me calls_me known_as go_by take_care`,
+  relative: RELATIVE_TERMS,
+  person: `i'm i_am baby boy girl gp patient patient_is pt kin attn cc you_again you_today you_doing
+    doing_today feeling_today to_see_you he's_called she's_called named named_him named_her
+    called_him called_her`,
   mention: `this_is it's it_is that's is_that is_this are_you called with ask
     tell told see saw call speak_to spoke_to talk_to talked_to speaking_to
     for by and re so okay ok alright right well now morning going_on you_in
@@ -52,6 +52,7 @@ const MAX_SKIPPED_COUNT = 4
 
 const ABBREVIATED_TITLES = new Set(splitTerms('mr mrs ms mx dr prof st'))
 const DETERMINERS = new Set(splitTerms('the a an my your his her our their to'))
+const GIVING_VERBS = new Set(splitTerms('give gives gave given giving'))
 const PAUSE_PATTERN = /^[ ,:("-]*$/
 const FULL_STOP_PATTERN = /^ ?\. ?$/
 
@@ -84,7 +85,7 @@ function findPhraseCue(words: Word[], lastIndex: number): NameCue | null {
   return longestCue
 }
 
-/** Weakens a cue word that is used in another sense: `MR` the murmur, `the doctor`. */
+/** Corrects a cue by the words around it: `MR` the murmur, `the doctor`. */
 function refineCue(
   cue: NameCue,
   cueWord: Word,
@@ -94,12 +95,26 @@ function refineCue(
   if (ABBREVIATED_TITLES.has(cueWord.key) && cueWord.casing === 'upper') {
     return 'person'
   }
+  const previousKey = words[cueIndex - 1]?.key ?? ''
   if (cueWord.key === 'name' && !cueWord.isPossessive) {
-    const hasColon = words[cueIndex + 1]?.gap.includes(':')
-    return cue === 'label' && !hasColon ? 'person' : cue
+    const isField =
+      words[cueIndex + 1]?.gap.includes(':') ||
+      CUES_BY_PHRASE.has(`${previousKey} name`)
+    return cue === 'label' && !isField ? 'person' : cue
+  }
+  // `a friend called`
+  if (
+    cueWord.key === 'called' &&
+    CUES_BY_PHRASE.get(previousKey) === 'relative'
+  ) {
+    return 'person'
+  }
+  // `gave my son calpol`
+  if (cue === 'relative' && GIVING_VERBS.has(words[cueIndex - 2]?.key ?? '')) {
+    return 'mention'
   }
   if (cueWord.isPossessive && cue !== 'label') return 'mention'
-  const hasDeterminer = DETERMINERS.has(words[cueIndex - 1]?.key ?? '')
+  const hasDeterminer = DETERMINERS.has(previousKey)
   return cue === 'title' && hasDeterminer && cueWord.casing !== 'title'
     ? 'person'
     : cue

@@ -28,7 +28,8 @@ function continuesName(word: Word, isIntroduced: boolean): boolean {
   const kind = getWordKind(word.key)
   if (kind === 'number' || kind === 'excluded') return false
   if (NON_NAME_HEADS.has(word.key)) return false
-  if (kind === 'reserved') return isIntroduced && word.casing === 'title'
+  if (kind === 'reserved')
+    return isIntroduced && ['title', 'none'].includes(word.casing)
   if (word.casing === 'title') return kind !== 'word' || isIntroduced
   if (word.casing === 'upper') return isIntroduced
   if (kind === 'givenName' || kind === 'surname') return true

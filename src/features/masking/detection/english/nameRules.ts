@@ -1,9 +1,21 @@
-import { anyOf, anyTerm } from '../../patternParts'
 import { hasEnglishTag } from '../../wordLists/englishWords'
 import type { Line } from '../detector'
 import { isWholeLine } from '../fillers'
 import { fitsHomograph } from './homographRules'
-import { hasDirectCue, hasSurname, type NameCandidate } from './nameCandidate'
+import {
+  hasDirectCue,
+  hasPersonCue,
+  hasSurname,
+  type NameCandidate,
+} from './nameCandidate'
+import {
+  ADDRESSEE_SUFFIX_PATTERN,
+  CLINICAL_SUFFIX_PATTERN,
+  PERSON_SUFFIX_PATTERN,
+  PERSON_VERB_PATTERN,
+  ROLE_SUFFIX_PATTERN,
+  VERB_PATTERN,
+} from './nameSuffixes'
 import {
   BRAND_NAMES,
   EPONYMS,
@@ -14,41 +26,11 @@ import { isFrequentName } from './wordKinds'
 import { isProperCased } from './words'
 
 const MIN_UNCUED_NAME_LENGTH = 4
+/** A given name this long is seldom a recogniser's error, or a brand unless it is a surname too. */
+const MIN_DISTINCT_NAME_LENGTH = 6
 
-/** `the dr will see you` */
-const VERB_PATTERN = /^ (?!and\b|i\b|i'm\b)[a-z]/i
-
-const AGE =
-  '(?:\\d{1,3}|[a-z]+(?:[ -][a-z]+)?)[ -]{0,2}(?:years?|months?|y/?o)\\b'
-/** Text that follows only a person's name. */
-const PERSON_SUFFIX_PATTERN = new RegExp(
-  `^ ?,? ?${anyOf(
-    `(?:is |who is |(?<=, ))an? (?:very )?(?:pleasant )?${AGE}`, // is a 50-year-old
-    `\\(?${anyTerm(`date_of_birth dob born speaking spel(?:led|t)
-      (?:i'm_|here,?_)?one_of_the_(?:doctors|nurses|gps) md rn`)}\\b`,
-    'さん|さま|ちゃん|くん|先生|医師|氏'
-  )}`,
-  'i'
-)
-
-/** Text that addresses the person just named: `, how are you`. */
-const ADDRESSEE_SUFFIX_PATTERN = new RegExp(
-  `^ ?,? ${anyOf(
-    '(?:how|what) (?:are|can|have|brings) (?:you|i)',
-    '(?:nice|good|lovely) to (?:see|meet)',
-    '(?:take|have) a seat|come (?:on )?in'
-  )}\\b`,
-  'i'
-)
-
-const CLINICAL_SUFFIX_PATTERN = new RegExp(
-  anyOf(
-    '^ ?\\d[\\d.]* ?(?:mg|mcg|ml|g)\\b', // Allegra 180 mg
-    '^-\\d', // Jo-1
-    '^ ?(?!先生|医師|氏|様)[一-鿿ァ-ヺ]' // Barrett食道
-  ),
-  'i'
-)
+/** Nigerian, Burmese */
+const NATIONALITY_PATTERN = /(?:ian|ean|can|ese|ish)$/
 
 function isClinicalTerm({ word, nextWord, textAfter }: NameCandidate): boolean {
   return (
@@ -111,6 +93,7 @@ function fitsGivenName(candidate: NameCandidate, line: Line): boolean {
   const isFullName = laterWords.length > 0
   if (word.casing === 'upper') return isFullName
   if (hasDirectCue(candidate)) return true
+  if (PERSON_VERB_PATTERN.test(candidate.textAfter)) return true
   if (BRAND_NAMES.has(word.key)) return isFullName
 
   const isFrequent = hasEnglishTag(word.key, 'frequentGivenName')
@@ -118,26 +101,46 @@ function fitsGivenName(candidate: NameCandidate, line: Line): boolean {
   if (word.casing === 'title') return isFrequent || isLong || isFullName
   // In a Japanese visit, lower-case Latin text is units and drug names.
   if (line.language === 'ja') return false
-  return isFrequent || (isLong && (cue === 'mention' || isFullName))
+  const isDistinct =
+    word.key.length >= MIN_DISTINCT_NAME_LENGTH &&
+    !hasEnglishTag(word.key, 'surname')
+  if (isFrequent || isDistinct) return true
+  return isLong && (cue === 'mention' || isFullName)
 }
 
 /** A surname or an unlisted word could as well be a brand, a place or an eponym. */
 function fitsOtherName(candidate: NameCandidate): boolean {
-  const { word, cue } = candidate
+  const { word, cue, textAfter } = candidate
   if (word.casing === 'upper' || word.casing === 'lower') return false
   if (word.isPossessive) return false
   if (cue === 'greeting') return true
-  if (word.casing === 'none') return false
+  const isLong = word.key.length >= MIN_UNCUED_NAME_LENGTH
+  if (isLong && PERSON_VERB_PATTERN.test(textAfter)) return true
+  if (cue === 'person' && ROLE_SUFFIX_PATTERN.test(textAfter)) return true
+  if (word.casing === 'none') return cue === 'relative' && isLong
+  if (hasSurname(candidate)) return true
+  if (cue === 'person' && NATIONALITY_PATTERN.test(word.key)) return false
   // `Mother: Alzheimers` in a chart is a history, not a name.
-  return (cue === 'person' && !/[:-]/.test(word.gap)) || hasSurname(candidate)
+  return hasPersonCue(candidate) && !/[:-]/.test(word.gap)
 }
 
-function fitsReservedWord({ word, cue, isAnswer }: NameCandidate): boolean {
+/** In `my nan Dot` and `call me Buzz`, only a name explains the capital. */
+function isCapitalisedAfterCue({ word, cue }: NameCandidate): boolean {
+  return (
+    (cue === 'relative' || cue === 'greeting') &&
+    word.gap === ' ' &&
+    word.casing === 'title' &&
+    !VERB_OR_MONTH_NAMES.has(word.key)
+  )
+}
+
+function fitsReservedWord(candidate: NameCandidate): boolean {
+  const { word, cue, isAnswer } = candidate
   if (word.casing === 'upper' || word.casing === 'lower') return false
   if (cue === 'label' || (isAnswer && word.casing === 'title')) return true
   const isAddressed =
     cue === 'greeting' ||
-    ((cue === 'person' || cue === 'title') && isProperCased(word))
+    ((hasPersonCue(candidate) || cue === 'title') && isProperCased(word))
   return isAddressed && hasEnglishTag(word.key, 'frequentGivenName')
 }
 
@@ -148,6 +151,7 @@ export function isName(candidate: NameCandidate, line: Line): boolean {
   if (cue === 'title') return fitsTitle(candidate)
   if (isClinicalTerm(candidate)) return false
   if (candidate.isAnswer && fitsAnswer(candidate, line)) return true
+  if (isCapitalisedAfterCue(candidate)) return true
   if (kind === 'word') return false
   if (cue === 'thing') return kind === 'givenName' && laterWords.length > 0
   if (fitsSuffix(candidate)) return true

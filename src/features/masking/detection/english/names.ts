@@ -27,6 +27,7 @@ function isNameAnswer(word: Word, cue: NameCue | null, line: Line): boolean {
     isInAnswer(line, 'name', word.start) &&
     (cue === 'mention' ||
       cue === 'person' ||
+      cue === 'relative' ||
       CLAUSE_START_GAP_PATTERN.test(word.gap) ||
       isBackchannel(getTextBefore(line, word)))
   )

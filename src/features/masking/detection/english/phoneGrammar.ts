@@ -1,5 +1,6 @@
 import {
   DIGIT_WORD,
+  ENGLISH_UNIT,
   NUMBER_WORD,
   TEEN_WORD,
   TENS_WORD,
@@ -14,6 +15,9 @@ const SEPARATOR = anyOf(
   `[ ,()-]{1,3}(?:${PAUSE_WORD}[ ,.]{1,3}){0,4}`,
   '\\.(?=\\d{3})' // 415.555.0142
 )
+
+/** A dose or a duration that follows the number is not its last group: `and then two tablets`. */
+const QUANTITY = `(?:,|,? and|,? (?:and )?then) (?:\\d{1,2}|${NUMBER_WORD}(?: ${DIGIT_WORD})?) ?${ENGLISH_UNIT}`
 
 const DIGIT_NAMES = splitTerms(
   'zero one two three four five six seven eight nine'
@@ -48,7 +52,7 @@ const LINKING_WORD = anyOf(
 
 export const ENGLISH_PHONE_GRAMMAR: PhoneGrammar = {
   candidatePattern: new RegExp(
-    `(?:\\+|\\((?=\\d+\\))|\\b(?:plus )?)(?<!\\d[./:])${GROUP}(?:${SEPARATOR}${GROUP}){0,23}`,
+    `(?:\\+|\\((?=\\d+\\))|\\b(?:plus )?)(?<!\\d[./:])${GROUP}(?:(?!${QUANTITY})${SEPARATOR}${GROUP}){0,23}`,
     'gi'
   ),
   parseDigits: (text) =>

@@ -47,9 +47,21 @@ function findNameRanges(
     SPELLING_PREFIX_PATTERN.test(textBefore) ||
     isInAnswer(line, 'name', spelling.start) ||
     line.continuedTypes.includes('name')
+  // `Katherine with a k, k a t h e r i n e` runs into the letters before it.
+  const repeatsWord = textBefore
+    .toLowerCase()
+    .split(/\W+/)
+    .some(
+      (word) =>
+        word.length >= MIN_UNCUED_LETTER_COUNT &&
+        key.endsWith(word) &&
+        getWordKind(word) === 'givenName'
+    )
   const isListedName =
     hasEnglishTag(key, 'givenName') || hasEnglishTag(key, 'surname')
-  return isIntroduced || (isListedName && key.length >= MIN_UNCUED_LETTER_COUNT)
+  return isIntroduced ||
+    repeatsWord ||
+    (isListedName && key.length >= MIN_UNCUED_LETTER_COUNT)
     ? [spelling]
     : []
 }

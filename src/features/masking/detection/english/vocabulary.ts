@@ -21,13 +21,14 @@ export const FUNCTION_WORDS = createTermSet(`a an the this that these those my
   any some both each every other another more most much many said says told
   asked got get go going gone come came see saw seen know think take let tell
   say today tomorrow yesterday morning afternoon evening sir madam ma'am everyone
-  guys dear mate buddy honey man love darling
+  guys y'all sweetie dear mate buddy honey man love darling
   mum mom dad mummy mommy daddy mr mrs ms miss dr
   doctor doc nurse gonna wanna gotta kinda dunno huh wow gosh god anyway
   monday tuesday wednesday thursday friday saturday sunday`)
 
 /** Chart shorthand, nationalities and months, which the word lists lack or hold as names. */
-export const NON_NAME_WORDS = createTermSet(`abd abdo adl ana ant bp cad cardio
+export const NON_NAME_WORDS =
+  createTermSet(`abd abdo adhd adl afib ana ant bp cad cardio
   ckd copd covid cva cvs cxr derm dka dm dob dvt dx ecg ed ekg endo ent fbc fhx
   gastro gen gerd gi gord gp gu gyn gynae haem hb hpi hr htn hx ida ix lat meds
   mg mi min max mri mrn msk na nad neg neuro nhs nil nkda obs ortho paeds peds
@@ -60,7 +61,21 @@ export const NON_NAME_HEADS = createTermSet(`disease syndrome sign test palsy
   cyst fracture score scale criteria reflex manoeuvre maneuver procedure surgery
   oesophagus esophagus catheter tendon lymphoma neuroma node nodes position
   protocol drain shunt repair approach classification monitor horse wort tablet tablets pill cream inhaler mg
+  tear virus protein breathing contractions lesion paresis stockings gland
+  sarcoma tumour tumor ulcer phenomenon triad incision solution exercises
   positive negative pos neg hospital clinic infirmary pharmacy university street road`)
+
+/** Relatives and roles, which a name often follows. */
+export const RELATIVE_TERMS = `son daughter husband wife partner boyfriend girlfriend fiance
+  fiancee brother sister mother father mum mom dad aunt auntie uncle cousin
+  niece nephew grandson granddaughter grandma grandad grandpa grandmother
+  grandfather nan nana gran granny stepson stepdaughter stepmother stepfather
+  godson goddaughter in_law son-in-law daughter-in-law mother-in-law
+  father-in-law brother-in-law sister-in-law twin eldest youngest little_one
+  friend my_mate buddy neighbour neighbor flatmate housemate roommate
+  colleague coworker boss manager landlord carer caregiver assistant
+  secretary receptionist midwife therapist physio pharmacist dietitian
+  interpreter scribe locum worker visitor counsellor counselor`
 
 /** Starts a surname: `de la Fuente`, `van der Berg`. */
 export const NAME_PARTICLES = createTermSet(

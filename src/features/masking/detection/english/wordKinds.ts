@@ -27,13 +27,15 @@ export type WordKind =
 
 const NUMBER_PATTERN = new RegExp(`\\d|^${NUMBER_WORD}(?:-|$)`)
 const CONTRACTION_PATTERN = /'(?:s|t|m|d|re|ve|ll)$/
+/** Codes such as `Ia-Ib`. */
+const STAGE_RANGE_PATTERN = /^..-..$/
 const NAME_PREFIX_PATTERN = /^(?:o'|d'|mc)/
 
 function isExcluded(key: string): boolean {
   return (
-    (key.length === 1 && !NUMBER_PATTERN.test(key)) ||
     FUNCTION_WORDS.has(key) ||
     FILLER_WORDS.has(key) ||
+    (key.length === 1 && !NUMBER_PATTERN.test(key)) ||
     CONTRACTION_PATTERN.test(key)
   )
 }
@@ -69,6 +71,7 @@ export function getWordKind(key: string): WordKind {
   if (NUMBER_PATTERN.test(key)) return 'number'
   if (!key.includes('-')) return getListedKind(key)
 
+  if (STAGE_RANGE_PATTERN.test(key)) return 'excluded'
   const [firstKind = 'word', ...otherKinds] = key.split('-').map(getWordKind)
   const isWordKind = (kind: WordKind): boolean =>
     ['word', 'excluded', 'reserved', 'number'].includes(kind)

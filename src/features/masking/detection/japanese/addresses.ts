@@ -1,3 +1,4 @@
+import type { TextRange } from '../../matching/tokenize'
 import { KANJI_NUMERAL, UNIT_PREFIX_PATTERN } from '../../numberParts'
 import { anyOf, anyTerm, HIRAGANA, KANJI, KATAKANA } from '../../patternParts'
 import { hasJapaneseTag } from '../../wordLists/japaneseWords'
@@ -7,6 +8,7 @@ import {
   getTextBefore,
   isExpected,
   isInAnswer,
+  mergeRanges,
   type Detector,
   type Line,
   type Match,
@@ -50,7 +52,27 @@ const CANDIDATE_PATTERN = new RegExp(
   'g'
 )
 /** Rules out most lines before the costly pattern runs. */
-const HINT_PATTERN = /[都県市区郡町村]|丁目|番地|号室|住所/
+const HINT_PATTERN = /[都県市区郡町村]|丁目|番地|号[室棟]|住所|家は/
+
+/** Anything but punctuation and the particles that end a phrase. */
+const PHRASE_CHARACTER = '(?:[^。、 ?^はがをでに]|が丘)'
+const PHRASE_END = '(?=です|になり|に住|で[、ご]|[。、]|$)'
+/** The rest of an address up to its last number, however it is written: 、さくら荘の二〇一. */
+const REMAINDER_PATTERN = new RegExp(
+  `^[、 ]?(?!電話|携帯|番号)${PHRASE_CHARACTER}{0,24}${NUMBER}(?:号室?|番地?|階)?${PHRASE_END}`
+)
+const PHRASE_PATTERN = new RegExp(
+  `${NAME_CHARACTER}${PHRASE_CHARACTER}{2,40}${PHRASE_END}`,
+  'g'
+)
+const BUILDING_WORD =
+  anyTerm(`マンション アパート ハイツ ハイム コーポ メゾン レジデンス
+  ハウス パレス タワー ヒルズ コート ビル 団地 住宅 荘 寮 号棟`)
+const NUMBERED_BUILDING_PATTERN = new RegExp(
+  `${BUILDING_WORD}.*${NUMBER}(?:号室?)?$`
+)
+/** 八王子のめじろ台 */
+const DISTRICT_PATTERN = new RegExp(`^(${NAME_CHARACTER}{2,4})の.+[${KANJI}]$`)
 
 const AREA_PATTERN = /.[市区郡町村]|.{2}[都道府県]/
 const CERTAIN_ADDRESS_PATTERN = new RegExp(
@@ -106,11 +128,33 @@ function isAddress(match: Match, line: Line): boolean {
   )
 }
 
-function findAddresses(line: Line): Match[] {
+/** Whether a phrase with no city or block number is the address that was announced. */
+function isInformalAddress(phrase: Match, line: Line): boolean {
+  const isAnnounced =
+    isInAnswer(line, 'address', phrase.start) ||
+    PREFIX_PATTERN.test(getTextBefore(line, phrase))
+  if (NUMBERED_BUILDING_PATTERN.test(phrase.text)) {
+    return isAnnounced || line.continuedTypes.includes('address')
+  }
+  const town = DISTRICT_PATTERN.exec(phrase.text)?.[1] ?? ''
+  return isAnnounced && hasJapaneseTag(town, 'properNoun')
+}
+
+function extendToLastNumber(range: TextRange, line: Line): TextRange {
+  const remainder = REMAINDER_PATTERN.exec(getTextAfter(line, range))?.[0] ?? ''
+  return { start: range.start, end: range.end + remainder.length }
+}
+
+function findAddresses(line: Line): TextRange[] {
   if (!isExpected(line, 'address') && !HINT_PATTERN.test(line.text)) return []
-  return findMatches(line.text, CANDIDATE_PATTERN).filter((match) =>
-    isAddress(match, line)
-  )
+  return mergeRanges([
+    ...findMatches(line.text, CANDIDATE_PATTERN)
+      .filter((match) => isAddress(match, line))
+      .map((match) => extendToLastNumber(match, line)),
+    ...findMatches(line.text, PHRASE_PATTERN).filter((phrase) =>
+      isInformalAddress(phrase, line)
+    ),
+  ])
 }
 
 export const japaneseAddressDetector: Detector = {

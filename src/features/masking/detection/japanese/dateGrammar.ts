@@ -13,7 +13,8 @@ const PAUSE = `の?${JAPANESE_PAUSE}`
 
 const YEAR = anyOf(
   `(?:${ERA}${PAUSE}|[TSHR])?(?:${NUMBER}|元) ?年(?![前間後]|生(?!ま))`, // 昭和32年
-  `${ERA}?(?:${KANA_NUMBER}|がん)ねん` // しょうわさんじゅうねん
+  `(?:${ERA}の?)?(?:${KANA_NUMBER}|がん)ねん`, // しょうわさんじゅうねん
+  `(?:去年|一?昨年|今年|おととし)(?=の?${NUMBER}月)` // 去年の五月
 )
 const MONTH = `(?:${NUMBER} ?月|${KANA_NUMBER}がつ)`
 const DAY = anyOf(
@@ -30,10 +31,10 @@ const EVENT_PREFIX_PATTERN =
   /(?:次回|前回|予約|手術|発症|入院|退院|予定|[診査付行]日)[はがの: ]*$/
 /** A date that is stated on its own ends its clause. */
 const CLAUSE_END_PATTERN =
-  /^ ?(?:$|[。()]|[、,](?![一-鿿])|、.{1,3}歳|で|になり)/
+  /^ ?(?:$|[。()]|[、,](?![一-鿿])|、.{1,3}[歳都道府県市区]|で|になり)/
 
 export const JAPANESE_DATE_GRAMMAR: DateGrammar = {
-  hintPattern: new RegExp(`生|うまれ|19\\d\\d|${OLD_ERA}`),
+  hintPattern: new RegExp(`生|うまれ|日で|19\\d\\d|${OLD_ERA}`),
   candidatePattern: new RegExp(
     anyOf(
       ABBREVIATED_DATE,
@@ -51,8 +52,12 @@ export const JAPANESE_DATE_GRAMMAR: DateGrammar = {
   birthPrefixPattern: new RegExp(
     `(?:生年月日|誕生日|生まれ(?:たの)?(?=[はが])|生年)(?:は|が|ですが|ですね)?[:、 ]{0,3}${PAUSE}$`
   ),
-  birthSuffixPattern:
-    /^[ 、]?[のに]?(?:お?[生う]まれ|出生|が誕生日|生(?![一-鿿]))/,
+  birthSuffixPattern: new RegExp(
+    anyOf(
+      '^[ 、]?[のに]?(?:お?[生う]まれ|出生|が誕生日|生(?![一-鿿]))',
+      `^で${NUMBER}[歳才]?にな[りるっ]` // 一月十八日で八十になります
+    )
+  ),
   isEventContext: (textBefore, textAfter) =>
     EVENT_PREFIX_PATTERN.test(textBefore) ||
     EVENT_SUFFIX_PATTERN.test(textAfter) ||

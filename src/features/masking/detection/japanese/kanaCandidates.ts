@@ -1,7 +1,7 @@
 import { anyOf, HIRAGANA, KATAKANA } from '../../patternParts'
 import { findMatches, type Match } from '../detector'
 import { getKatakanaNameForm, getReadingForm } from './kanaNameForms'
-import type { NameCandidate } from './nameForm'
+import { FORM_SCORES, type NameCandidate } from './nameForm'
 
 const MIN_NAME_LENGTH = 2
 const MAX_NAME_LENGTH = 10
@@ -14,17 +14,20 @@ const KATAKANA_RUN_PATTERN = new RegExp(
 /** ヤマダ タロウ */
 const SPACED_READING_PATTERN =
   /[ァ-ヺぁ-ゖ]{2,6} [ァ-ヺぁ-ゖ]{2,6}?(?=です|さん|[^ァ-ーぁ-ゖ]|$)/g
+/** よっちゃん, みーくん, but not ばーちゃん (grandmother). The stem alone is too short to mask. */
+const NICKNAME_PATTERN =
+  /(?![おぼ]っ|[ばじかとにね]ー)[あ-ぢつ-もやゆよ-ろわ][っー](?:ちゃん|くん)/g
 const HIRAGANA_RUN_PATTERN = new RegExp(`[${HIRAGANA}]+`, 'g')
 
 /** Hiragana straight after a kanji or a katakana word is an ending or a particle. */
 const NAME_START_PATTERN = new RegExp(
   anyOf(
     '^$|[^一-鿿ぁ-ゖァ-ー]$',
-    '(?:[のはがとにをもで]|です|ます|はい|から|って|じゃあ?|あのー)$'
+    '(?:[のはがとにをも]|です|ます|はい|から|って|書いて|じゃあ?|あのー|ですね)$'
   )
 )
 const NAME_END_PATTERN =
-  /^(?:$|[^ぁ-ゖァ-ー]|さん|さま|ちゃん|くん|で[す、]|[がはもをにとの])/
+  /^(?:$|[^ぁ-ゖァ-ー]|さん|さま|ちゃん|くん|で[す、]|って|[がはもをにとの])/
 
 export function endsKanaName(textAfter: string): boolean {
   return NAME_END_PATTERN.test(textAfter)
@@ -59,6 +62,14 @@ export function findKatakanaCandidates(text: string): NameCandidate[] {
     ...getKatakanaNameForm(run.text),
     start: run.start,
     end: run.end,
+  }))
+}
+
+export function findNicknameCandidates(text: string): NameCandidate[] {
+  return findMatches(text, NICKNAME_PATTERN).map(({ start, end }) => ({
+    start,
+    end,
+    score: FORM_SCORES.likely,
   }))
 }
 

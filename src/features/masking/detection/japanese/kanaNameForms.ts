@@ -6,7 +6,11 @@ const MIN_PART_LENGTH = 2
 const MIN_LIKELY_KATAKANA_LENGTH = 3
 /** Enough with a title such as 教授, but not after 母の, where it is as often a drug. */
 const UNLISTED_KATAKANA_SCORE = 0.75
-const FULL_READING_SCORE = 1.25
+/** Enough in an answer or with an honorific. Many short phrases split into two readings. */
+const WEAK_READING_SCORE = 0.75
+const LONG_READING_SCORE = 1.25
+const MIN_LONG_READING_LENGTH = 6
+const MIN_DISTINCT_NAME_LENGTH = 3
 
 function findSurnameLength(reading: string): number | undefined {
   const maxLength = reading.length - MIN_PART_LENGTH
@@ -32,6 +36,10 @@ export function getReadingForm(text: string): NameForm {
     return { score: FORM_SCORES.impossible }
   }
   const isWord = hasJapaneseTag(text, 'word')
+  // さくら is a word, and a name that is usually written in kana.
+  const isKanaName =
+    text.length >= MIN_DISTINCT_NAME_LENGTH && hasJapaneseTag(text, 'givenName')
+  if (isKanaName) return { score: FORM_SCORES.ambiguous }
   if (
     hasJapaneseTag(reading, 'givenNameReading') ||
     hasJapaneseTag(reading, 'surnameReading')
@@ -39,9 +47,12 @@ export function getReadingForm(text: string): NameForm {
     return { score: isWord ? FORM_SCORES.unlikely : FORM_SCORES.ambiguous }
   }
   const surnameLength = isWord ? undefined : findSurnameLength(reading)
-  return surnameLength
-    ? { score: FULL_READING_SCORE, surnameLength }
-    : { score: FORM_SCORES.impossible }
+  if (!surnameLength) return { score: FORM_SCORES.impossible }
+  const isLong = text.length >= MIN_LONG_READING_LENGTH
+  return {
+    score: isLong ? LONG_READING_SCORE : WEAK_READING_SCORE,
+    surnameLength,
+  }
 }
 
 function scoreForeignPart(text: string): number {

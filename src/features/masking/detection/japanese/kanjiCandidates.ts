@@ -1,11 +1,16 @@
 import { HIRAGANA, KANJI, KATAKANA } from '../../patternParts'
-import { hasJapaneseTag } from '../../wordLists/japaneseWords'
+import {
+  getJapaneseTags,
+  hasJapaneseTag,
+  JAPANESE_TAGS,
+} from '../../wordLists/japaneseWords'
 import { findMatches, type Match } from '../detector'
 import { endsKanaName } from './kanaCandidates'
 import { getReadingForm } from './kanaNameForms'
 import { getKanjiNameForm, scoreNamePart } from './kanjiNameForms'
 import { startsWithTitle } from './nameContext'
 import { FORM_SCORES, type NameCandidate } from './nameForm'
+import { COMMON_ADDRESSEES } from './vocabulary'
 
 const MAX_NAME_LENGTH = 6
 const LOOKAHEAD_LENGTH = 8
@@ -21,6 +26,12 @@ const RUN_PATTERN = new RegExp(
 const ROLE_ENDING_PATTERN = /[長者家手官師員士医年日月私僕父母妻夫故]$/
 /** Can follow a name at the end of a run: 山田家, 山田宛. */
 const GROUP_SUFFIX_PATTERN = /^[家派他等宛宅方]$/
+
+/** Makes the last kanji the stem of a verb: 一戸建て. */
+const VERB_ENDING_PATTERN = /^[きけげしてびみめりるれ]/
+/** The ending of a verb or an adjective, unless it starts a given name: 林みきさん. */
+const INFLECTION_PATTERN =
+  /^(?:[いうきけげしすてびみむめりるれわんべえ]|っ[たと])(?!.{0,4}(?:さ[んま]|ちゃん|くん|様))/
 
 const KANJI_GIVEN_NAME_PATTERN = new RegExp(`^ [${KANJI}]{1,4}`)
 /** トメ, ひな, えつ子 */
@@ -71,7 +82,10 @@ function findSplitNames(
   end: number,
   text: string
 ): NameCandidate[] {
-  const surnameScore = scoreNamePart(text.slice(start, end), 'surname')
+  const surname = text.slice(start, end)
+  // 孫のりこ is `my grandchild Riko`.
+  if (COMMON_ADDRESSEES.has(surname)) return []
+  const surnameScore = scoreNamePart(surname, 'surname')
   if (surnameScore < FORM_SCORES.unlikely) return []
   const textAfter = text.slice(end, end + LOOKAHEAD_LENGTH)
   const kanjiText = KANJI_GIVEN_NAME_PATTERN.exec(textAfter)?.[0]
@@ -114,6 +128,10 @@ function findCandidatesAt(
     const penalty = startPenalty + getEndPenalty(run, end - run.start, text)
     if (penalty === Infinity) continue
     const { score, surnameLength } = getKanjiNameForm(text.slice(start, end))
+    const endsInVerbStem =
+      surnameLength === end - start - 1 &&
+      VERB_ENDING_PATTERN.test(text.charAt(end))
+    if (endsInVerbStem) continue
     candidates.push({ start, end, score: score - penalty, surnameLength })
     if (end === run.end && penalty < COMPOUND_PENALTY) {
       candidates.push(...findSplitNames(start, end, text))
@@ -122,11 +140,20 @@ function findCandidatesAt(
   return candidates
 }
 
+/** Most runs are one dictionary word, which holds no name: 血圧, 飲み. */
+function isOrdinaryWord(run: Match, text: string): boolean {
+  return run.text.length === 1
+    ? INFLECTION_PATTERN.test(text.slice(run.end, run.end + LOOKAHEAD_LENGTH))
+    : run.text.length === 2 && getJapaneseTags(run.text) === JAPANESE_TAGS.word
+}
+
 /** Returns each stretch of kanji that starts and ends at a plausible word boundary. */
 export function findKanjiCandidates(text: string): NameCandidate[] {
-  return findMatches(text, RUN_PATTERN).flatMap((run) =>
-    run.text
-      .split('')
-      .flatMap((_, offset) => findCandidatesAt(run, offset, text))
-  )
+  return findMatches(text, RUN_PATTERN)
+    .filter((run) => !isOrdinaryWord(run, text))
+    .flatMap((run) =>
+      run.text
+        .split('')
+        .flatMap((_, offset) => findCandidatesAt(run, offset, text))
+    )
 }

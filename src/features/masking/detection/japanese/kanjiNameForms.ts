@@ -5,7 +5,7 @@ import {
   hasJapaneseTag,
   JAPANESE_TAGS,
 } from '../../wordLists/japaneseWords'
-import { NON_PERSON_PATTERN } from './nameContext'
+import { NON_PERSON_PATTERN } from './nameCues'
 import { FORM_SCORES, type NameForm } from './nameForm'
 import { NON_NAME_WORDS } from './vocabulary'
 
@@ -17,6 +17,10 @@ const MAX_UNLISTED_LENGTH = 3
 const LENGTH_BONUSES: Record<number, number> = { 2: -0.5, 3: 0.25 }
 const LONG_NAME_BONUS = 0.75
 const SPLIT_WORD_PENALTY = 1
+const CHARACTER_TAGS = {
+  surname: JAPANESE_TAGS.surnameCharacter,
+  givenName: JAPANESE_TAGS.givenNameCharacter,
+}
 const UNSPLITTABLE_TAGS = [
   JAPANESE_TAGS.word,
   JAPANESE_TAGS.properNoun,
@@ -27,7 +31,8 @@ const NUMERAL_PATTERN = new RegExp(`^${KANJI_NUMERAL}+$`)
 /** Ends an occupation or a clinical term. */
 const TERM_ENDING_PATTERN = /[士師者員医長屋炎癌瘤腫痛骨筋脈膜腺薬剤]$/
 /** A counter, a suffix or an era, which would mask too much as a name of its own. */
-const AFFIX_PATTERN = /^(?:[年月日家方]$|明治|大正|昭和|平成|令和)/
+const AFFIX_PATTERN =
+  /^(?:[年月日家方門]$|[年月日]生$|明治|大正|昭和|平成|令和)/
 
 /** Pairs of a traditional form, which family registers keep, and its modern form. */
 const MODERN_FORMS = new Map(
@@ -50,8 +55,9 @@ function modernize(text: string): string {
 function getTypicalShare(text: string, part: NamePart): number {
   let typicalCount = 0
   for (const character of text.split('')) {
-    if (hasJapaneseTag(character, `${part}Character`)) typicalCount += 1
-    else if (!hasJapaneseTag(character, 'word')) typicalCount += 0.5
+    const tags = getJapaneseTags(character)
+    if (tags.includes(CHARACTER_TAGS[part])) typicalCount += 1
+    else if (!tags.includes(JAPANESE_TAGS.word)) typicalCount += 0.5
   }
   return typicalCount / text.length
 }

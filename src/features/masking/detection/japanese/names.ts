@@ -1,6 +1,10 @@
 import type { TextRange } from '../../matching/tokenize'
 import { findMatches, type Detector, type Line } from '../detector'
-import { findKatakanaCandidates, findReadingCandidates } from './kanaCandidates'
+import {
+  findKatakanaCandidates,
+  findNicknameCandidates,
+  findReadingCandidates,
+} from './kanaCandidates'
 import { findKanjiCandidates } from './kanjiCandidates'
 import { getMaxContextScore, hasNameCue, scoreNameContext } from './nameContext'
 import { MIN_NAME_SCORE, type NameCandidate } from './nameForm'
@@ -46,6 +50,7 @@ function findNames(line: Line): TextRange[] {
   const names = [
     ...findKanjiCandidates(text),
     ...findKatakanaCandidates(text),
+    ...findNicknameCandidates(text),
     ...(hasCue ? findReadingCandidates(text) : []),
   ]
     .filter(

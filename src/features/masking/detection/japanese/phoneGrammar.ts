@@ -1,3 +1,4 @@
+import { KANJI_NUMERAL } from '../../numberParts'
 import { anyOf, splitTerms } from '../../patternParts'
 import { JAPANESE_PAUSE } from '../fillers'
 import type { PhoneGrammar } from '../phoneNumbers'
@@ -10,7 +11,9 @@ const DIGIT_NAME_PATTERNS = DIGIT_NAMES.map((names) => new RegExp(names, 'g'))
 
 /** に and ご after a written digit are a particle and a prefix. */
 const DIGIT = `(?!(?<=[\\d〇一二三四五六七八九][、 ]?)[にご])${anyOf('[\\d十百千]', ...DIGIT_NAMES)}`
-const SEPARATOR = `[のー・()-]?${JAPANESE_PAUSE}`
+/** A dose or a duration that follows the number is not its last group: 、2錠. */
+const QUANTITY = `[、 ](?:\\d|${KANJI_NUMERAL}){1,3}(?:ミリ|mg|錠|単位|回|日|週)`
+const SEPARATOR = `(?!${QUANTITY})[のー・()-]?${JAPANESE_PAUSE}`
 const MAX_DIGIT_COUNT = 24
 
 export const JAPANESE_DIGITS = `${DIGIT}(?:${SEPARATOR}${DIGIT}){1,${MAX_DIGIT_COUNT}}`
@@ -30,7 +33,7 @@ export const JAPANESE_PHONE_GRAMMAR: PhoneGrammar = {
   ),
   parseDigits,
   prefixPattern: new RegExp(
-    `(?:番号|電話|携帯|連絡先|自宅|内線|ファックス|TEL|FAX)(?:は|が|ですが)?[:、. ]{0,3}${SEPARATOR}$`,
+    `(?:番号|電話|携帯|連絡先|自宅|内線|ファックス|TEL|FAX)(?:[はがでの]|ですが)?[:、. ]{0,3}${SEPARATOR}$`,
     'i'
   ),
 }

@@ -18,6 +18,11 @@ export function createGainControl(): GainControl {
     peakDb = Math.max(peakDb - decayDb, ...levels)
     const gainDb = Math.min(Math.max(TARGET_PEAK_DB - peakDb, 0), MAX_GAIN_DB)
     const gain = 10 ** (gainDb / 20)
-    return samples.map((sample) => sample * gain)
+    // A loop, because a callback for each sample is slow with no JIT.
+    const amplifiedSamples = new Float32Array(samples.length)
+    for (let index = 0; index < samples.length; index++) {
+      amplifiedSamples[index] = (samples[index] ?? 0) * gain
+    }
+    return amplifiedSamples
   }
 }

@@ -4,7 +4,7 @@ import type { SoapKey } from '@/types/soap'
 
 /** The sheet or dialog that is open over Note Result. */
 export type ActiveSheet =
-  | { kind: 'menu' | 'delete' | 'undo' | 'omissions' }
+  | { kind: 'menu' | 'label' | 'delete' | 'undo' | 'omissions' }
   | { kind: 'resummarise'; pickedPreset?: Preset }
   | { kind: 'evidence' | 'editLine'; position: LinePosition }
   | { kind: 'editSection'; soapKey: SoapKey }

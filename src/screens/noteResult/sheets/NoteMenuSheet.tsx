@@ -1,3 +1,4 @@
+import TagIcon from 'lucide-react-native/icons/tag'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -28,6 +29,11 @@ export function NoteMenuSheet({
     <Sheet title={title} onClose={() => showSheet(null)}>
       <NoteDetails note={note} />
       <Card hasDividers>
+        <ListRow
+          icon={TagIcon}
+          title={t('record.editLabel')}
+          onPress={() => showSheet({ kind: 'label' })}
+        />
         {isEditable && note.transcript.length > 0 && (
           <ResummariseRow showSheet={showSheet} />
         )}

@@ -5,6 +5,7 @@ import {
   editSection,
   getDisplayLines,
 } from '@/features/noteEditing/editSection'
+import { LabelSheet } from '@/screens/shared/LabelSheet'
 import type { Note } from '@/types/note'
 import type { Preset } from '@/types/preset'
 import type { ActiveSheet, ShowSheet } from '../activeSheet'
@@ -44,6 +45,14 @@ export function NoteSheets({
           note={note}
           isEditable={isEditable}
           showSheet={showSheet}
+        />
+      )
+    case 'label':
+      return (
+        <LabelSheet
+          noteId={note.id}
+          initialLabel={note.label}
+          onClose={onClose}
         />
       )
     case 'delete':

@@ -36,6 +36,10 @@ export function findReadinessIssues(inputs: ReadinessInputs): ReadinessIssue[] {
   )
 }
 
+export function isDownloadingLanguageModel(models: AiModels): boolean {
+  return LANGUAGE_MODEL_IDS.some((id) => models[id].status === 'downloading')
+}
+
 function findSpeechIssue({
   settings,
   models,
@@ -67,9 +71,7 @@ function findSummaryIssue({
         ? null
         : 'serverOffline'
     case 'languageModelMissing':
-      return LANGUAGE_MODEL_IDS.some(
-        (id) => models[id].status === 'downloading'
-      )
+      return isDownloadingLanguageModel(models)
         ? 'languageModelDownloading'
         : 'languageModelMissing'
     case 'fullAccessRequired':

@@ -5,8 +5,11 @@ import ServerOff from 'lucide-react-native/icons/server-off'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { StatusCard } from '@/components/EmptyState'
+import { isDownloadingLanguageModel } from '@/features/pipeline/readiness'
+import { useAppState } from '@/stores/useAppStores'
 import type { Note } from '@/types/note'
 import { useRecoveryButtons, type Failure } from './useRecoveryButtons'
 
@@ -23,12 +26,28 @@ export function FailureCard({
 }: Failure & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation()
   const buttons = useRecoveryButtons(failure)
+  const isModelFailure = failure.errorCode === 'languageModelMissing'
+  const hasModelArrived = useAppState(
+    'models',
+    ({ readyModels }) => isModelFailure && readyModels.language !== null
+  )
+  const isModelDownloading = useAppState(
+    'models',
+    ({ models }) => isModelFailure && isDownloadingLanguageModel(models)
+  )
+  const textKey = hasModelArrived
+    ? 'note.modelReady'
+    : (`errors.${failure.errorCode}` as const)
   return (
     <StatusCard
       icon={getFailureIcon(failure.note)}
-      title={t(`errors.${failure.errorCode}.title`)}
-      message={t(`errors.${failure.errorCode}.message`)}
+      tone={hasModelArrived ? 'accent' : 'caution'}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
     >
+      {isModelDownloading && !hasModelArrived && (
+        <Banner message={t('note.modelDownloading')} />
+      )}
       {buttons.map((button, index) => (
         <Button
           key={button.label}

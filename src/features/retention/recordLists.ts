@@ -9,6 +9,7 @@ const LATEST_NOTE_COUNT = 3
 export interface RecordLists {
   /** Notes that are lost unless the clinician deals with them. */
   pendingNotes: Note[]
+  /** Today's newest notes, and today's failed ones, which later visits must not displace. */
   latestNotes: Note[]
 }
 
@@ -34,6 +35,8 @@ export function listNotesForRecord(
     pendingNotes: sortNewestFirst(notes.filter(isPending)),
     latestNotes: sortNewestFirst(
       todaysNotes.filter((note) => !isPending(note))
-    ).slice(0, LATEST_NOTE_COUNT),
+    ).filter(
+      (note, index) => index < LATEST_NOTE_COUNT || note.status === 'failed'
+    ),
   }
 }

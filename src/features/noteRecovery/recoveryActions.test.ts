@@ -109,3 +109,13 @@ describe('after a failed transcription', () => {
     ).toEqual(['changeEngine', 'retry'])
   })
 })
+
+it('offers no other speech engine when storage is full', () => {
+  expect(
+    listActions(
+      'storageFull',
+      { failedStep: 'transcribing' },
+      { isSystemEngineAvailable: true }
+    )
+  ).toEqual(['retry'])
+})

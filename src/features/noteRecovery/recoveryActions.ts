@@ -57,6 +57,10 @@ function listTranscriptionActions({
       return ['changeLanguage', changeEngine, 'retry']
     case 'systemSpeechUnavailable':
       return [changeEngine, 'retry']
+    case 'storageFull':
+    case 'storageFailed':
+    case 'keychainFailed':
+      return ['retry']
     default:
       return ['retry', changeEngine]
   }

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useState,
@@ -19,8 +20,11 @@ import { TONES } from '@/theme/colors'
 import { useColors } from '@/theme/useTheme'
 import { Banner, type BannerProps } from './Banner'
 
-/** `tone` defaults to `success`. A new toast replaces the current one. */
-type ShowToast = (toast: BannerProps) => void
+/**
+ * `tone` defaults to `success`. A new toast replaces the current one.
+ * Returns the function that dismisses it.
+ */
+type ShowToast = (toast: BannerProps) => () => void
 
 const SHORT_DURATION_MS = 3000
 const LONG_DURATION_MS = 7000
@@ -46,6 +50,10 @@ export function ToastHost({
   children,
 }: ToastHostProps): ReactElement {
   const [toast, setToast] = useState<BannerProps | null>(null)
+  const showToast = useCallback<ShowToast>((newToast) => {
+    setToast(newToast)
+    return () => setToast((current) => (current === newToast ? null : current))
+  }, [])
 
   useEffect(() => {
     if (toast === null || isSuspended) return
@@ -59,7 +67,7 @@ export function ToastHost({
   }, [toast, isSuspended])
 
   return (
-    <ShowToastContext value={setToast}>
+    <ShowToastContext value={showToast}>
       {children}
       {toast && !isSuspended && (
         <Toast {...toast} onDismiss={() => setToast(null)} />

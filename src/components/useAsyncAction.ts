@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { getErrorCode } from '@/types/appError'
 import { useToast } from './Toast'
@@ -9,23 +9,25 @@ interface AsyncAction<Args extends unknown[]> {
   isPending: boolean
 }
 
-/** Tracks `action`, and shows any failure except `cancelled` as a toast. */
+/** Tracks `action`, and shows any failure except `cancelled` as a toast until a retry succeeds. */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>
 ): AsyncAction<Args> {
   const { t } = useTranslation()
   const showToast = useToast()
   const [pendingCount, setPendingCount] = useState(0)
+  const dismissFailure = useRef<(() => void) | null>(null)
 
   async function run(...args: Args): Promise<boolean> {
     setPendingCount((count) => count + 1)
     try {
       await action(...args)
+      dismissFailure.current?.()
       return true
     } catch (error) {
       const code = getErrorCode(error)
       if (code !== 'cancelled') {
-        showToast({
+        dismissFailure.current = showToast({
           tone: 'danger',
           title: t(`errors.${code}.title`),
           message: t(`errors.${code}.message`),

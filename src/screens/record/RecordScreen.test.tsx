@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect, it, vi } from 'vitest'
 import * as displayText from '@/features/masking/displayText'
+import { AppError } from '@/types/appError'
 import {
   leaveAndReturn,
   press,
@@ -85,4 +86,19 @@ it('leaves the screen and the clipboard alone when the clinician has gone elsewh
   expect(await screen.findByText('Ready')).toBeTruthy()
   expect(navigation.getCurrentRoute().name).toBe('History')
   expect(services.clipboard.content).toBeNull()
+})
+
+it('removes the failure message once the recording resumes', async () => {
+  const { services } = await renderLiveTranscript()
+  await press('Pause')
+  vi.spyOn(services.microphone, 'start').mockRejectedValueOnce(
+    new AppError('microphoneFailed', 'A phone call is in progress')
+  )
+  await press('Resume')
+  await screen.findByText('The microphone didn’t start')
+
+  await press('Resume')
+
+  await screen.findByText('Recording')
+  expect(screen.queryByText('The microphone didn’t start')).toBeNull()
 })

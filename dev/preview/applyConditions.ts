@@ -1,6 +1,6 @@
+import { summaryRequestSchema } from '@/types/summaryRequest'
 import { waitUntil } from '@/utils/abort'
 import type { StandInServices } from '../standIns/createStandInServices'
-import { SERVER_SOAP } from '../standIns/httpClient'
 import {
   conditionsSchema,
   hasRealSpeechEngines,
@@ -8,6 +8,7 @@ import {
   type Conditions,
 } from './conditions'
 import { getConditions, previewStore } from './previewStore'
+import { summariseRequest } from './sampleSummary'
 
 const GIGABYTE = 1e9
 const PROMPT_DURATION_MS = 600
@@ -59,14 +60,18 @@ function setAnswers({ authenticator, httpClient }: StandInServices): void {
     await new Promise((resolve) => setTimeout(resolve, PROMPT_DURATION_MS))
     return getConditions().unlockResult
   }
-  httpClient.answerPost = async ({ signal }) => {
+  httpClient.answerPost = async ({ body, signal }) => {
+    const request = summaryRequestSchema.parse(JSON.parse(body))
+    previewStore.setState({
+      serverText: request.transcript.map(({ text }) => text).join('\n'),
+    })
     await waitUntil(
       () => getConditions().summaryServer !== 'silent',
       previewStore.subscribe,
       signal
     )
     return getConditions().summaryServer === 'answering'
-      ? { status: 200, body: JSON.stringify(SERVER_SOAP) }
+      ? { status: 200, body: JSON.stringify(summariseRequest(request)) }
       : { status: 401, body: '' }
   }
 }

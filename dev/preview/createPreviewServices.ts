@@ -20,7 +20,7 @@ import { openPersistentMap } from './persistentMap'
 import { addSampleDocument } from './previewCamera'
 import { createPreviewMicrophone } from './previewMicrophone'
 import { getConditions, previewStore } from './previewStore'
-import { findPreparedSoap } from './sampleVisits'
+import { findPreparedSoap } from './sampleSummary'
 import { READY_DEVICE, seedDevice, type DeviceSeed } from './seedDevice'
 import { readSettings, readVisitLanguage } from './storedSettings'
 

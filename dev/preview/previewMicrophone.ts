@@ -23,6 +23,13 @@ async function loadSamples(services: StandInServices): Promise<Float32Array> {
   return concatenateSamples([voiceSample, voiceSample, voiceSample])
 }
 
+/** Reports a headset that is connected during a recording. Returns the function that unsubscribes. */
+function watchBluetooth(onConnected: () => void): () => void {
+  return previewStore.subscribe(({ conditions }) => {
+    if (conditions.bluetooth === 'connected') onConnected()
+  })
+}
+
 /** Feeds the microphone stand-in from the audio source that the panel names. */
 export function createPreviewMicrophone(
   services: StandInServices
@@ -31,6 +38,7 @@ export function createPreviewMicrophone(
   /** Kept while a visit is paused, so that resuming continues it. */
   let visitPlayback: Playback | null = null
   let stopSource: (() => void) | null = null
+  let stopWatchingBluetooth: (() => void) | null = null
 
   async function startSource(): Promise<() => void> {
     const { audioSource, phoneCall } = getConditions()
@@ -61,6 +69,7 @@ export function createPreviewMicrophone(
         await microphone.start(listener)
         try {
           stopSource = await startSource()
+          stopWatchingBluetooth = watchBluetooth(listener.onBluetoothDetected)
         } catch (error) {
           await microphone.stop()
           previewStore.setState({ audioStatus: String(error) })
@@ -68,6 +77,7 @@ export function createPreviewMicrophone(
         }
       },
       async stop() {
+        stopWatchingBluetooth?.()
         stopSource?.()
         stopSource = null
         await microphone.stop()

@@ -13,6 +13,8 @@ export interface PreviewState {
   /** What the audio source is doing, as a sentence for the panel. */
   audioStatus: string
   clipboardText: string
+  /** The transcript in the latest request to the summary server's stand-in. */
+  serverText: string
 }
 export type PreviewStore = StoreApi<PreviewState>
 
@@ -36,6 +38,7 @@ function createPreviewStore(): PreviewStore {
         launchCount: 0,
         audioStatus: '',
         clipboardText: '',
+        serverText: '',
       }),
       {
         name: 'shinroku-preview',

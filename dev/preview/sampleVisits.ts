@@ -1,11 +1,13 @@
 import type { Language } from '@/types/language'
-import type { Soap } from '@/types/soap'
+import type { Soap, SoapKey } from '@/types/soap'
 
 export interface SampleVisit {
   turns: [speaker: 'clinician' | 'patient', text: string][]
   /** Words of the last instruction, which a recording that stopped early lacks. */
   closingWords: string
   soap: Soap
+  /** For each line of `soap`, words of the turn that supports it. */
+  soapCues: Record<SoapKey, string[]>
   /** Spoken for Voice Registration. */
   voiceSampleText: string
   documentLines: string[]
@@ -39,6 +41,12 @@ export const SAMPLE_VISITS: Record<Language, SampleVisit> = {
       o: 'Temperature 37.8.\nCrackles at the right base.',
       a: 'Likely chest infection.',
       p: 'Amoxicillin 500 mg three times a day for 5 days.\nCome back in 48 hours if not improving.',
+    },
+    soapCues: {
+      s: ['worse at night', 'No chest pain', 'no allergies'],
+      o: ['37.8', 'right base'],
+      a: ['chest infection'],
+      p: ['a day for 5 days', 'not improving'],
     },
     voiceSampleText:
       'Good morning, please take a seat. What brings you in today? I will ask a few questions, examine you, and then we can decide together what to do next.',
@@ -76,6 +84,12 @@ export const SAMPLE_VISITS: Record<Language, SampleVisit> = {
       a: '肺炎の疑い。',
       p: 'アモキシシリン500mg 1日3回、5日分。\n改善しなければ2日後に再診。',
     },
+    soapCues: {
+      s: ['夜に悪化', '胸痛はありません'],
+      o: ['37.8', '右下肺野'],
+      a: ['肺炎の疑い'],
+      p: ['5日分', '再診してください'],
+    },
     voiceSampleText:
       'おはようございます。どうぞおかけください。今日はどうされましたか。いくつか質問をして、診察をしてから、これからのことを一緒に決めましょう。',
     documentLines: [
@@ -87,11 +101,4 @@ export const SAMPLE_VISITS: Record<Language, SampleVisit> = {
       'クレアチニン 0.8 mg/dL',
     ],
   },
-}
-
-/** Returns the prepared note only for a sample visit that was heard to its end. */
-export function findPreparedSoap(transcriptText: string): Soap | undefined {
-  return Object.values(SAMPLE_VISITS).find(({ closingWords }) =>
-    transcriptText.includes(closingWords)
-  )?.soap
 }

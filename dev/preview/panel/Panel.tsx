@@ -28,11 +28,13 @@ function relaunch(pendingReset: PreviewState['pendingReset']): void {
     pendingReset,
     launchCount: launchCount + 1,
     audioStatus: '',
+    serverText: '',
   }))
 }
 
 export function Panel(): ReactElement {
-  const { conditions, audioStatus, clipboardText } = useStore(previewStore)
+  const { conditions, audioStatus, clipboardText, serverText } =
+    useStore(previewStore)
   const { audioSource } = conditions
   return (
     <aside className="panel">
@@ -80,6 +82,12 @@ export function Panel(): ReactElement {
         <h2>Clipboard</h2>
         <pre>{clipboardText || 'Empty'}</pre>
       </section>
+      {serverText && (
+        <section aria-label="Received by the server">
+          <h2>Received by the server</h2>
+          <pre>{serverText}</pre>
+        </section>
+      )}
     </aside>
   )
 }

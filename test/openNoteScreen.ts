@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { Note } from '@/types/note'
 import type { AppSetup } from './arrangeApp'
 import { renderApp } from './renderApp'
@@ -15,16 +14,4 @@ export async function openNoteScreen(
     ...app,
     getNote: () => app.stores.notes.getState().notesById[note.id],
   }
-}
-
-export async function pressControl(
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'switch' = 'button'
-): Promise<void> {
-  const control = await screen.findByRole(role, { name })
-  await act(async () => fireEvent.press(control))
-}
-
-export function fillField(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text)
 }

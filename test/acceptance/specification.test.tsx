@@ -6,11 +6,11 @@ import { emitSilence, emitSpeech, type SpokenTurn } from '../fakes/speech'
 import { renderApp } from '../renderApp'
 import {
   leaveAndReturn,
-  press,
+  pressControl,
   recordVisit,
   startRecording,
   waitForRoute,
-} from './screenActions'
+} from '../screenActions'
 
 const SHORT_VISIT: SpokenTurn[] = [
   ['clinician', 'What is your name and phone number?'],
@@ -62,7 +62,7 @@ describe('acceptance checks', () => {
     Object.values(note.soap).forEach((text) =>
       expect(app.services.clipboard.content.text).toContain(text)
     )
-    await press('Show QR')
+    await pressControl('Show QR')
     expect(await screen.findByLabelText(/^QR code/)).toBeTruthy()
   })
 
@@ -79,23 +79,23 @@ describe('acceptance checks', () => {
   it('4. Speaker labels', async () => {
     const app = await renderApp()
     await recordVisit(app, SHORT_VISIT)
-    await press(/Transcript/)
+    await pressControl(/Transcript/)
     expect(
       screen
         .getAllByText(/^(Clinician|Patient)$/)
         .map((label) => label.props.children)
     ).toEqual(['Clinician', 'Patient', 'Patient'])
 
-    await press('Back')
-    await press('Settings')
-    await press(/Voice registration/)
-    await press('Delete')
-    await press('Delete')
+    await pressControl('Back')
+    await pressControl('Settings')
+    await pressControl(/Voice registration/)
+    await pressControl('Delete')
+    await pressControl('Delete')
     await screen.findByRole('button', { name: 'Start reading' })
-    await press('Back')
-    await press('Back')
+    await pressControl('Back')
+    await pressControl('Back')
     await recordVisit(app, SHORT_VISIT)
-    await press(/Transcript/)
+    await pressControl(/Transcript/)
 
     expect(screen.getByText(/What is your name/)).toBeTruthy()
     expect(screen.queryByText(/^(Clinician|Patient)$/)).toBeNull()
@@ -124,25 +124,25 @@ describe('acceptance checks', () => {
     ]
     const app = await renderApp({ notes })
 
-    await press('Settings')
+    await pressControl('Settings')
     expect(screen.getAllByRole('switch')).toHaveLength(2)
     expect(screen.queryByRole('switch', { name: /mask/i })).toBeNull()
-    await press('Back')
+    await pressControl('Back')
 
     for (const { label } of notes) {
-      await press(new RegExp(label))
-      await press(/Review masking/)
+      await pressControl(new RegExp(label))
+      await pressControl(/Review masking/)
       await waitForRoute(app, 'MaskReview')
-      await press('Confirm')
-      await press('Back')
+      await pressControl('Confirm')
+      await pressControl('Back')
     }
   })
 
   it('7. Retention sweep', async () => {
     const app = await renderApp({ settings: { retentionHours: 24 } })
     const { createdAt } = await recordVisit(app, SHORT_VISIT)
-    await press('Back')
-    await press('History')
+    await pressControl('Back')
+    await pressControl('History')
     expect(screen.getByText('1 note')).toBeTruthy()
 
     await leaveAndReturn(app, () =>
@@ -156,13 +156,13 @@ describe('acceptance checks', () => {
 
   it('8. No-history mode', async () => {
     const app = await renderApp()
-    await press(/No history/, 'switch')
+    await pressControl(/No history/, 'switch')
     await screen.findByRole('switch', { checked: true })
 
     await recordVisit(app, SHORT_VISIT)
-    await press('Copied')
-    await press('Back')
-    await press('History')
+    await pressControl('Copied')
+    await pressControl('Back')
+    await pressControl('History')
 
     expect(app.services.clipboard.content.text).toContain('cough')
     expect(screen.getByText('No saved notes.')).toBeTruthy()
@@ -201,12 +201,12 @@ describe('acceptance checks', () => {
       },
     })
     const { sharedFiles } = exporter.services.shareSheet
-    await press('Settings')
-    await press('Export and import')
-    await press('Export a file')
+    await pressControl('Settings')
+    await pressControl('Export and import')
+    await pressControl('Export a file')
     expect(screen.getByText('This file isn’t encrypted')).toBeTruthy()
     expect(sharedFiles).toEqual([])
-    await press('Export')
+    await pressControl('Export')
     await waitFor(() =>
       expect(JSON.parse(sharedFiles[0].json).terms).toHaveLength(3)
     )
@@ -217,12 +217,12 @@ describe('acceptance checks', () => {
       fileName: sharedFiles[0].fileName,
       text: sharedFiles[0].json,
     }
-    await press('Settings')
-    await press('Export and import')
-    await press('Choose a file')
-    await press('Merge')
+    await pressControl('Settings')
+    await pressControl('Export and import')
+    await pressControl('Choose a file')
+    await pressControl('Merge')
     await screen.findByText('Imported.')
-    await press('Back')
+    await pressControl('Back')
 
     expect(screen.getByText('3 terms')).toBeTruthy()
   })
@@ -242,10 +242,10 @@ describe('acceptance checks', () => {
     const app = await renderApp()
     for (let noteCount = 0; noteCount < 5; noteCount++) {
       await recordVisit(app, SHORT_VISIT.slice(2))
-      await press('Back')
+      await pressControl('Back')
     }
 
-    await press('Start recording')
+    await pressControl('Start recording')
 
     expect(
       await screen.findByText('You’ve used today’s 5 free notes.')

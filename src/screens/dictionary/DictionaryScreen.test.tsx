@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import { buildTerms } from '../../../test/fakes/buildTerms'
-import { pressButton } from '../../../test/pressButton'
+import { pressControl } from '../../../test/screenActions'
 import { renderApp } from '../../../test/renderApp'
 
 async function openDictionary(termCount: number) {
@@ -14,10 +14,10 @@ async function openDictionary(termCount: number) {
 }
 
 async function submitTerm(heard: string, corrected: string) {
-  await pressButton('Add a term')
+  await pressControl('Add a term')
   fireEvent.changeText(screen.getByLabelText('Heard'), heard)
   fireEvent.changeText(screen.getByLabelText('Corrected'), corrected)
-  await pressButton('Save')
+  await pressControl('Save')
 }
 
 it('lists the first term in place of the empty state', async () => {
@@ -50,11 +50,11 @@ it('keeps the typed text when the save fails', async () => {
 
 it('restores a deleted term on Undo', async () => {
   await openDictionary(1)
-  await pressButton('heard 0, corrected to corrected 0')
-  await pressButton('Delete')
+  await pressControl('heard 0, corrected to corrected 0')
+  await pressControl('Delete')
   await screen.findByText('No terms yet.')
 
-  await pressButton('Undo')
+  await pressControl('Undo')
 
   expect(await screen.findByText('heard 0 → corrected 0')).toBeTruthy()
 })

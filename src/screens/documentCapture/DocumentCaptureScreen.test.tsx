@@ -3,11 +3,8 @@ import { expect, it } from 'vitest'
 import { FREE_NOTES_PER_DAY } from '@/features/billing/freeTier'
 import type { AppSetup } from '../../../test/arrangeApp'
 import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
-import {
-  fillField,
-  openNoteScreen,
-  pressControl,
-} from '../../../test/openNoteScreen'
+import { openNoteScreen } from '../../../test/openNoteScreen'
+import { fillField, pressControl } from '../../../test/screenActions'
 import { renderApp } from '../../../test/renderApp'
 
 async function openCamera(setup: AppSetup = {}) {

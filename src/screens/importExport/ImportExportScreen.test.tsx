@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import { buildTerms } from '../../../test/fakes/buildTerms'
-import { pressButton } from '../../../test/pressButton'
+import { pressControl } from '../../../test/screenActions'
 import { renderApp } from '../../../test/renderApp'
 
 const TERM = { heard: 'a fib', corrected: 'AF' }
@@ -16,7 +16,7 @@ async function pickFile(contents: object) {
     text: JSON.stringify(contents),
   }
   await app.navigate('ImportExport')
-  await pressButton('Choose a file')
+  await pressControl('Choose a file')
   return app
 }
 
@@ -25,7 +25,7 @@ it('shows the counts of both modes, then replaces', async () => {
   await screen.findByText('Terms: 1 added')
 
   fireEvent.press(screen.getByText('Terms: 1 added · 2 deleted'))
-  await pressButton('Replace')
+  await pressControl('Replace')
 
   await screen.findByText('Imported.')
   expect(stores.dictionary.getState().terms).toMatchObject([TERM])

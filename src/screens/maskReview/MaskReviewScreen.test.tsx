@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
-import {
-  fillField,
-  openNoteScreen,
-  pressControl,
-} from '../../../test/openNoteScreen'
+import { openNoteScreen } from '../../../test/openNoteScreen'
+import { fillField, pressControl } from '../../../test/screenActions'
 
 it('shows an unmasked span on Note Result after Confirm', async () => {
   await openNoteScreen('NoteResult', buildVisitNote())

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import type { AppSetup } from '../../../test/arrangeApp'
-import { pressButton } from '../../../test/pressButton'
+import { pressControl } from '../../../test/screenActions'
 import { renderApp } from '../../../test/renderApp'
 
 async function openModelManager(setup?: AppSetup) {
@@ -34,7 +34,7 @@ it('shows the offline message, and downloads once connected', async () => {
   const { services } = await openModelManager({ modelIds: [] })
   services.networkMonitor.setConnected(false)
 
-  await pressButton('Download: Speech recognition')
+  await pressControl('Download: Speech recognition')
   await screen.findByText('Connect once to download the speech model.')
   await act(async () => services.networkMonitor.setConnected(true))
 
@@ -46,9 +46,9 @@ it('shows the offline message, and downloads once connected', async () => {
 it('deletes a model only after the warning', async () => {
   const { stores } = await openModelManager()
 
-  await pressButton('Delete: Fast')
+  await pressControl('Delete: Fast')
   expect(stores.models.getState().models.qwen3Small.status).toBe('ready')
-  await pressButton('Delete')
+  await pressControl('Delete')
 
   expect(
     await screen.findByRole('button', { name: 'Download: Fast' })

@@ -9,11 +9,8 @@ import {
   buildSegments,
   buildVisitNote,
 } from '../../../test/fakes/buildVisitNote'
-import {
-  fillField,
-  openNoteScreen,
-  pressControl,
-} from '../../../test/openNoteScreen'
+import { openNoteScreen } from '../../../test/openNoteScreen'
+import { fillField, pressControl } from '../../../test/screenActions'
 
 const SERVER = {
   summaryAi: 'custom',

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
-import { press, waitForRoute } from '../../../test/acceptance/screenActions'
+import { pressControl, waitForRoute } from '../../../test/screenActions'
 import { emitSilence } from '../../../test/fakes/speech'
 import { renderApp } from '../../../test/renderApp'
 
@@ -16,11 +16,11 @@ function renderStep(onboardingStep, setup = {}) {
 it('leads to Record with the models that the choices need', async () => {
   const app = await renderStep('microphone')
 
-  await press('Continue')
-  await press(/Downloadable/, 'radio')
-  await press('Download and continue')
-  await press('Skip')
-  await press('Download 2.5 GB and finish')
+  await pressControl('Continue')
+  await pressControl(/Downloadable/, 'radio')
+  await pressControl('Download and continue')
+  await pressControl('Skip')
+  await pressControl('Download 2.5 GB and finish')
 
   await waitForRoute(app, 'Record')
   await waitFor(() =>
@@ -49,7 +49,7 @@ it('stays on the microphone step to explain a refusal', async () => {
     answer: 'denied',
   })
 
-  await press('Continue')
+  await pressControl('Continue')
 
   expect(screen.getByText('Microphone access is off')).toBeTruthy()
 })
@@ -72,7 +72,7 @@ it('registers a voice from 20 seconds of reading', async () => {
   const { services, stores, t } = await renderStep('voice', {
     modelIds: ['campplus'],
   })
-  await press('Start reading')
+  await pressControl('Start reading')
 
   await act(async () => {
     services.microphone.emitSamples(services.synthesize(t('voice.prompt'), 0))

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import type { Entitlement } from '@/types/settings'
-import { pressButton } from '../../../test/pressButton'
+import { pressControl } from '../../../test/screenActions'
 import { renderApp } from '../../../test/renderApp'
 
 async function startAdding(entitlement: Entitlement) {
   const app = await renderApp({ settings: { entitlement } })
   await app.navigate('Presets')
-  await pressButton('Add a preset')
+  await pressControl('Add a preset')
   return app
 }
 
@@ -23,9 +23,9 @@ it('saves the ticked sections in the chosen order', async () => {
   const { navigation } = await startAdding('full')
   fireEvent.changeText(screen.getByLabelText('Name'), 'Review')
   fireEvent.press(screen.getByRole('checkbox', { name: 'Objective' }))
-  await pressButton('Move Plan up')
+  await pressControl('Move Plan up')
 
-  await pressButton('Save')
+  await pressControl('Save')
 
   await waitFor(() =>
     expect(navigation.getCurrentRoute()?.name).toBe('Presets')
@@ -37,7 +37,7 @@ it('asks before discarding typed text', async () => {
   await startAdding('full')
   fireEvent.changeText(screen.getByLabelText('Instructions'), 'Be brief.')
 
-  await pressButton('Back')
+  await pressControl('Back')
 
   expect(await screen.findByText('Discard your changes?')).toBeTruthy()
 })

@@ -5,7 +5,8 @@ import {
   buildVisitNote,
 } from '../../../test/fakes/buildVisitNote'
 import { buildLongSoap } from '../../../test/fakes/qrNotes'
-import { openNoteScreen, pressControl } from '../../../test/openNoteScreen'
+import { openNoteScreen } from '../../../test/openNoteScreen'
+import { pressControl } from '../../../test/screenActions'
 
 const BRIGHT = { isBrightnessOverridden: true, wakeLockCount: 1 }
 const RESTORED = { isBrightnessOverridden: false, wakeLockCount: 0 }

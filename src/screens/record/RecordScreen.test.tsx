@@ -4,9 +4,9 @@ import * as displayText from '@/features/masking/displayText'
 import { AppError } from '@/types/appError'
 import {
   leaveAndReturn,
-  press,
+  pressControl,
   startRecording,
-} from '../../../test/acceptance/screenActions'
+} from '../../../test/screenActions'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
 import { emitSilence, emitSpeech } from '../../../test/fakes/speech'
 import { renderApp } from '../../../test/renderApp'
@@ -24,7 +24,7 @@ async function renderLiveTranscript() {
 it('hides the live transcript from the patient', async () => {
   await renderLiveTranscript()
 
-  await press('Hide transcript')
+  await pressControl('Hide transcript')
 
   await waitFor(() =>
     expect(screen.queryByText(/cough for five days/)).toBeNull()
@@ -61,7 +61,7 @@ it('replaces the button while the microphone is denied, and restores it when all
       microphone.permission.status = 'denied'
     },
   })
-  await press('Open Settings')
+  await pressControl('Open Settings')
   expect(screen.queryByRole('button', { name: 'Start recording' })).toBeNull()
 
   await leaveAndReturn(
@@ -77,9 +77,9 @@ it('replaces the button while the microphone is denied, and restores it when all
 it('leaves the screen and the clipboard alone when the clinician has gone elsewhere', async () => {
   const { services, navigation } = await renderLiveTranscript()
   const resumeSummaries = pauseSummaries(services.languageModel)
-  await press('Stop and write note')
+  await pressControl('Stop and write note')
   await screen.findByText('Writing your note')
-  await press('History')
+  await pressControl('History')
 
   await act(async () => resumeSummaries())
 
@@ -90,14 +90,14 @@ it('leaves the screen and the clipboard alone when the clinician has gone elsewh
 
 it('removes the failure message once the recording resumes', async () => {
   const { services } = await renderLiveTranscript()
-  await press('Pause')
+  await pressControl('Pause')
   vi.spyOn(services.microphone, 'start').mockRejectedValueOnce(
     new AppError('microphoneFailed', 'A phone call is in progress')
   )
-  await press('Resume')
+  await pressControl('Resume')
   await screen.findByText('The microphone didn’t start')
 
-  await press('Resume')
+  await pressControl('Resume')
 
   await screen.findByText('Recording')
   expect(screen.queryByText('The microphone didn’t start')).toBeNull()

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect, it, onTestFinished, vi } from 'vitest'
 import { LEGAL_URLS } from '@/features/billing/storeLinks'
-import { pressButton } from '../../../test/pressButton'
+import { pressControl } from '../../../test/screenActions'
 import { renderApp } from '../../../test/renderApp'
 import { SLOW_STORE_MS } from './StoreNotice'
 
@@ -17,11 +17,11 @@ it('buys the chosen plan after a failed attempt, and closes', async () => {
   const buy = vi.spyOn(services.billing, 'buy')
   services.billing.setBehaviour('failing')
   fireEvent.press(screen.getByRole('radio', { name: /Monthly/ }))
-  await pressButton('Buy full access')
+  await pressControl('Buy full access')
   await screen.findByText(/your plan hasn’t changed/)
 
   services.billing.setBehaviour('succeeding')
-  await pressButton('Buy full access')
+  await pressControl('Buy full access')
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Record'))
   expect(buy).toHaveBeenLastCalledWith('monthly')
@@ -34,7 +34,7 @@ it('loads the plans on Retry after the store failed', async () => {
   await screen.findByText(/Couldn’t load the plans/)
   services.billing.setBehaviour('succeeding')
 
-  await pressButton('Retry')
+  await pressControl('Retry')
 
   expect(await screen.findByText(/Renews at \$199.00 a year/)).toBeTruthy()
 })
@@ -43,7 +43,7 @@ it('says that the store is slow', async () => {
   const { services } = await openPaywall()
   services.billing.buy = () => new Promise(() => {})
 
-  await pressButton('Buy full access')
+  await pressControl('Buy full access')
   act(() => services.clock.advance(SLOW_STORE_MS))
 
   expect(
@@ -55,7 +55,7 @@ it('says when there is nothing to restore', async () => {
   const { services } = await openPaywall()
   services.billing.restore = async () => 'free'
 
-  await pressButton('Restore purchases')
+  await pressControl('Restore purchases')
 
   expect(await screen.findByText(/no active subscription/)).toBeTruthy()
 })
@@ -69,7 +69,7 @@ it('links only the legal pages that are set', async () => {
   })
   const { services } = await openPaywall()
 
-  await pressButton('Terms of use')
+  await pressControl('Terms of use')
 
   await waitFor(() =>
     expect(services.appLifecycle.openedUrls).toEqual([

@@ -4,11 +4,8 @@ import {
   buildSegments,
   buildVisitNote,
 } from '../../../../test/fakes/buildVisitNote'
-import {
-  fillField,
-  openNoteScreen,
-  pressControl,
-} from '../../../../test/openNoteScreen'
+import { openNoteScreen } from '../../../../test/openNoteScreen'
+import { fillField, pressControl } from '../../../../test/screenActions'
 
 async function addCorrection(heard: string, corrected: string) {
   const transcript = buildSegments([

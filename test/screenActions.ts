@@ -1,11 +1,22 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect } from 'vitest'
-import { emitSpeech, type SpokenTurn } from '../fakes/speech'
-import type { RenderedApp } from '../renderApp'
+import { emitSpeech, type SpokenTurn } from './fakes/speech'
+import type { RenderedApp } from './renderApp'
 
-export async function press(name: string | RegExp, role = 'button') {
+/**
+ * Waits for the control and presses it. The handler's promise is not awaited,
+ * because it can depend on the test's next step.
+ */
+export async function pressControl(
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'switch' = 'button'
+) {
   const control = await screen.findByRole(role, { name })
   await act(async () => void fireEvent.press(control))
+}
+
+export function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text)
 }
 
 export async function waitForRoute(
@@ -19,7 +30,7 @@ export async function waitForRoute(
 }
 
 export async function startRecording() {
-  await press('Start recording')
+  await pressControl('Start recording')
   await screen.findByRole('button', { name: 'Stop and write note' })
 }
 
@@ -28,7 +39,7 @@ export async function recordVisit(app: RenderedApp, turns: SpokenTurn[]) {
   await startRecording()
   const { noteId } = app.stores.recorder.getState()
   await act(async () => emitSpeech(app.services, turns))
-  await press('Stop and write note')
+  await pressControl('Stop and write note')
   await waitForRoute(app, 'NoteResult')
   return app.stores.notes.getState().notesById[noteId]
 }

@@ -3,12 +3,12 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import type { ChatMessage } from '@/services/languageModel'
 import { EMPTY_SOAP } from '@/types/soap'
 import { createNodeHttpClient } from '../dev/node/httpClient'
-import { buildVisitNote } from '../test/fakes/buildVisitNote'
-import { createTestCertificate } from '../test/fakes/createTestCertificate'
+import { buildVisitNote } from '../test/builders/buildVisitNote'
+import { createTestCertificate } from '../test/builders/createTestCertificate'
 import {
   buildLongTranscript,
   createTestSummaryRouter,
-} from '../test/fakes/createTestSummaryRouter'
+} from '../test/builders/createTestSummaryRouter'
 import { buildServer, MAX_BODY_BYTES } from './buildServer'
 
 const KEY = 'a-key-for-the-tests'

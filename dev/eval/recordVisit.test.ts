@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url'
 import { describe, expect, it } from 'vitest'
 import { convertMsToSamples } from '@/types/audio'
-import { createNoise } from '../../test/fakes/scriptedTranscription'
+import { createNoise } from '../../test/builders/scriptedTranscription'
 import { readWavFile } from '../node/readWavFile'
 import { createNodeSpeechEngines } from '../node/speechEngines'
 import { startHeadlessApp } from './headlessApp'

@@ -6,7 +6,7 @@ import type { AddressInfo } from 'node:net'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { describe, expect, it, onTestFinished } from 'vitest'
-import { createTestCertificate } from '../../test/fakes/createTestCertificate'
+import { createTestCertificate } from '../../test/builders/createTestCertificate'
 import { createNodeHttpClient } from './httpClient'
 
 const tls = await createTestCertificate()

@@ -1,7 +1,7 @@
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 import { SAMPLE_VISITS } from '../../dev/preview/sampleVisits'
-import { buildVisitNote } from '../fakes/buildVisitNote'
+import { buildVisitNote } from '../builders/buildVisitNote'
 import { emitSilence, emitSpeech, type SpokenTurn } from '../fakes/speech'
 import { renderApp } from '../renderApp'
 import {

@@ -2,11 +2,7 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { listHistoryNotes } from '@/features/notes/noteLists'
 import { RETENTION_HOURS_OPTIONS } from '@/types/settings'
-import {
-  startHeadlessApp,
-  waitUntilIdle,
-  type HeadlessApp,
-} from '../headlessApp'
+import { startTestApp, waitUntilIdle, type TestApp } from '../startTestApp'
 
 const HOUR_MS = 3_600_000
 
@@ -19,7 +15,7 @@ interface ExpectedNote {
 }
 
 interface Clinic {
-  app: HeadlessApp
+  app: TestApp
   expectedNotes: ExpectedNote[]
   recordingId: string | null
 }
@@ -185,7 +181,7 @@ it('keeps every retention promise through random days in a clinic', async () => 
       maxLength: 40,
     }),
     async (steps) => {
-      const app = await startHeadlessApp({ settings: { entitlement: 'full' } })
+      const app = await startTestApp({ settings: { entitlement: 'full' } })
       const clinic: Clinic = { app, expectedNotes: [], recordingId: null }
       for (const [name, choice] of steps) {
         // A tap needs the app in front; a kill, time and the automatic stop do not.

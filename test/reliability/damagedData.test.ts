@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest'
 import { AppError } from '@/types/appError'
-import { startHeadlessApp, VISIT_TURNS, type HeadlessApp } from '../headlessApp'
+import { startTestApp, VISIT_TURNS, type TestApp } from '../startTestApp'
 import { interceptNoteListing } from './interceptCalls'
 
-function damageFile({ services }: HeadlessApp, pattern: RegExp) {
+function damageFile({ services }: TestApp, pattern: RegExp) {
   const [, bytes] = [...services.fileSystem.entries].find(([path]) =>
     pattern.test(path)
   )
@@ -12,7 +12,7 @@ function damageFile({ services }: HeadlessApp, pattern: RegExp) {
 
 describe('a damaged note', () => {
   it('is reported, and the other notes open', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const damagedId = await app.recordVisit()
     const intactId = await app.recordVisit()
     damageFile(app, new RegExp(`${damagedId}/note`))
@@ -28,7 +28,7 @@ describe('a damaged note', () => {
   })
 
   it('is deleted once it is older than the longest retention', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.recordVisit()
     damageFile(app, /\/note\./)
     app.services.clock.setNow(new Date('2027-03-08T09:00:00Z'))
@@ -38,7 +38,7 @@ describe('a damaged note', () => {
 })
 
 it('reports a damaged dictionary, and keeps the settings and notes', async () => {
-  const app = await startHeadlessApp({ settings: { retentionHours: 168 } })
+  const app = await startTestApp({ settings: { retentionHours: 168 } })
   await app.dictionary.getState().addTerm({ heard: 'a', corrected: 'b' })
   await app.recordVisit()
   damageFile(app, /records\/dictionary/)
@@ -53,7 +53,7 @@ it('reports a damaged dictionary, and keeps the settings and notes', async () =>
 })
 
 it('transcribes around a damaged audio chunk, and shows the gap', async () => {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   const noteId = await app.startVisit()
   await app.speak()
   await app.staySilent(5)
@@ -68,7 +68,7 @@ it('transcribes around a damaged audio chunk, and shows the gap', async () => {
 })
 
 it('reports a notes directory that cannot be listed, and loads it on Retry', async () => {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   const noteId = await app.recordVisit()
   let isFailing = true
   const nextLaunch = await app.restart((services) =>
@@ -87,7 +87,7 @@ it('reports a notes directory that cannot be listed, and loads it on Retry', asy
 
 describe('a keychain read error', () => {
   it('stops the launch and destroys nothing', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const noteId = await app.recordVisit()
     app.services.secretStore.isFailing = true
     await expect(app.restart()).rejects.toMatchObject({
@@ -99,7 +99,7 @@ describe('a keychain read error', () => {
   })
 
   it('on one note is reported, and a reload opens the note', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const noteId = await app.recordVisit()
     const { secrets } = app.services.secretStore
     const key = secrets.get(`note.${noteId}`)

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest'
 import { AppError } from '@/types/appError'
-import { startHeadlessApp } from '../headlessApp'
+import { startTestApp } from '../startTestApp'
 
 describe('on a full disk', () => {
   it('a note is deleted although its directory cannot be renamed', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const noteId = await app.recordVisit()
     app.services.fileSystem.move = () =>
       Promise.reject(new AppError('storageFull', 'No space to rename'))
@@ -15,7 +15,7 @@ describe('on a full disk', () => {
   })
 
   it('a shorter retention still deletes the notes that were confirmed', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.recordVisit()
     app.services.clock.setNow(new Date('2027-03-02T12:00:00Z'))
     app.services.fileSystem.freeBytes = 0
@@ -28,7 +28,7 @@ describe('on a full disk', () => {
   })
 
   it('discarding a visit succeeds', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.startVisit()
     app.services.fileSystem.freeBytes = 0
 
@@ -38,7 +38,7 @@ describe('on a full disk', () => {
   })
 
   it('audio that Stop could not write is written once there is space', async () => {
-    const app = await startHeadlessApp({ modelIds: ['qwen3Small'] })
+    const app = await startTestApp({ modelIds: ['qwen3Small'] })
     const noteId = await app.startVisit()
     app.services.fileSystem.freeBytes = 0
     await app.speak()

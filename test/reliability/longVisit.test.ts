@@ -3,7 +3,7 @@ import vm from 'node:vm'
 import { expect, it } from 'vitest'
 import { getElapsedSec } from '@/features/recording/recordingMeter'
 import { SAMPLE_RATE_HZ } from '@/types/audio'
-import { startHeadlessApp, waitUntilIdle } from '../headlessApp'
+import { startTestApp, waitUntilIdle } from '../startTestApp'
 
 /** The test processes 86 million samples. */
 const TIMEOUT_MS = 180_000
@@ -30,7 +30,7 @@ function measureMemoryBytes({ services, storage }) {
 it(
   'keeps memory flat through a 90-minute visit, which stops by itself',
   async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const noteId = await app.startVisit()
     const { microphone, synthesize } = app.services
     const audioBlocks = [

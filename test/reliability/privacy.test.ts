@@ -2,12 +2,12 @@ import http from 'node:http'
 import net from 'node:net'
 import { afterEach, expect, it, vi } from 'vitest'
 import { convertToInt16 } from '@/utils/pcm'
-import { startHeadlessApp, VISIT_TURNS } from '../headlessApp'
+import { startTestApp, VISIT_TURNS } from '../startTestApp'
 
 afterEach(() => vi.restoreAllMocks())
 
 it('writes no transcript, name, label or raw audio during a visit', async () => {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   await app.startVisit('Ticket 14')
   await app.speak()
   await app.stopVisit()
@@ -45,7 +45,7 @@ it('makes no network request from launch to a copied note, with default settings
     vi.spyOn(http, 'request'),
     vi.spyOn(net.Socket.prototype, 'connect'),
   ]
-  const app = await startHeadlessApp({
+  const app = await startTestApp({
     prepareServices({ systemSpeechEngine }) {
       spies.push(vi.spyOn(systemSpeechEngine, 'installAssets'))
     },

@@ -1,10 +1,10 @@
 import { describe, expect, it, vi } from 'vitest'
 import { pauseSummaries } from '../fakes/pausedSummaries'
-import { startHeadlessApp, waitUntilIdle } from '../headlessApp'
+import { startTestApp, waitUntilIdle } from '../startTestApp'
 import { delayCalls } from './interceptCalls'
 
 it('does not copy a note that finishes while the next visit is starting', async () => {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   const resumeSummaries = pauseSummaries(app.services.languageModel)
   const noteId = await app.recordVisit()
   delayCalls(app.services.secretStore, 'write')
@@ -18,7 +18,7 @@ it('does not copy a note that finishes while the next visit is starting', async 
 })
 
 it('marks a copy outdated when the masking changed during it', async () => {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   const noteId = await app.recordVisit()
   const resumeCopy = delayCalls(app.services.clipboard, 'writeLocal')
   const copy = app.noteActions.copyNote(noteId)
@@ -35,7 +35,7 @@ it('marks a copy outdated when the masking changed during it', async () => {
 
 describe('an open note with retention 0 that becomes ready behind the lock', () => {
   async function finishNoteWhileLocked() {
-    const app = await startHeadlessApp({ settings: { retentionHours: 0 } })
+    const app = await startTestApp({ settings: { retentionHours: 0 } })
     const resumeSummaries = pauseSummaries(app.services.languageModel)
     const noteId = await app.recordVisit()
     app.noteActions.openNote(noteId)
@@ -73,7 +73,7 @@ describe('an open note with retention 0 that becomes ready behind the lock', () 
 
 describe('Retry and "write by hand" pressed together', () => {
   async function recordFailedNote() {
-    const app = await startHeadlessApp({
+    const app = await startTestApp({
       settings: {
         entitlement: 'full',
         summaryAi: 'custom',
@@ -115,7 +115,7 @@ describe('Retry and "write by hand" pressed together', () => {
 })
 
 it('gives the new retention to a visit that starts while it is being applied', async () => {
-  const app = await startHeadlessApp({ settings: { retentionHours: 24 } })
+  const app = await startTestApp({ settings: { retentionHours: 24 } })
   await app.recordVisit()
   const resumeSave = delayCalls(app.settings.getState(), 'updateSettings')
   const change = app.retention.changeRetention(168)
@@ -130,7 +130,7 @@ it('gives the new retention to a visit that starts while it is being applied', a
 
 describe('a buffer that arrives after the microphone has stopped', () => {
   async function startRecording() {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const start = vi.spyOn(app.services.microphone, 'start')
     const noteId = await app.startVisit()
     await app.speak()
@@ -161,7 +161,7 @@ describe('a buffer that arrives after the microphone has stopped', () => {
 })
 
 it('keeps the words that the microphone delivers while it stops', async () => {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   const noteId = await app.startVisit()
   const resumeStop = delayCalls(app.services.microphone, 'stop')
   await app.stopVisit()

@@ -2,14 +2,14 @@ import { expect, it } from 'vitest'
 import { SAMPLE_RATE_HZ } from '@/types/audio'
 import type { StorageFault } from '../fakes/faultyStorage'
 import {
-  startHeadlessApp,
+  startTestApp,
   VISIT_TURNS,
   waitUntilIdle,
-  type HeadlessApp,
-} from '../headlessApp'
+  type TestApp,
+} from '../startTestApp'
 
 /** Records in real order, one second at a time, and returns the seconds that the app heard. */
-async function recordUntilKilled(app: HeadlessApp): Promise<number> {
+async function recordUntilKilled(app: TestApp): Promise<number> {
   const hasStarted = await app.startVisit().then(Boolean, () => false)
   if (!hasStarted || !app.services.microphone.isStarted()) return 0
 
@@ -31,11 +31,11 @@ async function recordUntilKilled(app: HeadlessApp): Promise<number> {
 /** Runs `check` after a restart, once for each storage write of a visit. */
 async function checkEveryWrite(
   kind: StorageFault['kind'],
-  check: (app: HeadlessApp, heardSec: number) => Promise<void>
+  check: (app: TestApp, heardSec: number) => Promise<void>
 ) {
   let writeIndex = 0
   for (; ; writeIndex++) {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     app.storage.setFault({ kind, writeIndex })
     const heardSec = await recordUntilKilled(app)
     if (!app.storage.hasFaulted) break
@@ -45,7 +45,7 @@ async function checkEveryWrite(
 }
 
 async function expectRecovery(
-  app: HeadlessApp,
+  app: TestApp,
   heardSec: number,
   maxLostSec: number
 ) {
@@ -84,7 +84,7 @@ it('loses no speech, and leaves no orphan, when any one write fails', async () =
 })
 
 it('does not retry a step that the app died in', async () => {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   app.services.languageModel.complete = () => new Promise(() => {})
   const noteId = await app.recordVisit()
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { expect, it } from 'vitest'
-import { startHeadlessApp, type HeadlessApp } from '../headlessApp'
+import { startTestApp, type TestApp } from '../startTestApp'
 
 /**
  * The files (base64, or null for a directory) and keychain items of an installation
@@ -8,9 +8,9 @@ import { startHeadlessApp, type HeadlessApp } from '../headlessApp'
  */
 const FIXTURE_URL = new URL('../fixtures/storedFormatV1.json', import.meta.url)
 
-async function launchFromFixture(): Promise<HeadlessApp> {
+async function launchFromFixture(): Promise<TestApp> {
   const { files, secrets } = JSON.parse(await readFile(FIXTURE_URL, 'utf8'))
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   const { fileSystem, secretStore } = app.services
   await fileSystem.remove('records')
   for (const [path, content] of Object.entries<string | null>(files)) {
@@ -27,7 +27,7 @@ async function launchFromFixture(): Promise<HeadlessApp> {
   return app.restart()
 }
 
-const findNote = (app: HeadlessApp, label: string) =>
+const findNote = (app: TestApp, label: string) =>
   app.listNotes().find((note) => note.label === label)
 
 it('opens the records of format version 1', async () => {

@@ -1,7 +1,10 @@
 import type { Language } from '@/types/language'
 import type { Note } from '@/types/note'
 import { EMPTY_SOAP } from '@/types/soap'
-import { buildJapaneseVisitNote, buildVisitNote } from '../fakes/buildVisitNote'
+import {
+  buildJapaneseVisitNote,
+  buildVisitNote,
+} from '../builders/buildVisitNote'
 
 const COMPLAINTS = {
   en: [

@@ -1,6 +1,9 @@
 import type { Note } from '@/types/note'
 import type { AppSetup } from '../arrangeApp'
-import { buildJapaneseVisitNote, buildVisitNote } from '../fakes/buildVisitNote'
+import {
+  buildJapaneseVisitNote,
+  buildVisitNote,
+} from '../builders/buildVisitNote'
 import type { Scenario } from './scenario'
 
 export const NOTE_ID = 'note-1'

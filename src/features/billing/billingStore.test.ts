@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest'
 import { createSettingsStore } from '@/features/settings/settingsStore'
 import type { Entitlement } from '@/types/settings'
-import { createTestRecordStore } from '../../../test/fakes/createTestRecordStore'
+import { createTestRecordStore } from '../../../test/builders/createTestRecordStore'
 import { createTestServices } from '../../../test/fakes/createTestServices'
 import { createBillingStore } from './billingStore'
 import { PLANS_TIMEOUT_MS } from './plans'

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
-import { buildTerms } from '../../../test/fakes/buildTerms'
-import { createTestRecordStore } from '../../../test/fakes/createTestRecordStore'
+import { buildTerms } from '../../../test/builders/buildTerms'
+import { createTestRecordStore } from '../../../test/builders/createTestRecordStore'
 import { createTestServices } from '../../../test/fakes/createTestServices'
 import { createDictionaryStore } from './dictionaryStore'
 import { MAX_TERM_COUNT } from './termInput'

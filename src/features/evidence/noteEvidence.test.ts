@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import type { MaskSpan } from '@/types/maskSpan'
 import { EMPTY_SOAP } from '@/types/soap'
-import { buildCheckedNote } from '../../../test/fakes/buildCheckedNote'
+import { buildCheckedNote } from '../../../test/builders/buildCheckedNote'
 import { checkNoteEvidence, countFlaggedLines } from './noteEvidence'
 
 const TURNS = [

@@ -4,8 +4,8 @@ import { createPresetsStore } from '@/features/presets/presetsStore'
 import { createSettingsStore } from '@/features/settings/settingsStore'
 import { AppError } from '@/types/appError'
 import { DEFAULT_PRESET, type Preset } from '@/types/preset'
-import { buildTerms } from '../../../test/fakes/buildTerms'
-import { createTestRecordStore } from '../../../test/fakes/createTestRecordStore'
+import { buildTerms } from '../../../test/builders/buildTerms'
+import { createTestRecordStore } from '../../../test/builders/createTestRecordStore'
 import {
   createTestServices,
   type TestServices,

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { buildTerms } from '../../../test/fakes/buildTerms'
+import { buildTerms } from '../../../test/builders/buildTerms'
 import { formatExportFile, type ExportContents } from './exportFile'
 import { ImportError } from './importIssue'
 import { parseImportFile } from './parseImportFile'

@@ -13,7 +13,7 @@ import {
   hashBytes,
   setUpDownload,
   stallConnection,
-} from '../../../test/fakes/setUpDownload'
+} from '../../../test/builders/setUpDownload'
 import { RETRY_DELAYS_MS, downloadAsset } from './downloadAsset'
 import { CHUNK_SIZE_BYTES, STALL_TIMEOUT_MS } from './downloadChunk'
 

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest'
 import { createSettingsStore } from '@/features/settings/settingsStore'
 import { createStandInServices } from '../../../dev/standIns/createStandInServices'
 import { installModels } from '../../../dev/standIns/modelHost'
-import { createTestRecordStore } from '../../../test/fakes/createTestRecordStore'
+import { createTestRecordStore } from '../../../test/builders/createTestRecordStore'
 import {
   createTestServices,
   type TestServices,

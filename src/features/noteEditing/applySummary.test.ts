@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { DEFAULT_PRESET } from '@/types/preset'
 import { EMPTY_SOAP, type Soap } from '@/types/soap'
-import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
+import { buildVisitNote } from '../../../test/builders/buildVisitNote'
 import { applySummary, undoSummary, type Summary } from './applySummary'
 import { maskMissedText } from './editMasking'
 import { editSection } from './editSection'

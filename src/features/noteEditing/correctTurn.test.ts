@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { toMaskedText } from '@/features/masking/maskedText'
-import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
+import { buildVisitNote } from '../../../test/builders/buildVisitNote'
 import { correctTurn } from './correctTurn'
 import { maskNewTurns } from './noteMasking'
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { formatDisplayNote } from '@/features/noteOutput/formatNote'
-import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
+import { buildVisitNote } from '../../../test/builders/buildVisitNote'
 import {
   findMissedTextIssue,
   maskMissedText,

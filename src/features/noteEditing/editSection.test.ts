@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
+import { buildVisitNote } from '../../../test/builders/buildVisitNote'
 import { setSpanUnmasked } from './editMasking'
 import {
   addOmission,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { DEFAULT_PRESET } from '@/types/preset'
-import { buildNote } from '../../../test/fakes/buildNote'
+import { buildNote } from '../../../test/builders/buildNote'
 import {
   findKeptMaskedSpans,
   formatDisplayNote,

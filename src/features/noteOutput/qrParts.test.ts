@@ -5,7 +5,7 @@ import {
   STANDARD_SCANNER_PROFILE,
   type ScannerProfile,
 } from '@/types/scannerProfile'
-import { ALL_SCANNER_PROFILES } from '../../../test/fakes/scannerProfiles'
+import { ALL_SCANNER_PROFILES } from '../../../test/builders/scannerProfiles'
 import { buildQrParts } from './qrParts'
 import { buildTestCodeParts } from './scannerTestCode'
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest'
 import type { ErrorCode } from '@/types/appError'
 import type { Note } from '@/types/note'
 import { DEFAULT_SETTINGS, type Settings } from '@/types/settings'
-import { buildNote } from '../../../test/fakes/buildNote'
+import { buildNote } from '../../../test/builders/buildNote'
 import { listRecoveryActions } from './recoveryActions'
 
 const SERVER_URL = 'https://notes.example.org/summarise'

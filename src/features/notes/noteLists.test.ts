@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
-import { buildNote } from '../../../test/fakes/buildNote'
-import { buildVisitNote } from '../../../test/fakes/buildVisitNote'
+import { buildNote } from '../../../test/builders/buildNote'
+import { buildVisitNote } from '../../../test/builders/buildVisitNote'
 import {
   getFirstLine,
   groupByDay,

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
-import { startHeadlessApp, waitUntilIdle } from '../../../test/headlessApp'
+import { startTestApp, waitUntilIdle } from '../../../test/startTestApp'
 
 describe('the screen stays on', () => {
   it('during Re-summarise, since the built-in model runs only in the foreground', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const { id, preset } = app.getNote(await app.recordVisit())
     const resumeSummaries = pauseSummaries(app.services.languageModel)
 
@@ -18,7 +18,7 @@ describe('the screen stays on', () => {
   })
 
   it('for a waiting visit only once its speech model has arrived', async () => {
-    const app = await startHeadlessApp({ modelIds: ['qwen3Small'] })
+    const app = await startTestApp({ modelIds: ['qwen3Small'] })
     pauseSummaries(app.services.languageModel)
     await app.recordVisit()
     expect(app.services.displayController.wakeLockCount).toBe(0)

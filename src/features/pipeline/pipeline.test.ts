@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
 import {
-  startHeadlessApp,
+  startTestApp,
   VISIT_TURNS,
   waitUntilIdle,
-} from '../../../test/headlessApp'
+} from '../../../test/startTestApp'
 
 const VISIT_TEXT = VISIT_TURNS.map(([, text]) => text).join(' ')
 
@@ -20,7 +20,7 @@ describe('a visit', () => {
     { speechEngine: 'system', liveTranscription: true },
     { speechEngine: 'system', liveTranscription: false },
   ])('becomes a ready note with %o', async (settings) => {
-    const app = await startHeadlessApp({ settings })
+    const app = await startTestApp({ settings })
 
     const note = app.getNote(await app.recordVisit())
 
@@ -30,7 +30,7 @@ describe('a visit', () => {
   })
 
   it('passes through the six steps in order', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const steps = new Set()
     app.pipeline.subscribe(({ progressByNoteId }) =>
       Object.values(progressByNoteId).forEach(({ step }) => steps.add(step))
@@ -49,7 +49,7 @@ describe('a visit', () => {
   })
 
   it('shows its text before Stop', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.startVisit()
 
     await app.speak()
@@ -60,7 +60,7 @@ describe('a visit', () => {
   })
 
   it('evaluates the prompt before Stop', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const { complete } = app.services.languageModel
     const prompts = []
     app.services.languageModel.complete = (request) => {
@@ -76,7 +76,7 @@ describe('a visit', () => {
   })
 
   it('applies the dictionary to the transcript', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.dictionary
       .getState()
       .addTerm({ heard: 'a mox', corrected: 'amoxicillin' })
@@ -89,7 +89,7 @@ describe('a visit', () => {
   })
 
   it('has no audio once it is ready', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
 
     const note = app.getNote(await app.recordVisit())
 
@@ -98,7 +98,7 @@ describe('a visit', () => {
   })
 
   it('releases the background task and the screen when it ends', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
 
     await app.recordVisit()
 
@@ -107,7 +107,7 @@ describe('a visit', () => {
   })
 
   it('keeps the route that held when it was recorded', async () => {
-    const app = await startHeadlessApp({ settings: { entitlement: 'full' } })
+    const app = await startTestApp({ settings: { entitlement: 'full' } })
     await app.startVisit()
     await app.speak()
 
@@ -123,7 +123,7 @@ describe('a visit', () => {
 
 describe('a recording with no speech', () => {
   it('makes no note, says so, and does not count', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.startVisit()
     await app.staySilent(6)
 
@@ -137,7 +137,7 @@ describe('a recording with no speech', () => {
 
 describe('a failed step', () => {
   it('keeps the audio when speech gives no text', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     app.services.speechRecognizer.recognize = async () => ''
 
     const note = app.getNote(await app.recordVisit())
@@ -151,7 +151,7 @@ describe('a failed step', () => {
   })
 
   it('can be retried with the other engine', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     app.services.speechRecognizer.recognize = async () => ''
     const noteId = await app.recordVisit()
 
@@ -161,7 +161,7 @@ describe('a failed step', () => {
   })
 
   it('is retried from summarising without transcribing again', async () => {
-    const app = await startHeadlessApp({ modelIds: ['senseVoice'] })
+    const app = await startTestApp({ modelIds: ['senseVoice'] })
     const noteId = await app.recordVisit()
     app.services.speechRecognizer.recognize = () =>
       Promise.reject(new Error('Unexpected call'))
@@ -174,7 +174,7 @@ describe('a failed step', () => {
   })
 
   it('can be finished by hand, which deletes the audio', async () => {
-    const app = await startHeadlessApp({ modelIds: ['senseVoice'] })
+    const app = await startTestApp({ modelIds: ['senseVoice'] })
     const noteId = await app.recordVisit()
 
     await app.noteActions.finishByHand(noteId)
@@ -184,7 +184,7 @@ describe('a failed step', () => {
   })
 
   it('is what a cancelled summary becomes', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     pauseSummaries(app.services.languageModel)
     const noteId = await app.recordVisit()
 
@@ -200,7 +200,7 @@ describe('a failed step', () => {
 
 describe('live transcription that stops', () => {
   it('is completed from the stored audio, with nothing lost or repeated', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const { recognize } = app.services.speechRecognizer
     const noteId = await app.startVisit()
     await app.speak(VISIT_TURNS.slice(0, 1))
@@ -215,7 +215,7 @@ describe('live transcription that stops', () => {
   })
 
   it('never turns a partial transcript into a note', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const noteId = await app.startVisit()
     await app.speak(VISIT_TURNS.slice(0, 1))
     app.services.speechRecognizer.recognize = () =>
@@ -234,7 +234,7 @@ describe('live transcription that stops', () => {
 
 describe('a visit recorded before the speech model arrives', () => {
   it('waits, then finishes by itself', async () => {
-    const app = await startHeadlessApp({ modelIds: ['qwen3Small'] })
+    const app = await startTestApp({ modelIds: ['qwen3Small'] })
     const noteId = await app.recordVisit()
     expect(app.getNote(noteId).status).toBe('transcribing')
 
@@ -245,7 +245,7 @@ describe('a visit recorded before the speech model arrives', () => {
   })
 
   it('still waits after a restart', async () => {
-    const firstLaunch = await startHeadlessApp({ modelIds: ['qwen3Small'] })
+    const firstLaunch = await startTestApp({ modelIds: ['qwen3Small'] })
     const noteId = await firstLaunch.recordVisit()
     const app = await firstLaunch.restart()
 
@@ -258,7 +258,7 @@ describe('a visit recorded before the speech model arrives', () => {
 
 describe('Re-summarise', () => {
   it('keeps the note when it fails', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const note = app.getNote(await app.recordVisit())
     app.services.languageModel.complete = () =>
       Promise.reject(new Error('Model failure'))
@@ -273,7 +273,7 @@ describe('Re-summarise', () => {
     ['a custom preset', { isDefault: false }],
     ['an edited default preset', { instructions: 'Be brief.' }],
   ])('refuses %s on the free tier', async (_name, changes) => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const { id, preset } = app.getNote(await app.recordVisit())
 
     const result = app.pipeline

@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest'
 import { maskNewLines } from '@/features/noteEditing/noteMasking'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
-import { startHeadlessApp, waitUntilIdle } from '../../../test/headlessApp'
+import { startTestApp, waitUntilIdle } from '../../../test/startTestApp'
 
 const COUGH = [['patient', 'I have had a cough for five days.']]
 const RASH = [['patient', 'I have had a rash since Monday.']]
 
 describe('the automatic copy', () => {
   it('puts the awaited note on the local clipboard', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
 
     const noteId = await app.recordVisit(COUGH)
 
@@ -21,7 +21,7 @@ describe('the automatic copy', () => {
   })
 
   it('leaves the clipboard alone once the next visit has started', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const resumeSummaries = pauseSummaries(app.services.languageModel)
     const noteId = await app.recordVisit(COUGH)
     await app.startVisit()
@@ -42,7 +42,7 @@ describe('the automatic copy', () => {
       summaryAi: 'custom',
       customServerUrl: 'https://ai.example.org/',
     }
-    const app = await startHeadlessApp({ settings })
+    const app = await startTestApp({ settings })
     await app.startVisit()
     await app.speak(COUGH)
     await app.goToBackground()
@@ -57,7 +57,7 @@ describe('the automatic copy', () => {
   })
 
   it('keeps a no-history note stored when it fails', async () => {
-    const app = await startHeadlessApp({ settings: { noHistory: true } })
+    const app = await startTestApp({ settings: { noHistory: true } })
     app.services.clipboard.isFailing = true
 
     await app.recordVisit(COUGH)
@@ -69,7 +69,7 @@ describe('the automatic copy', () => {
 
 describe('an unmasked span', () => {
   async function copyUnmaskedName(appOnlyStorage) {
-    const app = await startHeadlessApp({ settings: { appOnlyStorage } })
+    const app = await startTestApp({ settings: { appOnlyStorage } })
     const noteId = await app.recordVisit(COUGH)
     await app.notes.getState().updateNote(noteId, (note) => {
       const { maskMap } = maskNewLines(note, ['Seen with Mrs Okafor.'])
@@ -101,7 +101,7 @@ describe('an unmasked span', () => {
 
 describe('the next visit', () => {
   it('clears the previous note from the clipboard at Stop', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.recordVisit(COUGH)
     pauseSummaries(app.services.languageModel)
 
@@ -112,7 +112,7 @@ describe('the next visit', () => {
   })
 
   it('gets its own summary while an earlier one is being written', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const resumeSummaries = pauseSummaries(app.services.languageModel)
     const coughId = await app.recordVisit(COUGH)
     const rashId = await app.recordVisit(RASH)
@@ -126,7 +126,7 @@ describe('the next visit', () => {
   })
 
   it('displaces a long transcription, which later continues where it stopped', async () => {
-    const app = await startHeadlessApp({
+    const app = await startTestApp({
       settings: { liveTranscription: false },
     })
     const turns = Array.from({ length: 20 }, (_, index) => [
@@ -159,7 +159,7 @@ describe('the next visit', () => {
   })
 
   it('is refused after five free notes, even when they were deleted', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     for (let count = 0; count < 5; count++) await app.recordVisit(COUGH)
     await app.noteActions.deleteAllNotes()
 

@@ -2,15 +2,15 @@ import { describe, expect, it } from 'vitest'
 import { AppError } from '@/types/appError'
 import { SAMPLE_RATE_HZ } from '@/types/audio'
 import {
-  startHeadlessApp,
+  startTestApp,
   VISIT_TURNS,
   waitUntilIdle,
-} from '../../../test/headlessApp'
+} from '../../../test/startTestApp'
 import { isLevelTooLow } from './audioLevel'
 import { getElapsedSec, getLimitWarningMinutes } from './recordingMeter'
 
 async function startRecording() {
-  const app = await startHeadlessApp()
+  const app = await startTestApp()
   const noteId = await app.startVisit()
   return { app, noteId, getRecorder: app.recorder.getState }
 }
@@ -52,7 +52,7 @@ describe('the limit warning', () => {
 
 describe('starting', () => {
   it('makes one note from two quick taps', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
 
     await Promise.all([app.startVisit(), app.startVisit()])
 
@@ -60,7 +60,7 @@ describe('starting', () => {
   })
 
   it('leaves nothing behind when the microphone fails', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     app.services.microphone.start = () =>
       Promise.reject(new AppError('microphoneFailed', 'No input'))
 

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { createNoteFiles } from '@/storage/noteFiles'
 import { getAudioDirectory } from '@/storage/noteDirectories'
-import { buildNote } from '../../../test/fakes/buildNote'
+import { buildNote } from '../../../test/builders/buildNote'
 import { createTestServices } from '../../../test/fakes/createTestServices'
 import { createVisitAudio, openVisitAudio, type VisitAudio } from './visitAudio'
 

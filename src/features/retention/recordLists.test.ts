@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { buildNote } from '../../../test/fakes/buildNote'
+import { buildNote } from '../../../test/builders/buildNote'
 import { listNotesForRecord } from './recordLists'
 
 function listLatestIds(statuses) {

@@ -1,15 +1,15 @@
 import { addHours, addMilliseconds, subDays } from 'date-fns'
 import { afterEach, describe, expect, it, vi } from 'vitest'
-import { buildNote } from '../../../test/fakes/buildNote'
+import { buildNote } from '../../../test/builders/buildNote'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
-import { startHeadlessApp, waitUntilIdle } from '../../../test/headlessApp'
+import { startTestApp, waitUntilIdle } from '../../../test/startTestApp'
 import { interceptNoteListing } from '../../../test/reliability/interceptCalls'
 import { calculateExpiresAt, isExpired } from './retentionRules'
 
 const HOUR_MS = 3_600_000
 
 async function recordNote(settings = {}, setup = {}) {
-  const app = await startHeadlessApp({
+  const app = await startTestApp({
     settings: { retentionHours: 24, ...settings },
     ...setup,
   })
@@ -108,7 +108,7 @@ describe('the sweep', () => {
   })
 
   it('never touches a recording in progress', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const noteId = await app.startVisit()
 
     await returnAt(app, addHours(app.services.clock.getNow(), 500))
@@ -243,7 +243,7 @@ describe('deletion', () => {
   )
 
   it('of all notes changes the list once', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     for (let count = 0; count < 3; count++) await app.recordVisit()
     const listener = vi.fn()
     app.notes.subscribe(listener)
@@ -254,7 +254,7 @@ describe('deletion', () => {
   })
 
   it('is not undone by a late summary', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     const resumeSummaries = pauseSummaries(app.services.languageModel)
     await app.noteActions.deleteNote(await app.recordVisit())
 
@@ -267,7 +267,7 @@ describe('deletion', () => {
   })
 
   it('of a visit erases the model cache that its prefill filled', async () => {
-    const app = await startHeadlessApp()
+    const app = await startTestApp()
     await app.startVisit()
     await app.speak()
     const clearCache = vi.spyOn(app.services.languageModel, 'clearCache')

@@ -7,7 +7,7 @@ import {
   createSilence,
   SPEECH_MODELS,
   synthesizeScript,
-} from '../../../test/fakes/scriptedTranscription'
+} from '../../../test/builders/scriptedTranscription'
 import { concatenateSamples, splitSamples } from './audioClip'
 import {
   BUFFER_SAMPLE_COUNT,

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { createTestRecordStore } from '../../../test/fakes/createTestRecordStore'
+import { createTestRecordStore } from '../../../test/builders/createTestRecordStore'
 import { createTestServices } from '../../../test/fakes/createTestServices'
 import {
   createNoise,
@@ -7,7 +7,7 @@ import {
   SPEECH_MODELS,
   synthesizeEnrollment,
   synthesizeScript,
-} from '../../../test/fakes/scriptedTranscription'
+} from '../../../test/builders/scriptedTranscription'
 import { createVoiceprintStore } from './voiceprintStore'
 
 async function openStore(services = createTestServices()) {

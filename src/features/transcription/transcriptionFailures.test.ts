@@ -10,7 +10,7 @@ import {
   SPEECH_MODELS,
   synthesizeScript,
   transcribeSamples,
-} from '../../../test/fakes/scriptedTranscription'
+} from '../../../test/builders/scriptedTranscription'
 import {
   startTranscriptionSession,
   type TranscriptionResult,

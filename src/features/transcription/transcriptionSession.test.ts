@@ -11,7 +11,7 @@ import {
   formatSegments,
   synthesizeScript,
   transcribeSamples,
-} from '../../../test/fakes/scriptedTranscription'
+} from '../../../test/builders/scriptedTranscription'
 import { joinTexts } from './joinTexts'
 import {
   startTranscriptionSession,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
-import { buildTerms } from '../../../test/fakes/buildTerms'
+import { buildTerms } from '../../../test/builders/buildTerms'
 import { pressControl } from '../../../test/screenActions'
 import { renderApp } from '../../../test/renderApp'
 

@@ -8,7 +8,7 @@ import type { AppSetup } from '../../../test/arrangeApp'
 import {
   buildSegments,
   buildVisitNote,
-} from '../../../test/fakes/buildVisitNote'
+} from '../../../test/builders/buildVisitNote'
 import { openNoteScreen } from '../../../test/openNoteScreen'
 import { fillField, pressControl } from '../../../test/screenActions'
 

@@ -3,8 +3,8 @@ import { expect, it } from 'vitest'
 import {
   buildJapaneseVisitNote,
   buildVisitNote,
-} from '../../../test/fakes/buildVisitNote'
-import { buildLongSoap } from '../../../test/fakes/qrNotes'
+} from '../../../test/builders/buildVisitNote'
+import { buildLongSoap } from '../../../test/builders/qrNotes'
 import { openNoteScreen } from '../../../test/openNoteScreen'
 import { pressControl } from '../../../test/screenActions'
 

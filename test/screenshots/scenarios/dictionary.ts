@@ -1,4 +1,4 @@
-import { buildTerms } from '../../fakes/buildTerms'
+import { buildTerms } from '../../builders/buildTerms'
 import { SAMPLE_ENTRIES, buildSampleSetup } from '../samples'
 import type { Scenario, ScenarioContext } from '../scenario'
 

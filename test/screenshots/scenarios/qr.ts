@@ -6,7 +6,7 @@ import {
   buildLongSoap,
   SHIFT_JIS_SECTION,
   SYMBOL_SOAP,
-} from '../../fakes/qrNotes'
+} from '../../builders/qrNotes'
 import { createNoteScenario } from '../noteScenario'
 import type { Scenario } from '../scenario'
 

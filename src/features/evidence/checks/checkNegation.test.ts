@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { findLineFlags } from '../../../../test/fakes/buildCheckedNote'
+import { findLineFlags } from '../../../../test/builders/buildCheckedNote'
 
 /** The turns, the line that they support, and its opposite. */
 const CASES: [string[], string, string][] = [

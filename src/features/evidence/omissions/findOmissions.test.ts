@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { buildCheckedNote } from '../../../../test/fakes/buildCheckedNote'
+import { buildCheckedNote } from '../../../../test/builders/buildCheckedNote'
 import { checkNoteEvidence } from '../noteEvidence'
 
 function findOmissions(turns: string[], section = '') {

@@ -4,11 +4,11 @@ import { EMPTY_SOAP, type Soap } from '@/types/soap'
 import {
   buildJapaneseVisitNote,
   buildVisitNote,
-} from '../../../../test/fakes/buildVisitNote'
+} from '../../../../test/builders/buildVisitNote'
 import {
   buildLongTranscript,
   createTestSummaryRouter,
-} from '../../../../test/fakes/createTestSummaryRouter'
+} from '../../../../test/builders/createTestSummaryRouter'
 import { waitForAbort } from '../../../../test/fakes/scriptedLanguageModel'
 
 const note = buildVisitNote()

@@ -7,15 +7,15 @@ import {
   createRandomWeightsModel,
   RANDOM_WEIGHTS_FILE,
 } from '../../../../dev/node/randomWeightsModel'
-import { buildNote } from '../../../../test/fakes/buildNote'
+import { buildNote } from '../../../../test/builders/buildNote'
 import {
   buildSegments,
   buildVisitNote,
-} from '../../../../test/fakes/buildVisitNote'
+} from '../../../../test/builders/buildVisitNote'
 import {
   buildLongTranscript,
   createTestSummaryRouter,
-} from '../../../../test/fakes/createTestSummaryRouter'
+} from '../../../../test/builders/createTestSummaryRouter'
 import { escapePromptText } from '../prompt/escapePromptText'
 
 const shortNote = buildNote({

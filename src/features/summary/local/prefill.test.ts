@@ -1,9 +1,9 @@
 import { expect, it, vi } from 'vitest'
-import { buildVisitNote } from '../../../../test/fakes/buildVisitNote'
+import { buildVisitNote } from '../../../../test/builders/buildVisitNote'
 import {
   buildLongTranscript,
   createTestSummaryRouter,
-} from '../../../../test/fakes/createTestSummaryRouter'
+} from '../../../../test/builders/createTestSummaryRouter'
 import { waitForAbort } from '../../../../test/fakes/scriptedLanguageModel'
 
 const note = buildVisitNote()

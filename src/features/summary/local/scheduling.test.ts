@@ -3,11 +3,11 @@ import { describe, expect, it, vi } from 'vitest'
 import {
   buildJapaneseVisitNote,
   buildVisitNote,
-} from '../../../../test/fakes/buildVisitNote'
+} from '../../../../test/builders/buildVisitNote'
 import {
   buildLongTranscript,
   createTestSummaryRouter,
-} from '../../../../test/fakes/createTestSummaryRouter'
+} from '../../../../test/builders/createTestSummaryRouter'
 import { waitForAbort } from '../../../../test/fakes/scriptedLanguageModel'
 
 const note = buildVisitNote()

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest'
 import { AppError } from '@/types/appError'
-import { buildVisitNote } from '../../../../test/fakes/buildVisitNote'
-import { createTestSummaryRouter } from '../../../../test/fakes/createTestSummaryRouter'
+import { buildVisitNote } from '../../../../test/builders/buildVisitNote'
+import { createTestSummaryRouter } from '../../../../test/builders/createTestSummaryRouter'
 import type { RemoteAi } from '../summaryRoute'
 
 const OLD_URL = 'https://old.example.com/'

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
-import { buildVisitNote } from '../../../../test/fakes/buildVisitNote'
+import { buildVisitNote } from '../../../../test/builders/buildVisitNote'
 import { openNoteScreen } from '../../../../test/openNoteScreen'
 import { fillField, pressControl } from '../../../../test/screenActions'
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest'
 import {
   buildSegments,
   buildVisitNote,
-} from '../../../../test/fakes/buildVisitNote'
+} from '../../../../test/builders/buildVisitNote'
 import { openNoteScreen } from '../../../../test/openNoteScreen'
 import { fillField, pressControl } from '../../../../test/screenActions'
 

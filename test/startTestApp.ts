@@ -17,7 +17,7 @@ export const VISIT_TURNS: SpokenTurn[] = [
 ]
 
 /** The real stores with no screens. Each action resolves once the app has nothing left to do. */
-export interface HeadlessApp extends AppStores {
+export interface TestApp extends AppStores {
   services: TestServices
   storage: FaultyStorage
   /** Resolves the id of the new note. */
@@ -34,9 +34,7 @@ export interface HeadlessApp extends AppStores {
   /** Returns every file path and keychain item that belongs to a note. */
   listNoteData(): string[]
   /** Kills this launch and starts another on the same storage. */
-  restart(
-    prepareServices?: (services: TestServices) => void
-  ): Promise<HeadlessApp>
+  restart(prepareServices?: (services: TestServices) => void): Promise<TestApp>
 }
 
 /** Every fake, and Node's synchronous cipher, works in microtasks; one macrotask outlasts them all. */
@@ -44,9 +42,7 @@ export function waitUntilIdle(): Promise<void> {
   return setImmediate()
 }
 
-export async function startHeadlessApp(
-  setup: AppSetup = {}
-): Promise<HeadlessApp> {
+export async function startTestApp(setup: AppSetup = {}): Promise<TestApp> {
   const phone = await arrangeServices({ ...setup, prepareServices: undefined })
   const app = await launchApp(phone, phone.clock.getNow(), async (services) => {
     services.billing.setEntitlement(setup.settings?.entitlement ?? 'free')
@@ -60,7 +56,7 @@ async function launchApp(
   phone: TestServices,
   now: Date,
   prepareServices?: (services: TestServices) => unknown
-): Promise<HeadlessApp> {
+): Promise<TestApp> {
   const storage = createFaultyStorage(phone.fileSystem, phone.secretStore)
   const services: TestServices = {
     ...createStandInServices(storage.fileSystem, storage.secretStore),
@@ -79,7 +75,7 @@ async function launchApp(
     ])
   }
 
-  const app: HeadlessApp = {
+  const app: TestApp = {
     ...stores,
     services,
     storage,

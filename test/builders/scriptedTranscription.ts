@@ -50,7 +50,7 @@ export function synthesizeEnrollment(voiceIndex = 0): Float32Array {
   return encodeSpeech('This is my ordinary voice. '.repeat(5), voiceIndex)
 }
 
-export async function buildVoiceProfile(
+async function buildVoiceProfile(
   services: TranscriptionOptions['services'],
   samples: Float32Array
 ): Promise<VoiceProfile> {

@@ -8,14 +8,14 @@ import { installAsset } from '@/features/models/installAsset'
 import { createNodeFileSystem } from '../../dev/node/fileSystem'
 import { createNodeHttpClient } from '../../dev/node/httpClient'
 import { createNetworkMonitorStandIn } from '../../dev/standIns/device'
-import { createManualClock } from './clock'
+import { createManualClock } from '../fakes/clock'
 import {
   beginRangeReply,
   startModelServer,
   wrapBuffer,
   type RequestHandler,
   type ServedFile,
-} from './modelServer'
+} from '../fakes/modelServer'
 
 export const BYTES = Buffer.from(
   Array.from({ length: 5000 }, (_, index) => index % 251)

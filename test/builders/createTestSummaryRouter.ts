@@ -8,8 +8,8 @@ import type { Services } from '@/services'
 import type { ReadyModels } from '@/types/readyModels'
 import type { Segment } from '@/types/segment'
 import { createTestRecordStore } from './createTestRecordStore'
-import { createTestServices } from './createTestServices'
-import { createScriptedLanguageModel } from './scriptedLanguageModel'
+import { createTestServices } from '../fakes/createTestServices'
+import { createScriptedLanguageModel } from '../fakes/scriptedLanguageModel'
 
 /** Returns `turnCount` distinct turns that last 90 minutes together. */
 export function buildLongTranscript(

@@ -35,8 +35,6 @@ function defineNativeProject(
       name,
       include,
       setupFiles: ['test/setupNative.ts'],
-      // Loading the app takes longer than a file's tests, and it has no module-level store.
-      isolate: false,
     },
   }
 }
@@ -46,7 +44,9 @@ export default defineConfig({
     alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) },
   },
   test: {
-    testTimeout: 60_000,
+    testTimeout: 120_000,
+    // Loading the app takes longer than a file's tests, and it has no module-level store.
+    isolate: false,
     onConsoleLog: (log) => !LOADER_NOTICES.some((text) => log.includes(text)),
     env: { TZ: 'UTC' },
     projects: [

@@ -14,10 +14,13 @@ const MIN_SPEECH_POWER = 10 ** -4.5
 function isLoudTone(frame: Float32Array): boolean {
   let energy = 0
   let differenceEnergy = 0
-  frame.forEach((sample, index) => {
-    energy += sample ** 2
-    differenceEnergy += (sample - (frame[index - 1] ?? sample)) ** 2
-  })
+  let previousSample = frame[0] ?? 0
+  for (let index = 0; index < frame.length; index++) {
+    const sample = frame[index] ?? 0
+    energy += sample * sample
+    differenceEnergy += (sample - previousSample) * (sample - previousSample)
+    previousSample = sample
+  }
   return energy / frame.length > MIN_SPEECH_POWER && differenceEnergy < energy
 }
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
-import { useWindowClass } from '@/theme/useWindowClass'
 import { AppText } from './AppText'
 import { Touchable } from './Touchable'
 
@@ -23,7 +22,6 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles()
-  const { isNarrow } = useWindowClass()
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -36,17 +34,14 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              isNarrow ? styles.labelWidth : styles.equalWidth,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.segment, isSelected && styles.selected]}
           >
             <AppText
               variant="secondary"
               weight="semibold"
               align="center"
               color={isSelected ? 'text' : 'textMuted'}
+              style={styles.label}
             >
               {option.label}
             </AppText>
@@ -66,9 +61,10 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.button,
     backgroundColor: colors.fill,
   },
-  equalWidth: { flex: 1 },
-  labelWidth: { flexGrow: 1 },
+  // Short labels get segments of equal width, and a long one gets the width that it needs.
+  label: { minWidth: 36 },
   segment: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
     justifyContent: 'center',
     padding: spacing.xs,

@@ -1,6 +1,7 @@
 import type { Services } from '@/services'
 import { AppError, getErrorCode, type ErrorCode } from '@/types/appError'
 import { waitUntil } from '@/utils/abort'
+import { assertConnected } from '@/utils/assertConnected'
 import { downloadChunk, type ChunkRequest } from './downloadChunk'
 import { getAssetPaths } from './modelAssets'
 import { getPartialSizeBytes } from './modelFiles'
@@ -30,14 +31,6 @@ function waitForDelay(
   return waitUntil(() => hasElapsed, startTimer, signal)
 }
 
-async function assertConnected({
-  networkMonitor,
-}: DownloadServices): Promise<void> {
-  if (!(await networkMonitor.isConnected())) {
-    throw new AppError('offline', 'A download needs a network connection')
-  }
-}
-
 async function assertFreeStorage(
   { fileSystem }: DownloadServices,
   { asset, firstByte }: ChunkRequest
@@ -57,13 +50,13 @@ async function downloadChunkWithRetries(
   request: ChunkRequest
 ): Promise<void> {
   for (let retryIndex = 0; ; retryIndex++) {
-    await assertConnected(services)
+    await assertConnected(services.networkMonitor)
     await assertFreeStorage(services, request)
     try {
       return await downloadChunk(services, request)
     } catch (error) {
       if (!TRANSIENT_ERROR_CODES.includes(getErrorCode(error))) throw error
-      await assertConnected(services)
+      await assertConnected(services.networkMonitor)
       const delayMs = RETRY_DELAYS_MS[retryIndex]
       if (delayMs === undefined) throw error
       await waitForDelay(services, delayMs, request.signal)

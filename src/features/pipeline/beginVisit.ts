@@ -7,7 +7,7 @@ import type { Services } from '@/services'
 import type { BackgroundNotification } from '@/services/appLifecycle'
 import { getAudioDirectory } from '@/storage/noteDirectories'
 import { SAMPLE_RATE_HZ } from '@/types/audio'
-import { waitUntil } from '@/utils/abort'
+import { waitUntilActive } from '@/utils/foreground'
 import { addNewNote, withdrawNote } from './addNewNote'
 import type { NoteProcessor } from './noteProcessor'
 import type { PipelineContext } from './pipelineContext'
@@ -98,11 +98,7 @@ async function clearClipboardWhenActive({
   appLifecycle,
   clipboard,
 }: Services): Promise<void> {
-  await waitUntil(
-    () => appLifecycle.getStatus() === 'active',
-    appLifecycle.subscribe,
-    new AbortController().signal
-  )
+  await waitUntilActive(appLifecycle, new AbortController().signal)
   await clipboard.clear()
 }
 

@@ -5,6 +5,7 @@ import {
 import { buildQrParts } from '@/features/noteOutput/qrParts'
 import type { SoapKey } from '@/types/soap'
 import { waitUntil } from '@/utils/abort'
+import { isAppActive } from '@/utils/foreground'
 import {
   getNote,
   type NoteJob,
@@ -46,7 +47,7 @@ export async function deliverNote(job: NoteJob): Promise<void> {
     progress.getState().awaitedNoteId === noteId ||
     notes.getState().openNoteId === noteId
   const isInUse = (): boolean =>
-    services.appLifecycle.getStatus() === 'active' && !lock.getState().isLocked
+    isAppActive(services.appLifecycle) && !lock.getState().isLocked
 
   setNoteProgress(progress, noteId, { step: 'copying' })
   await waitUntil(

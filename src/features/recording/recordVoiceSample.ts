@@ -6,6 +6,7 @@ import {
   EMPTY_METER,
   type RecordingMeter,
 } from './recordingMeter'
+import { requireMicrophonePermission } from './requireMicrophonePermission'
 
 export const VOICE_SAMPLE_SEC = 20
 
@@ -19,12 +20,7 @@ export async function recordVoiceSample(
   microphone: Microphone,
   { signal, onMeter }: VoiceSampleOptions
 ): Promise<Float32Array> {
-  if ((await microphone.requestPermission()) !== 'granted') {
-    throw new AppError(
-      'microphoneDenied',
-      'Microphone permission is not granted'
-    )
-  }
+  await requireMicrophonePermission(microphone)
 
   const samples = new Float32Array(VOICE_SAMPLE_SEC * SAMPLE_RATE_HZ)
   let meter = EMPTY_METER

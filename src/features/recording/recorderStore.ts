@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand'
 import type { Services } from '@/services'
-import { AppError } from '@/types/appError'
 import { createSerialQueue } from '@/utils/serialQueue'
 import { IDLE_RECORDER, type RecorderSnapshot } from './recorderState'
 import {
   createRecordingSession,
   type RecordingSession,
 } from './recordingSession'
+import { requireMicrophonePermission } from './requireMicrophonePermission'
 import type { BeginVisit, VisitOptions } from './visit'
 
 export interface RecorderState extends RecorderSnapshot {
@@ -36,12 +36,7 @@ export function createRecorderStore({
 
   return createStore<RecorderState>()((set, get) => {
     async function startSession(options: VisitOptions): Promise<void> {
-      if ((await microphone.requestPermission()) !== 'granted') {
-        throw new AppError(
-          'microphoneDenied',
-          'Microphone permission is not granted'
-        )
-      }
+      await requireMicrophonePermission(microphone)
       const visit = await beginVisit(options)
       set({ noteId: visit.noteId })
       session = createRecordingSession({

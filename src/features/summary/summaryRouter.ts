@@ -1,12 +1,12 @@
 import type { SettingsStore } from '@/features/settings/settingsStore'
 import type { Services } from '@/services'
-import { AppError } from '@/types/appError'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { Disclosure, Note, SummaryOrigin } from '@/types/note'
 import { DEFAULT_PRESET } from '@/types/preset'
 import type { ReadyModels } from '@/types/readyModels'
 import type { Soap } from '@/types/soap'
 import { throwIfAborted } from '@/utils/abort'
+import { assertConnected } from '@/utils/assertConnected'
 import { createBuiltInModel } from './local/builtInModel'
 import type { ModelDependencies } from './local/modelRunner'
 import { createCachedTurnMasker, maskTurns } from './maskTurns'
@@ -94,12 +94,6 @@ export function createSummaryRouter({
   const maskLiveTurns = createCachedTurnMasker()
   const serverSettings = createServerSettings(services.secretStore, settings)
 
-  async function assertConnected(): Promise<void> {
-    if (!(await services.networkMonitor.isConnected())) {
-      throw new AppError('offline', 'The device has no network connection')
-    }
-  }
-
   async function summariseLocally(
     note: SummaryNote,
     { signal, onPartialSoap }: SummariseNoteOptions
@@ -124,7 +118,7 @@ export function createSummaryRouter({
       remoteAi,
       note.serverUrl
     )
-    await assertConnected()
+    await assertConnected(services.networkMonitor)
     const { host } = credentials.address
     const isMasked = isTextMasked(remoteAi, credentials.address)
     const { turns, preset, maskMap } = prepareOutgoingText(note, isMasked)
@@ -164,7 +158,7 @@ export function createSummaryRouter({
         remoteAi,
         form
       )
-      await assertConnected()
+      await assertConnected(services.networkMonitor)
       const { name, instructions, sections } = DEFAULT_PRESET
       await createRemoteSummariser(services, credentials).summarise(
         maskTurns(CONNECTION_TEST_TURNS, []),

@@ -1,8 +1,8 @@
 import { getErrorCode, type ErrorCode } from '@/types/appError'
 import type { Soap } from '@/types/soap'
 import type { SummaryRequest } from '@/types/summaryRequest'
-import { isAppActive, waitUntilActive } from '../foreground'
-import { rejectOnAbort, subscribeToAbort } from '../rejectOnAbort'
+import { rejectOnAbort, subscribeToAbort } from '@/utils/abort'
+import { isAppActive, waitUntilActive } from '@/utils/foreground'
 import type { Summariser, SummaryOptions } from '../summariser'
 import { createModelRunner, type ModelDependencies } from './modelRunner'
 

@@ -1,10 +1,9 @@
 import type { Services } from '@/services'
 import { AppError, getErrorCode } from '@/types/appError'
 import type { ReadyModels } from '@/types/readyModels'
-import { throwIfAborted } from '@/utils/abort'
+import { subscribeToAbort, throwIfAborted } from '@/utils/abort'
+import { subscribeToInactive } from '@/utils/foreground'
 import { createSerialQueue } from '@/utils/serialQueue'
-import { subscribeToInactive } from '../foreground'
-import { subscribeToAbort } from '../rejectOnAbort'
 import { createModelHost } from './modelHost'
 import { createNoteSession, type NoteSession } from './noteSession'
 

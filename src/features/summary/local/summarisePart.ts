@@ -1,7 +1,7 @@
 import type { Completion, LanguageModel } from '@/services/languageModel'
 import { AppError, type ErrorCode } from '@/types/appError'
 import type { SectionName, Soap } from '@/types/soap'
-import { throwIfAborted } from '@/utils/abort'
+import { subscribeToAbort, throwIfAborted } from '@/utils/abort'
 import {
   isPartialOutputLooping,
   parseOutput,
@@ -9,7 +9,6 @@ import {
 } from '../prompt/modelOutput'
 import { buildOutputGrammar } from '../prompt/outputFormat'
 import type { PromptPart } from '../prompt/promptParts'
-import { subscribeToAbort } from '../rejectOnAbort'
 
 export interface PartOptions {
   sections: SectionName[]

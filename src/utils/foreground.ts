@@ -1,5 +1,5 @@
 import type { AppLifecycle } from '@/services/appLifecycle'
-import { waitUntil } from '@/utils/abort'
+import { waitUntil } from './abort'
 
 export function isAppActive(appLifecycle: AppLifecycle): boolean {
   return appLifecycle.getStatus() === 'active'

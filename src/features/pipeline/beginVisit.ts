@@ -8,9 +8,10 @@ import type { BackgroundNotification } from '@/services/appLifecycle'
 import { getAudioDirectory } from '@/storage/noteDirectories'
 import { SAMPLE_RATE_HZ } from '@/types/audio'
 import { waitUntilActive } from '@/utils/foreground'
-import { addNewNote, withdrawNote } from './addNewNote'
+import { addNewNote } from './addNewNote'
 import type { NoteProcessor } from './noteProcessor'
 import type { PipelineContext } from './pipelineContext'
+import { withdrawNote } from './withdrawNote'
 
 /** Creates the visit's note and starts its job, which follows the audio as it arrives. */
 export async function beginVisit(

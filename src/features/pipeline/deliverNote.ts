@@ -1,44 +1,10 @@
-import {
-  formatDisplayNote,
-  formatMaskedNote,
-} from '@/features/noteOutput/formatNote'
+import { formatMaskedNote } from '@/features/noteOutput/formatNote'
 import { buildQrParts } from '@/features/noteOutput/qrParts'
-import type { SoapKey } from '@/types/soap'
 import { waitUntil } from '@/utils/abort'
 import { isAppActive } from '@/utils/foreground'
-import {
-  getNote,
-  type NoteJob,
-  type PipelineDependencies,
-} from './pipelineContext'
-import { setNoteProgress } from './progressStore'
-
-/** Copies the note or one section, in the form that app-only storage allows. */
-export async function copyNote(
-  context: Pick<PipelineDependencies, 'notes' | 'services' | 'settings'>,
-  noteId: string,
-  soapKey?: SoapKey
-): Promise<void> {
-  const { notes, services, settings } = context
-  const note = getNote(context, noteId)
-  if (settings.getState().settings.appOnlyStorage) {
-    await services.clipboard.writeLocal(formatDisplayNote(note, soapKey))
-  } else {
-    await services.clipboard.writeShared(formatMaskedNote(note, soapKey))
-  }
-  notes.setState({ clipboardNoteId: soapKey === undefined ? noteId : null })
-  if (soapKey !== undefined) return
-
-  if (note.noHistory && note.status === 'ready') {
-    // The copy has succeeded; the next sweep repeats a deletion that fails.
-    await Promise.allSettled([notes.getState().deleteStoredCopy(noteId)])
-  }
-  await notes.getState().forceUpdateNote(noteId, (current) => {
-    const isUnchanged =
-      current.soap === note.soap && current.maskMap === note.maskMap
-    return { ...current, copyStatus: isUnchanged ? 'copied' : 'outdated' }
-  })
-}
+import { copyNote } from './copyNote'
+import { getNote, type NoteJob } from './pipelineContext'
+import { setNoteProgress } from './progressState'
 
 /** Copies a note that has just become ready, if the clinician is still waiting for it. */
 export async function deliverNote(job: NoteJob): Promise<void> {

@@ -4,7 +4,7 @@ import { isDeletedOnLeave } from '@/features/retention/retentionRules'
 import { AppError } from '@/types/appError'
 import type { SoapKey } from '@/types/soap'
 import { addNewNote } from './addNewNote'
-import { copyNote } from './deliverNote'
+import { copyNote } from './copyNote'
 import { getNote, type PipelineDependencies } from './pipelineContext'
 import { deleteAudio, READY_FIELDS } from './summariseStep'
 

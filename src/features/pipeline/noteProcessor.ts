@@ -5,7 +5,7 @@ import { pipelineStepSchema, type Note, type PipelineStep } from '@/types/note'
 import type { Preset } from '@/types/preset'
 import { deliverNote } from './deliverNote'
 import { getNote, type NoteJob, type PipelineContext } from './pipelineContext'
-import { clearNoteProgress, setNoteProgress } from './progressStore'
+import { clearNoteProgress, setNoteProgress } from './progressState'
 import { runSummariseStep } from './summariseStep'
 import { runTranscribeStep } from './transcribeStep'
 

@@ -13,7 +13,7 @@ import { AppError } from '@/types/appError'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { Note } from '@/types/note'
 import type { Turn } from '@/types/segment'
-import type { ProgressStore } from './progressStore'
+import type { ProgressStore } from './progressState'
 import type { SpeechQueue } from './speechQueue'
 
 export interface PipelineDependencies {

@@ -5,10 +5,10 @@ import type { BeginVisit } from '@/features/recording/visit'
 import type { Note } from '@/types/note'
 import type { Preset } from '@/types/preset'
 import { beginVisit } from './beginVisit'
-import { keepScreenOn } from './keepScreenOn'
+import { holdWakeLockDuringJobs } from './holdWakeLockDuringJobs'
 import { createNoteProcessor } from './noteProcessor'
 import type { PipelineContext, PipelineDependencies } from './pipelineContext'
-import { INITIAL_PROGRESS_STATE, type ProgressState } from './progressStore'
+import { INITIAL_PROGRESS_STATE, type ProgressState } from './progressState'
 import { isWaitingForSpeechModel } from './restoreNote'
 import { createSpeechQueue } from './speechQueue'
 
@@ -50,7 +50,7 @@ export function createPipelineStore(
       audioByNoteId: new Map(),
     }
     const processor = createNoteProcessor(context)
-    keepScreenOn(store, services.displayController)
+    holdWakeLockDuringJobs(store, services.displayController)
 
     notes.subscribe(({ notesById }) => {
       const activeIds = [

@@ -5,7 +5,7 @@ import type { Preset } from '@/types/preset'
 import { mapSoap } from '@/types/soap'
 import { throwIfAborted } from '@/utils/abort'
 import { getNote, type NoteJob } from './pipelineContext'
-import { setNoteProgress } from './progressStore'
+import { setNoteProgress } from './progressState'
 
 export const READY_FIELDS = {
   status: 'ready',

@@ -7,9 +7,9 @@ import type { TranscriptionResult } from '@/features/transcription/transcription
 import { AppError } from '@/types/appError'
 
 import { throwIfAborted, waitUntil } from '@/utils/abort'
-import { withdrawNote } from './addNewNote'
+import { withdrawNote } from './withdrawNote'
 import { getNote, type NoteJob } from './pipelineContext'
-import { setNoteProgress } from './progressStore'
+import { setNoteProgress } from './progressState'
 import { runTranscriptionPass } from './transcriptionPass'
 
 /** Stores the transcript, or deletes the note when the recording held no speech. */

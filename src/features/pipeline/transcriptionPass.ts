@@ -9,7 +9,7 @@ import type { RecordingGap } from '@/types/note'
 import { throwIfAborted } from '@/utils/abort'
 import { createLiveWork, type LiveWork } from './liveWork'
 import { getNote, type NoteJob } from './pipelineContext'
-import { setNoteProgress } from './progressStore'
+import { setNoteProgress } from './progressState'
 import { createTranscriptDraft, type TranscriptDraft } from './transcriptDraft'
 
 /** Audio between two saves of the partial transcript. */

@@ -12,7 +12,7 @@ import {
   PROGRESS_STEPS,
   type NoteProgress,
   type ProgressStep,
-} from '@/features/pipeline/progressStore'
+} from '@/features/pipeline/progressState'
 import { parseServerAddress } from '@/features/summary/remote/serverAddress'
 import { joinDetails } from '@/i18n/formatters'
 import { MOTION_DURATION_MS, radius } from '@/theme/metrics'

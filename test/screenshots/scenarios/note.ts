@@ -1,6 +1,6 @@
 import { applySummary } from '@/features/noteEditing/applySummary'
 import { setSpanUnmasked } from '@/features/noteEditing/editMasking'
-import { setNoteProgress } from '@/features/pipeline/progressStore'
+import { setNoteProgress } from '@/features/pipeline/progressState'
 import { AppError, type ErrorCode } from '@/types/appError'
 import type { Note } from '@/types/note'
 import { EMPTY_SOAP } from '@/types/soap'

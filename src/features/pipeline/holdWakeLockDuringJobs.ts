@@ -1,5 +1,5 @@
 import type { DisplayController } from '@/services/device'
-import type { NoteProgress, ProgressStore } from './progressStore'
+import type { NoteProgress, ProgressStore } from './progressState'
 
 /** A wait for a download or for the unlock can last hours. */
 function isWorking({ isWaiting, step }: NoteProgress): boolean {
@@ -7,7 +7,7 @@ function isWorking({ isWaiting, step }: NoteProgress): boolean {
 }
 
 /** Holds a wake lock while any job works, since the built-in model runs only in the foreground. */
-export function keepScreenOn(
+export function holdWakeLockDuringJobs(
   progress: ProgressStore,
   displayController: DisplayController
 ): void {

@@ -34,6 +34,11 @@ function createEffects(services: StandInServices): ConditionEffects {
       (microphone.isBluetoothConnected = bluetooth === 'connected'),
     network: ({ network }) =>
       services.networkMonitor.setConnected(network === 'online'),
+    // A phone's clock is changed in its own settings, so the app leaves and returns.
+    clockOffsetHours({ appStatus }) {
+      services.appLifecycle.setStatus('background')
+      services.appLifecycle.setStatus(appStatus)
+    },
     microphonePermission: ({ microphonePermission }) =>
       (microphone.permission.status = microphonePermission),
     cameraPermission: ({ cameraPermission }) =>

@@ -29,6 +29,7 @@ it.each([
   "i walk two miles on the main road and it's a twenty minute drive",
   'let me address your diabetes // metformin five hundred',
   'Where do you live? // With my parents.',
+  'ご住所は同じですか。 // はい。 // 140の90ですね。',
   'B12 1mg, D3 2BD, L4 5TH root.',
   '東京の病院に通っていました。市販薬を1日3回。',
 ])('keeps %j', (example) => {

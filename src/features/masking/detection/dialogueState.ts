@@ -1,7 +1,7 @@
 import { maskTypeSchema, type MaskType } from '@/types/maskSpan'
 import type { Line } from './detector'
 import { isBackchannel } from './fillers'
-import { FOLLOW_UP_PATTERN } from './questions'
+import { FOLLOW_UP_PATTERN, QUANTITY_QUESTION_PATTERN } from './questions'
 
 /** How many lines, backchannels aside, can hold the answer to a question. */
 const ANSWER_LINE_COUNTS = { name: 3, dob: 3, address: 3, phone: 2 }
@@ -44,7 +44,9 @@ export function advanceDialogue(
   const isIdle =
     state.continuedTypes.length === 0 &&
     !Object.values(state.remainingLineCounts).some(Boolean)
-  if (isIdle && !hasTopic) return INITIAL_DIALOGUE_STATE
+  if (!hasTopic && (isIdle || QUANTITY_QUESTION_PATTERN.test(remainder))) {
+    return INITIAL_DIALOGUE_STATE
+  }
 
   // One question often asks for several things, which arrive a line each.
   const isOnTopic =

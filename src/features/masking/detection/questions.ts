@@ -23,10 +23,9 @@ const ENGLISH_TOPICS: Record<MaskType, string> = {
     '(?:like|prefer) to be called|(?:should|do|can) i call you(?=\\?)',
     'spell (?:that|it)'
   ),
-  dob: 'date of birth|d\\.?o\\.?b|birth ?da(?:y|te)|(?:was|were)(?: \\w+){1,2} born|you born|^born',
+  dob: 'date of birth|d\\.? ?o\\.? ?b|birth ?da(?:y|te)|(?:was|were)(?: \\w+){1,2} born|you born|^born',
   address: anyOf(
     ADDRESS_LABEL,
-    '(?:house|flat|apartment|door) number',
     'where(?:abouts)? (?:do|does|are) (?:you|s?he) (?:live|living|staying)'
   ),
   phone: anyOf(
@@ -57,7 +56,8 @@ const REQUEST_PATTERN = new RegExp(
   anyOf(
     '\\?|: *$',
     `\\b${anyTerm('your? confirm please what when where who which')}\\b`,
-    '[すたうん]か|っけ|ください|下さい|お願い|教え|確認|どうぞ',
+    '[すたうん]か|っけ|何年|ください|下さい|お願い|教え|確認|どうぞ',
+    'お名前|ご住所|生年月日|お誕生日', // Polite forms, said only to ask.
     '[はをに]。?$'
   ),
   'i'
@@ -66,6 +66,10 @@ const REQUEST_PATTERN = new RegExp(
 /** Asks for a missing part of the answer that was just given. */
 export const FOLLOW_UP_PATTERN =
   /\b(?:what|which|the) year\b|\bwhich (?:town|city)\b|何年|何月|何丁目/i
+
+/** Asks for a quantity, so the next number is not a late answer to an earlier question. */
+export const QUANTITY_QUESTION_PATTERN =
+  /\bhow (?:long|many|much|often)\b|いつから|ど[のれ][くぐ]らい|何[回度錠本]|血圧|体[温重]/i
 
 /** Returns, for each type that `text` asks for, the offset at which its mention ends. */
 export function findQuestions(text: string): Line['answerOffsets'] {

@@ -101,8 +101,7 @@ function isAnnouncedAddress(
   const isAnswer = isInAnswer(line, 'address', range.start)
   if (!isAnswer && !line.continuedTypes.includes('address')) return false
   if (hasStreet) return hasNumber || hasPlace || isBackchannel(textBefore)
-  if (!hasPlace)
-    return isAnswer && words.every(isNumber) && isWholeLine(line, range)
+  if (!hasPlace) return false
   if (isNumber(firstWord)) {
     return isAnswer || textBefore.endsWith(' at ') || isWholeLine(line, range)
   }

@@ -32,11 +32,13 @@ const DATE_PART = `${anyOf(
   NUMBER
 )}(?![\\w'])`
 const CONNECTOR = anyOf(
-  `of(?! \\d{1,4} (?!${MONTH})[a-z]{3})|the|in|o`,
+  'of|the|in|o',
   '(?<=(?:thousand|hundred),? )and',
   ENGLISH_FILLER
 )
-const SEPARATOR = `[ ,/'-]{1,3}(?:${CONNECTOR}[ ,.]{1,3}){0,4}`
+/** The house number in `5 May 1952, 3 Elm Grove`. */
+const HOUSE_NUMBER = `(?<=\\d{4}),? (?:of )?\\d{1,4}[a-z]? (?!${MONTH}\\b)[a-z]{3}`
+const SEPARATOR = `(?!${HOUSE_NUMBER})[ ,/'-]{1,3}(?:${CONNECTOR}[ ,.]{1,3}){0,4}`
 
 /** Either word of the age in `I'm seventy one, the twelfth of May`. */
 const AGE = `(?<=\\b(?:i'm|i am|aged?) (?:${TENS_WORD}[ -])?)(?:\\d\\d?|${NUMBER_WORD})\\b`

@@ -24,9 +24,9 @@ const PHRASES: Record<NameCue, string> = {
   title: 'doctor ms miss professor nurse sir dame reverend',
   greeting: `hi hello hey hiya dear bye goodbye thanks thank_you welcome cheers
     good_morning good_afternoon good_evening hi_there hello_there meet_you
-    must_be call_me calls_me known_as go_by take_care`,
+    must_be call_me calls_me known_as registered_as go_by take_care`,
   relative: RELATIVE_TERMS,
-  person: `i'm i_am baby boy girl gp patient patient_is pt kin attn cc you_again you_today you_doing
+  person: `i'm i_am you're speaking_with baby boy girl gp patient patient_is pt kin attn cc you_again you_today you_doing
     doing_today feeling_today to_see_you he's_called she's_called named named_him named_her
     called_him called_her`,
   mention: `this_is it's it_is that's is_that is_this are_you called with ask

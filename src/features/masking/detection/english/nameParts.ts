@@ -30,7 +30,11 @@ function continuesName(word: Word, isIntroduced: boolean): boolean {
   if (NON_NAME_HEADS.has(word.key)) return false
   if (kind === 'reserved')
     return isIntroduced && ['title', 'none'].includes(word.casing)
-  if (word.casing === 'title') return kind !== 'word' || isIntroduced
+  if (word.casing === 'title') {
+    return (
+      isIntroduced || kind !== 'word' || !hasEnglishTag(word.key, 'commonWord')
+    )
+  }
   if (word.casing === 'upper') return isIntroduced
   if (kind === 'givenName' || kind === 'surname') return true
   if (word.casing === 'lower' || kind === 'word') return false

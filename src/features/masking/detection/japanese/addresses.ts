@@ -1,5 +1,9 @@
 import type { TextRange } from '../../matching/tokenize'
-import { KANJI_NUMERAL, UNIT_PREFIX_PATTERN } from '../../numberParts'
+import {
+  KANJI_NUMERAL,
+  MEASURE_PREFIX_PATTERN,
+  UNIT_PREFIX_PATTERN,
+} from '../../numberParts'
 import { anyOf, anyTerm, HIRAGANA, KANJI, KATAKANA } from '../../patternParts'
 import { hasJapaneseTag } from '../../wordLists/japaneseWords'
 import {
@@ -44,7 +48,7 @@ const BUILDING = `[の、 ]{0,2}[${KANJI}${KATAKANA}A-Za-z]{2,20}(?:[の ]?${ROO
 
 const CANDIDATE_PATTERN = new RegExp(
   [
-    anyOf(PLACE, `${NUMBER}(?=丁目|番地|号室|[の-]\\d)`),
+    anyOf(PLACE, `${NUMBER}(?=丁目|番地|号室|[の-]${NUMBER})`),
     BLOCK,
     `(?:(?<=[\\d目番地号]|${KANJI_NUMERAL})${BUILDING})?`,
     '(?<![の、 ])',
@@ -86,6 +90,10 @@ const CERTAIN_ADDRESS_PATTERN = new RegExp(
 const BLOCK_NUMBERS_PATTERN = new RegExp(
   `^(?![0〇]).*${NUMBER}(?:[のー-]${NUMBER}|号室)`
 )
+/** 140の90, 血圧百四十の九十 */
+const BLOOD_PRESSURE_PATTERN = new RegExp(
+  `^(?:血圧)?(?:1\\d\\d|百${KANJI_NUMERAL}*)の(?:[5-9]\\d|1\\d\\d|[五六七八九]十.?|百.*)$`
+)
 const PREFIX_PATTERN = new RegExp(
   `(?:住所|(?:住まい|自宅|家)(?=[はが]))(?:は|が|ですが|:)?[ ^]*${JAPANESE_PAUSE}$`
 )
@@ -104,6 +112,9 @@ function isAddress(match: Match, line: Line): boolean {
   if (CERTAIN_ADDRESS_PATTERN.test(text)) {
     return !UNIT_PREFIX_PATTERN.test(textAfter)
   }
+
+  if (MEASURE_PREFIX_PATTERN.test(getTextBefore(line, match))) return false
+  if (BLOOD_PRESSURE_PATTERN.test(text)) return false
 
   const isAddressLike =
     AREA_PATTERN.test(text) || BLOCK_NUMBERS_PATTERN.test(text)

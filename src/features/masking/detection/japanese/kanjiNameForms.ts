@@ -32,7 +32,7 @@ const NUMERAL_PATTERN = new RegExp(`^${KANJI_NUMERAL}+$`)
 const TERM_ENDING_PATTERN = /[士師者員医長屋炎癌瘤腫痛骨筋脈膜腺薬剤]$/
 /** A counter, a suffix or an era, which would mask too much as a name of its own. */
 const AFFIX_PATTERN =
-  /^(?:[年月日家方門]$|[年月日]生$|明治|大正|昭和|平成|令和)/
+  /^(?:[年月日家方門]$|[年月日]生$|.階$|明治|大正|昭和|平成|令和)/
 
 /** Pairs of a traditional form, which family registers keep, and its modern form. */
 const MODERN_FORMS = new Map(

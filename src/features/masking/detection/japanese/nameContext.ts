@@ -6,6 +6,7 @@ import {
   COMPOUND_PATTERN,
   COPULA_PATTERN,
   HONORIFIC_PATTERN,
+  KU_VERB_PATTERN,
   LABEL_PATTERN,
   MEDICATION_PATTERN,
   NON_PERSON_PATTERN,
@@ -18,6 +19,7 @@ import {
   SUBJECT_PATTERN,
   TEST_RESULT_PATTERN,
 } from './nameCues'
+import type { NameCandidate } from './nameForm'
 import { COMMON_ADDRESSEES } from './vocabulary'
 
 const CONTEXT_LENGTH = 16
@@ -29,6 +31,7 @@ const CONTEXT_SCORES = {
   answer: 2.5,
   role: 2.25,
   relation: 2,
+  repeatedSurname: 2,
   subject: 0.5,
   compound: -1.25,
 }
@@ -49,6 +52,7 @@ export function startsWithTitle(text: string): boolean {
 }
 
 function scoreSuffix(name: string, textAfter: string): number {
+  if (KU_VERB_PATTERN.test(name + textAfter)) return -Infinity
   if (HONORIFIC_PATTERN.test(textAfter)) return CONTEXT_SCORES.honorific
   if (ROLE_PATTERN.test(textAfter)) return CONTEXT_SCORES.role
   if (NON_PERSON_PATTERN.test(textAfter)) return -Infinity
@@ -81,10 +85,24 @@ function scorePrefix(line: Line, range: TextRange, textAfter: string): number {
   return SUBJECT_PATTERN.test(textAfter) ? CONTEXT_SCORES.subject : 0
 }
 
+/** People often give a surname and then the full name: 林田です。林田明。 */
+function repeatsSurname(
+  line: Line,
+  { start, surnameLength = 0 }: NameCandidate
+): boolean {
+  const textBefore = line.text.slice(Math.max(0, start - CONTEXT_LENGTH), start)
+  const surname = line.text.slice(start, start + surnameLength)
+  return surnameLength > 1 && textBefore.includes(`${surname}です`)
+}
+
 /** Scores how strongly the surrounding text says that `range` is a person's name. */
-export function scoreNameContext(line: Line, range: TextRange): number {
+export function scoreNameContext(line: Line, range: NameCandidate): number {
   const name = line.text.slice(range.start, range.end)
   if (COMMON_ADDRESSEES.has(name)) return -Infinity
   const textAfter = line.text.slice(range.end, range.end + CONTEXT_LENGTH)
-  return scoreSuffix(name, textAfter) + scorePrefix(line, range, textAfter)
+  return (
+    scoreSuffix(name, textAfter) +
+    scorePrefix(line, range, textAfter) +
+    (repeatsSurname(line, range) ? CONTEXT_SCORES.repeatedSurname : 0)
+  )
 }

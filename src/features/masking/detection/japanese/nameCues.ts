@@ -3,7 +3,7 @@ import { JAPANESE_PAUSE } from '../fillers'
 
 const RELATIVE =
   anyTerm(`夫 妻 主人 旦那 家内 嫁 婿 息子 娘 [長次三][男女] 孫 父親? 母親? 奥
-  兄 姉 弟 妹 甥 姪 いとこ 子供 子ども [上下]の子 末っ子 双子 ばあ じい 友人 友達 親友 知人 知り合い 同僚 同期 同級生
+  兄 姉 弟 妹 甥 姪 いとこ 子供 子ども [上下]の子 末っ子 双子 赤ちゃん ばあ じい 友人 友達 親友 知人 知り合い 同僚 同期 同級生
   上司 部下 先輩 後輩 彼氏 彼女 パートナー`)
 const OCCUPATION = anyOf(
   anyTerm(`担当 当直 執刀 通訳 ケアマネ(?:ージャー)? ヘルパー ワーカー ナース スタッフ
@@ -13,7 +13,8 @@ const OCCUPATION = anyOf(
 const PERSON = `${anyOf(RELATIVE, OCCUPATION)}(?:さん|様|ちゃん)?`
 
 const HONORIFIC = anyOf(
-  anyTerm('さん さま くん 先生 と申し と書[いき] と読[みむん]'),
+  anyTerm('さん さま 先生 と申し と書[いき] と読[みむん]'),
+  'くん(?!で(?!す))', // Not むくんで (swollen).
   'ちゃん(?!と(?!一緒|遊|[、はも]))', // Not ちゃんと (properly).
   '[様君殿氏](?=$|[、。 ,)]|御)'
 )
@@ -68,6 +69,9 @@ export const NON_PERSON_PREDICATE_PATTERN = new RegExp(
     'から(?:戻|帰|引っ?越)|出身|旅行|出張|の実家'
   )}`
 )
+/** The verb 効く and んです, which read as a name and くん. */
+export const KU_VERB_PATTERN =
+  /^[行効利歩引吐聞書動働続着付置開響乾渇泣向空浮抜巻疼掻磨届]くん(?:で|だ|じゃ)/
 export const TEST_RESULT_PATTERN = /^[はがも]?[陽陰]性/
 /** A change of script with no particle: アキレス腱, 丸山ワクチン. */
 export const COMPOUND_PATTERN = /^(?:[ァ-ー][一-鿿]|[一-鿿][ァ-ヺ])/
@@ -80,5 +84,12 @@ export const MEDICATION_PATTERN = new RegExp(
 )
 
 export const ANY_CUE_PATTERN = new RegExp(
-  anyOf(HONORIFIC, ROLE, LABEL, RELATION, `${PERSON}[はが]`)
+  anyOf(
+    HONORIFIC,
+    ROLE,
+    LABEL,
+    RELATION,
+    `${PERSON}[はが]`,
+    'です[。、 ]?[ァ-ヺ]'
+  )
 )

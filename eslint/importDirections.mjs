@@ -38,6 +38,8 @@ const FEATURE_ORDER = [
   'summary',
   'noteOutput',
   'noteEditing',
+  'noteRecovery',
+  'documentCapture',
   'notes',
   'retention',
   'pipeline',

@@ -57,7 +57,7 @@ async function startServers(
   })
   await client.router.saveServer('cloud', { url, key: KEY })
   const note = buildVisitNote({ summaryAi: 'cloud', serverUrl: url })
-  const post = (body: string) =>
+  const postBody = (body: string) =>
     server.inject({
       method: 'POST',
       url: '/?name=Okafor',
@@ -193,7 +193,7 @@ describe('the server', () => {
   ])('answers %i "%s" and logs no text', async (status, error, body) => {
     const { post, logEntries } = await startServers()
 
-    const reply = await post(body)
+    const reply = await postBody(body)
 
     expect([reply.statusCode, reply.json()]).toEqual([status, { error }])
     expect(logEntries).toHaveLength(2)

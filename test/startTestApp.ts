@@ -67,7 +67,7 @@ async function launchApp(
   await prepareServices?.(services)
   const stores = await createAppStores(services)
 
-  async function run(action: Promise<unknown> | void): Promise<void> {
+  async function runUntilIdle(action: Promise<unknown> | void): Promise<void> {
     // An action that a kill cut off never settles.
     await Promise.race([
       Promise.resolve(action).then(waitUntilIdle),
@@ -79,16 +79,18 @@ async function launchApp(
     ...stores,
     services,
     storage,
-    speak: (turns = VISIT_TURNS) => run(emitSpeech(services, turns)),
-    staySilent: (durationSec) => run(emitSilence(services, durationSec)),
-    stopVisit: () => run(stores.recorder.getState().stopRecording()),
-    goToBackground: () => run(services.appLifecycle.setStatus('background')),
+    speak: (turns = VISIT_TURNS) => runUntilIdle(emitSpeech(services, turns)),
+    staySilent: (durationSec) =>
+      runUntilIdle(emitSilence(services, durationSec)),
+    stopVisit: () => runUntilIdle(stores.recorder.getState().stopRecording()),
+    goToBackground: () =>
+      runUntilIdle(services.appLifecycle.setStatus('background')),
     getNote: (noteId) => stores.notes.getState().notesById[noteId],
     listNotes: () => Object.values(stores.notes.getState().notesById),
 
     async startVisit(label = '') {
       const notification = { title: 'Recording', text: '' }
-      await run(
+      await runUntilIdle(
         stores.recorder.getState().startRecording({ label, notification })
       )
       return stores.recorder.getState().noteId ?? ''
@@ -103,7 +105,7 @@ async function launchApp(
 
     goToForeground() {
       services.appLifecycle.setStatus('active')
-      return run(stores.lock.getState().unlock('Unlock'))
+      return runUntilIdle(stores.lock.getState().unlock('Unlock'))
     },
 
     listNoteData: () =>

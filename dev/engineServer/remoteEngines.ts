@@ -48,7 +48,7 @@ function bindMethod(engine: EngineCall['engine'], method: string) {
     callEngine({ engine, method, parameters })
 }
 
-async function complete({
+async function requestCompletion({
   signal,
   onText,
   ...request
@@ -87,7 +87,7 @@ export const remoteEngines: RemoteEngines = {
   languageModel: {
     load: bindMethod('languageModel', 'load'),
     countTokens: bindMethod('languageModel', 'countTokens'),
-    complete,
+    complete: requestCompletion,
     clearCache: bindMethod('languageModel', 'clearCache'),
     release: bindMethod('languageModel', 'release'),
   },

@@ -24,7 +24,7 @@ async function startServer(
 }
 
 describe('postJson', () => {
-  async function post(listener: RequestListener, timeoutMs = 30_000) {
+  async function postToListener(listener: RequestListener, timeoutMs = 30_000) {
     const url = await startServer('https', listener)
     const request = {
       url,
@@ -38,7 +38,7 @@ describe('postJson', () => {
   }
 
   it('returns a redirect without following it', async () => {
-    const reply = await post((request, response) =>
+    const reply = await postToListener((request, response) =>
       response
         .writeHead(request.url === '/' ? 307 : 200, { Location: '/next' })
         .end()
@@ -48,7 +48,9 @@ describe('postJson', () => {
   })
 
   it('rejects a reply above maxReplyBytes before it ends', async () => {
-    const reply = post((_, response) => response.write('a'.repeat(11)))
+    const reply = postToListener((_, response) =>
+      response.write('a'.repeat(11))
+    )
 
     await expect(reply).rejects.toMatchObject({ code: 'replyTooLarge' })
   })
@@ -57,11 +59,13 @@ describe('postJson', () => {
     ['before the headers', () => {}],
     ['in the body', (_, response) => response.write('a')],
   ])('times out when the server stalls %s', async (_, listener) => {
-    await expect(post(listener, 200)).rejects.toMatchObject({ code: 'timeout' })
+    await expect(postToListener(listener, 200)).rejects.toMatchObject({
+      code: 'timeout',
+    })
   })
 
   it('reports a dropped connection as unreachable', async () => {
-    const reply = post((request) => request.socket.destroy())
+    const reply = postToListener((request) => request.socket.destroy())
 
     await expect(reply).rejects.toMatchObject({ code: 'unreachable' })
   })

@@ -1,5 +1,5 @@
-import { parse } from '@bacons/xcode/json'
 import path from 'node:path'
+import { parse } from '@bacons/xcode/json'
 import { z } from 'zod'
 import type { ProjectFiles } from './projectFiles'
 
@@ -34,15 +34,15 @@ type Project = z.infer<typeof projectSchema>
 /** Maps each reference's id to its files: one, or a variant group's translations. */
 function resolvePaths({ objects, rootObject }: Project): Map<string, string[]> {
   const pathsById = new Map<string, string[]>()
-  const visit = (id: string, directory: string): string[] => {
+  const visitNode = (id: string, directory: string): string[] => {
     const ownPath = path.posix.join(directory, objects[id]?.path ?? '')
     const childPaths = objects[id]?.children?.flatMap((childId) =>
-      visit(childId, ownPath)
+      visitNode(childId, ownPath)
     )
     pathsById.set(id, childPaths ?? [ownPath])
     return childPaths ?? [ownPath]
   }
-  visit(objects[rootObject]?.mainGroup ?? '', 'ios')
+  visitNode(objects[rootObject]?.mainGroup ?? '', 'ios')
   return pathsById
 }
 

@@ -33,7 +33,7 @@ function setUp() {
   )
   const controller = new AbortController()
   const shared = { url: 'https://clinic.test/', signal: controller.signal }
-  const post = () =>
+  const postRequest = () =>
     client.postJson({
       ...shared,
       headers: {},
@@ -50,15 +50,15 @@ function setUp() {
       onProgress: () => {},
     })
   const downloadParts = { download, task, fetch, config, fetchRange }
-  return { reply, httpPost, controller, post, ...downloadParts }
+  return { reply, httpPost, controller, postRequest, ...downloadParts }
 }
 
 describe('postJson', () => {
   it('returns a redirect as its reply', async () => {
-    const { reply, post } = setUp()
+    const { reply, postRequest } = setUp()
     reply.resolve({ status: 307, body: '' })
 
-    expect(await post()).toEqual({ status: 307, body: '' })
+    expect(await postRequest()).toEqual({ status: 307, body: '' })
   })
 
   it.each([
@@ -67,15 +67,18 @@ describe('postJson', () => {
     ['replyTooLarge', 'replyTooLarge'],
     ['IllegalArgumentException', 'unreachable'],
   ])('maps the native code %s to %s', async (nativeCode, code) => {
-    const { reply, post } = setUp()
+    const { reply, postRequest } = setUp()
     reply.reject({ code: nativeCode })
 
-    await expect(post()).rejects.toMatchObject({ name: 'AppError', code })
+    await expect(postRequest()).rejects.toMatchObject({
+      name: 'AppError',
+      code,
+    })
   })
 
   it('cancels the native request on abort', async () => {
-    const { httpPost, controller, post } = setUp()
-    const request = post()
+    const { httpPost, controller, postRequest } = setUp()
+    const request = postRequest()
 
     controller.abort()
 
@@ -86,10 +89,10 @@ describe('postJson', () => {
   })
 
   it('sends nothing when already aborted', async () => {
-    const { httpPost, controller, post } = setUp()
+    const { httpPost, controller, postRequest } = setUp()
     controller.abort()
 
-    await expect(post()).rejects.toMatchObject({ code: 'cancelled' })
+    await expect(postRequest()).rejects.toMatchObject({ code: 'cancelled' })
     expect(httpPost.sendRequest).not.toHaveBeenCalled()
   })
 })

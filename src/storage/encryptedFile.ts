@@ -43,7 +43,7 @@ export async function writeEncryptedFile(
     await fileSystem.writeFile(temporaryPath, bytes)
     await fileSystem.move(temporaryPath, file.path)
   } catch (error) {
-    await removeLeftoverFiles({ fileSystem }, [temporaryPath])
+    await removeStaleFiles({ fileSystem }, [temporaryPath])
     throw error
   }
 }
@@ -75,8 +75,8 @@ export async function readEncryptedFile(
   }
 }
 
-/** Never rejects: a leftover file changes no result, and the next launch tries again. */
-export async function removeLeftoverFiles(
+/** Never rejects: a stale file changes no result, and the next launch tries again. */
+export async function removeStaleFiles(
   { fileSystem }: Pick<StorageServices, 'fileSystem'>,
   paths: string[]
 ): Promise<void> {

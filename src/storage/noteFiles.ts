@@ -1,7 +1,7 @@
 import { noteSchema, type Note } from '@/types/note'
 import {
   readEncryptedFile,
-  removeLeftoverFiles,
+  removeStaleFiles,
   TEMPORARY_SUFFIX,
   writeEncryptedFile,
   type EncryptedFile,
@@ -118,7 +118,7 @@ function bindNoteFiles(
       const fileNames = await services.fileSystem.listDirectory(audioDirectory)
       const isTemporary = (name: string): boolean =>
         name.endsWith(TEMPORARY_SUFFIX)
-      await removeLeftoverFiles(
+      await removeStaleFiles(
         services,
         fileNames.filter(isTemporary).map((name) => `${audioDirectory}/${name}`)
       )

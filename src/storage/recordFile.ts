@@ -2,7 +2,7 @@ import { z, type ZodType } from 'zod'
 import { AppError, getErrorCode } from '@/types/appError'
 import {
   readEncryptedFile,
-  removeLeftoverFiles,
+  removeStaleFiles,
   TEMPORARY_SUFFIX,
   writeEncryptedFile,
   type EncryptedFile,
@@ -24,7 +24,7 @@ export interface RecordFile<Value> {
 
 const envelopeSchema = z.object({ version: z.int(), value: z.unknown() })
 
-/** Returns null when the record was never written, and removes leftover files. */
+/** Returns null when the record was never written, and removes stale files. */
 export async function readRecordFile<Value>(
   services: StorageServices,
   record: RecordFile<Value>
@@ -37,7 +37,7 @@ export async function readRecordFile<Value>(
     if (bytes === null) continue
 
     const value = parseRecord(record, services.codec.decodeUtf8(bytes))
-    await removeLeftoverFiles(
+    await removeStaleFiles(
       services,
       paths.filter((path) => path !== file.path)
     )
@@ -50,7 +50,7 @@ export async function readRecordFile<Value>(
       `No readable generation of ${record.identity}`
     )
   }
-  await removeLeftoverFiles(services, paths)
+  await removeStaleFiles(services, paths)
   return null
 }
 
@@ -72,7 +72,7 @@ export async function writeRecordFile<Value>(
       JSON.stringify({ version: record.version, value })
     )
   )
-  await removeLeftoverFiles(services, paths)
+  await removeStaleFiles(services, paths)
 }
 
 /** Returns the record's generations, newest first, and the paths of all its files. */

@@ -20,13 +20,12 @@ export const pipelineStepSchema = z.enum([
 ])
 export type PipelineStep = z.infer<typeof pipelineStepSchema>
 
-export const noteStatusSchema = z.enum([
+const noteStatusSchema = z.enum([
   'recording',
   ...pipelineStepSchema.options,
   'ready',
   'failed',
 ])
-export type NoteStatus = z.infer<typeof noteStatusSchema>
 
 /** A stretch of the visit that has no audio. */
 export const recordingGapSchema = z.object({

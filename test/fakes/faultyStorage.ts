@@ -32,7 +32,11 @@ export function createFaultyStorage(
   let writeCount = 0
   let isKilled = false
 
-  async function call(method: string, args: unknown[], run: () => unknown) {
+  async function interceptCall(
+    method: string,
+    args: unknown[],
+    run: () => unknown
+  ) {
     if (isKilled) return new Promise(() => {})
     const [path, bytes] = args as [string, Uint8Array]
     if (method === 'writeFile') storage.writtenBytes.push(bytes)
@@ -53,7 +57,8 @@ export function createFaultyStorage(
       get(_, name: string) {
         const member = Reflect.get(target, name)
         if (typeof member !== 'function') return member
-        return (...args: unknown[]) => call(name, args, () => member(...args))
+        return (...args: unknown[]) =>
+          interceptCall(name, args, () => member(...args))
       },
     })
   }

@@ -89,7 +89,7 @@ describe('Retry and "write by hand" pressed together', () => {
   it('send nothing when the note was finished by hand first', async () => {
     const { app, noteId } = await recordFailedNote()
     const resumeWrites = delayCalls(app.services.fileSystem, 'writeFile')
-    void app.noteActions.finishByHand(noteId)
+    void app.noteActions.finishManually(noteId)
     await waitUntilIdle()
     void app.pipeline.getState().retryNote(noteId)
 
@@ -105,7 +105,7 @@ describe('Retry and "write by hand" pressed together', () => {
     app.services.networkMonitor.setConnected(false)
     const resumeCheck = delayCalls(app.services.networkMonitor, 'isConnected')
     void app.pipeline.getState().retryNote(noteId)
-    await app.noteActions.finishByHand(noteId)
+    await app.noteActions.finishManually(noteId)
 
     resumeCheck()
     await waitUntilIdle()

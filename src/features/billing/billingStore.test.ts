@@ -8,7 +8,7 @@ import { PLANS_TIMEOUT_MS } from './plans'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
-async function launch(services = createTestServices()) {
+async function openStore(services = createTestServices()) {
   const recordStore = await createTestRecordStore(services)
   const settings = await createSettingsStore(recordStore)
   const store = await createBillingStore({ services, recordStore, settings })
@@ -25,15 +25,15 @@ async function launch(services = createTestServices()) {
 
 describe('the daily count', () => {
   it('leaves no note after the fifth, also after a restart', async () => {
-    const { services, countNotes } = await launch()
+    const { services, countNotes } = await openStore()
 
     await countNotes('1', '2', '3', '4', '5')
 
-    expect((await launch(services)).actions.getRemainingNoteCount()).toBe(0)
+    expect((await openStore(services)).actions.getRemainingNoteCount()).toBe(0)
   })
 
   it('counts a note once', async () => {
-    const { actions, countNotes } = await launch()
+    const { actions, countNotes } = await openStore()
 
     await countNotes('1', '1')
 
@@ -41,7 +41,7 @@ describe('the daily count', () => {
   })
 
   it('gives back a note that is uncounted', async () => {
-    const { actions, countNotes } = await launch()
+    const { actions, countNotes } = await openStore()
     await countNotes('1', '2')
 
     await actions.uncountNote('1')
@@ -50,7 +50,7 @@ describe('the daily count', () => {
   })
 
   it('has no limit with full access', async () => {
-    const { actions, countNotes } = await launch()
+    const { actions, countNotes } = await openStore()
     await countNotes('1', '2', '3', '4', '5')
 
     await actions.buyPlan('monthly')
@@ -61,7 +61,7 @@ describe('the daily count', () => {
 
 describe('purchases', () => {
   it('grants full access on restore', async () => {
-    const { actions, getEntitlement } = await launch()
+    const { actions, getEntitlement } = await openStore()
 
     await actions.restorePurchases()
 
@@ -71,7 +71,7 @@ describe('purchases', () => {
   it.each(['cancelled', 'pending'] as const)(
     'stays free after a %s purchase',
     async (behaviour) => {
-      const { services, actions, getEntitlement } = await launch()
+      const { services, actions, getEntitlement } = await openStore()
       services.billing.setBehaviour(behaviour)
 
       expect(await actions.buyPlan('yearly')).toBe(behaviour)
@@ -81,7 +81,7 @@ describe('purchases', () => {
   )
 
   it('stays free when the store fails', async () => {
-    const { services, actions, getEntitlement } = await launch()
+    const { services, actions, getEntitlement } = await openStore()
     services.billing.setBehaviour('failing')
 
     await expect(actions.buyPlan('yearly')).rejects.toThrow()
@@ -91,7 +91,7 @@ describe('purchases', () => {
   })
 
   it('finds an interrupted purchase when the plans load', async () => {
-    const { services, actions, getEntitlement } = await launch()
+    const { services, actions, getEntitlement } = await openStore()
     services.billing.setEntitlement('full')
 
     await actions.loadPlans()
@@ -100,7 +100,7 @@ describe('purchases', () => {
   })
 
   it('stops waiting for plans that never arrive', async () => {
-    const { services, actions } = await launch()
+    const { services, actions } = await openStore()
     services.billing.getPlans = () => new Promise(() => {})
 
     const loading = actions.loadPlans()
@@ -110,7 +110,7 @@ describe('purchases', () => {
   })
 
   it('treats an empty list of plans as a failure', async () => {
-    const { services, actions } = await launch()
+    const { services, actions } = await openStore()
     services.billing.getPlans = async () => []
 
     await expect(actions.loadPlans()).rejects.toMatchObject({
@@ -121,7 +121,7 @@ describe('purchases', () => {
 
 describe('refreshEntitlement', () => {
   it('does not contact the store when no purchase is known', async () => {
-    const { services, actions } = await launch()
+    const { services, actions } = await openStore()
 
     await actions.refreshEntitlement()
 
@@ -129,7 +129,7 @@ describe('refreshEntitlement', () => {
   })
 
   it('keeps full access when the store fails', async () => {
-    const { services, store, actions, getEntitlement } = await launch()
+    const { services, store, actions, getEntitlement } = await openStore()
     await actions.buyPlan('yearly')
     services.billing.setBehaviour('failing')
 
@@ -140,7 +140,7 @@ describe('refreshEntitlement', () => {
   })
 
   it('ends full access when the subscription has lapsed', async () => {
-    const { services, actions, getEntitlement } = await launch()
+    const { services, actions, getEntitlement } = await openStore()
     await actions.buyPlan('yearly')
     services.billing.setEntitlement('free')
 
@@ -150,12 +150,12 @@ describe('refreshEntitlement', () => {
   })
 
   it('grants a pending purchase that cleared while the app was closed', async () => {
-    const { services, actions } = await launch()
+    const { services, actions } = await openStore()
     services.billing.setBehaviour('pending')
     await actions.buyPlan('yearly')
     services.billing.setEntitlement('full')
 
-    const restarted = await launch(services)
+    const restarted = await openStore(services)
     await restarted.actions.refreshEntitlement()
 
     expect(restarted.getEntitlement()).toBe('full')
@@ -163,7 +163,7 @@ describe('refreshEntitlement', () => {
   })
 
   it('stops asking about a purchase that has been pending for a week', async () => {
-    const { services, actions } = await launch()
+    const { services, actions } = await openStore()
     services.billing.setBehaviour('pending')
     await actions.buyPlan('yearly')
 
@@ -174,7 +174,7 @@ describe('refreshEntitlement', () => {
   })
 
   it('ignores a slow answer that a purchase has overtaken', async () => {
-    const { services, actions, getEntitlement } = await launch()
+    const { services, actions, getEntitlement } = await openStore()
     await actions.restorePurchases()
     let answerCheck: (entitlement: Entitlement) => void = () => {}
     services.billing.entitlement = () =>
@@ -191,14 +191,14 @@ describe('refreshEntitlement', () => {
 
 describe('a purchase during which the app was killed', () => {
   async function relaunchAfterKill(storeEntitlement: Entitlement) {
-    const { services, actions } = await launch()
+    const { services, actions } = await openStore()
     const buy = vi
       .spyOn(services.billing, 'buy')
       .mockReturnValue(new Promise(() => {}))
     void actions.buyPlan('monthly')
     await vi.waitFor(() => expect(buy).toHaveBeenCalled())
     services.billing.setEntitlement(storeEntitlement)
-    return launch(services)
+    return openStore(services)
   }
 
   it('is found at the next launch', async () => {

@@ -7,7 +7,7 @@ import { MAX_TERM_COUNT } from './termInput'
 
 const TERM = { heard: 'a fib', corrected: 'AF' }
 
-async function launch(services = createTestServices()) {
+async function openStore(services = createTestServices()) {
   const recordStore = await createTestRecordStore(services)
   const store = await createDictionaryStore({ services, recordStore })
   return {
@@ -18,17 +18,17 @@ async function launch(services = createTestServices()) {
 }
 
 it('keeps a term across a restart, without its stray whitespace', async () => {
-  const { services, actions } = await launch()
+  const { services, actions } = await openStore()
 
   await actions.addTerm({ heard: ' a \n fib ', corrected: 'AF ' })
 
-  expect((await launch(services)).getTerms()).toMatchObject([TERM])
+  expect((await openStore(services)).getTerms()).toMatchObject([TERM])
 })
 
 it.each(['a fib', 'A FIB', 'ａ\u3000ｆｉｂ'])(
   'refuses "%s" as a duplicate',
   async (heard) => {
-    const { actions, getTerms } = await launch()
+    const { actions, getTerms } = await openStore()
     await actions.addTerm(TERM)
 
     expect(await actions.addTerm({ heard, corrected: 'other' })).toBe(
@@ -39,7 +39,7 @@ it.each(['a fib', 'A FIB', 'ａ\u3000ｆｉｂ'])(
 )
 
 it('saves one of two equal terms that are added at once', async () => {
-  const { actions } = await launch()
+  const { actions } = await openStore()
 
   expect(
     await Promise.all([actions.addTerm(TERM), actions.addTerm(TERM)])
@@ -47,7 +47,7 @@ it('saves one of two equal terms that are added at once', async () => {
 })
 
 it('edits a term without treating it as its own duplicate', async () => {
-  const { actions, getTerms } = await launch()
+  const { actions, getTerms } = await openStore()
   await actions.replaceTerms(buildTerms(2))
 
   await actions.updateTerm('term-1', { heard: 'HEARD 1', corrected: 'new' })
@@ -59,7 +59,7 @@ it('edits a term without treating it as its own duplicate', async () => {
 })
 
 it('refuses an edit that duplicates another term', async () => {
-  const { actions } = await launch()
+  const { actions } = await openStore()
   await actions.replaceTerms(buildTerms(2))
 
   expect(
@@ -68,20 +68,20 @@ it('refuses an edit that duplicates another term', async () => {
 })
 
 it.each([' ', 'a'.repeat(41)])('rejects the heard text "%s"', async (heard) => {
-  const { actions } = await launch()
+  const { actions } = await openStore()
 
   await expect(actions.addTerm({ heard, corrected: 'AF' })).rejects.toThrow()
 })
 
 it('refuses a term beyond the limit', async () => {
-  const { actions } = await launch()
+  const { actions } = await openStore()
   await actions.replaceTerms(buildTerms(MAX_TERM_COUNT))
 
   expect(await actions.addTerm(TERM)).toBe('limitReached')
 })
 
 it('keeps a term whose deletion could not be saved', async () => {
-  const { services, actions, getTerms } = await launch()
+  const { services, actions, getTerms } = await openStore()
   await actions.replaceTerms(buildTerms(1))
   services.fileSystem.freeBytes = 0
 

@@ -131,16 +131,19 @@ describe('properties', () => {
   })
 
   it('does not depend on the order of the terms', () => {
-    const kanaText = (maxLength: number) =>
+    const buildKanaArbitrary = (maxLength: number) =>
       fc.string({ unit: fc.constantFrom(...'あいう'), minLength: 1, maxLength })
     const terms = fc.uniqueArray(
-      fc.record({ heard: kanaText(3), corrected: kanaText(4) }),
+      fc.record({
+        heard: buildKanaArbitrary(3),
+        corrected: buildKanaArbitrary(4),
+      }),
       {
         selector: ({ heard }) => heard,
       }
     )
     fc.assert(
-      fc.property(terms, kanaText(12), (terms, text) => {
+      fc.property(terms, buildKanaArbitrary(12), (terms, text) => {
         expect(createTermReplacer([...terms].reverse())(text)).toBe(
           createTermReplacer(terms)(text)
         )

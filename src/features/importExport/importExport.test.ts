@@ -34,7 +34,7 @@ const CONTENTS: ExportContents = {
   presets: [{ name: 'Referral', instructions: '', sections: ['S'] }],
 }
 
-async function launch(services = createTestServices()) {
+async function openStores(services = createTestServices()) {
   const recordStore = await createTestRecordStore(services)
   const settings = await createSettingsStore(recordStore)
   const dictionary = await createDictionaryStore({ services, recordStore })
@@ -58,8 +58,8 @@ async function launch(services = createTestServices()) {
   }
 }
 
-async function launchWithEntries(termCount = 3) {
-  const app = await launch()
+async function openStoresWithEntries(termCount = 3) {
+  const app = await openStores()
   await app.dictionary.getState().replaceTerms(buildTerms(termCount), 'earlier')
   await app.presets
     .getState()
@@ -83,7 +83,7 @@ function failWritesFrom(
 
 describe('export', () => {
   it('is refused on the free tier', async () => {
-    const { services, importExport } = await launchWithEntries()
+    const { services, importExport } = await openStoresWithEntries()
 
     await expect(importExport.exportFile()).rejects.toMatchObject({
       code: 'fullAccessRequired',
@@ -93,9 +93,9 @@ describe('export', () => {
   })
 
   it('gives a new installation the same terms and presets', async () => {
-    const source = await launchWithEntries()
+    const source = await openStoresWithEntries()
     await source.settings.getState().updateSettings({ entitlement: 'full' })
-    const target = await launch()
+    const target = await openStores()
 
     await source.importExport.exportFile()
     const file = await target.pickFile(
@@ -112,7 +112,7 @@ describe('export', () => {
 
 describe('picking a file', () => {
   it('counts the changes of both modes without making them', async () => {
-    const { pickFile, getEntries } = await launchWithEntries()
+    const { pickFile, getEntries } = await openStoresWithEntries()
     const entries = getEntries()
 
     const file = await pickFile(JSON.stringify(CONTENTS))
@@ -131,7 +131,7 @@ describe('picking a file', () => {
   })
 
   it('refuses a file above 5 MB', async () => {
-    const { pickFile } = await launch()
+    const { pickFile } = await openStores()
 
     await expect(
       pickFile(' '.repeat(MAX_FILE_SIZE_BYTES + 1))
@@ -141,7 +141,7 @@ describe('picking a file', () => {
 
 describe('importing', () => {
   it('merges, preferring the file', async () => {
-    const { importExport, getEntries } = await launchWithEntries()
+    const { importExport, getEntries } = await openStoresWithEntries()
 
     await importExport.applyImport(CONTENTS, 'merge')
 
@@ -160,7 +160,7 @@ describe('importing', () => {
   })
 
   it('replaces, and resets the default preset instead of removing it', async () => {
-    const { importExport, getEntries } = await launchWithEntries()
+    const { importExport, getEntries } = await openStoresWithEntries()
 
     await importExport.applyImport(CONTENTS, 'replace')
 
@@ -174,7 +174,7 @@ describe('importing', () => {
   })
 
   it('keeps the id of a replaced preset, so that it stays selected', async () => {
-    const { importExport, getEntries } = await launchWithEntries()
+    const { importExport, getEntries } = await openStoresWithEntries()
 
     await importExport.applyImport(
       {
@@ -191,7 +191,7 @@ describe('importing', () => {
   })
 
   it('changes nothing when the same file is merged again', async () => {
-    const { importExport, getEntries } = await launchWithEntries()
+    const { importExport, getEntries } = await openStoresWithEntries()
     await importExport.applyImport(CONTENTS, 'merge')
     const entries = getEntries()
 
@@ -201,7 +201,7 @@ describe('importing', () => {
   })
 
   it('refuses a merge that would pass the term limit', async () => {
-    const { importExport } = await launchWithEntries(20_000)
+    const { importExport } = await openStoresWithEntries(20_000)
 
     await expect(
       importExport.applyImport(CONTENTS, 'merge')
@@ -211,7 +211,8 @@ describe('importing', () => {
   it.each([1, 2])(
     'changes nothing when storage fails from write %i on',
     async (writeNumber) => {
-      const { services, importExport, getEntries } = await launchWithEntries()
+      const { services, importExport, getEntries } =
+        await openStoresWithEntries()
       const entries = getEntries()
       failWritesFrom(services, writeNumber)
 
@@ -220,26 +221,26 @@ describe('importing', () => {
       ).rejects.toMatchObject({ code: 'storageFull' })
 
       expect(getEntries()).toEqual(entries)
-      expect((await launch(services)).getEntries()).toEqual(entries)
+      expect((await openStores(services)).getEntries()).toEqual(entries)
     }
   )
 
   it('keeps imported presets across later edits of the dictionary and a restart', async () => {
     const { services, dictionary, importExport, getEntries } =
-      await launchWithEntries()
+      await openStoresWithEntries()
     await importExport.applyImport(CONTENTS, 'replace')
 
     await dictionary.getState().addTerm({ heard: 'later', corrected: 'edit' })
 
-    expect((await launch(services)).getEntries()).toEqual(getEntries())
+    expect((await openStores(services)).getEntries()).toEqual(getEntries())
   })
 
   it('does not bring back an imported preset that was deleted', async () => {
-    const { services, presets } = await launchWithEntries()
+    const { services, presets } = await openStoresWithEntries()
 
     await presets.getState().deletePreset(REVIEW.id)
 
-    expect((await launch(services)).getEntries().presets).toEqual([
+    expect((await openStores(services)).getEntries().presets).toEqual([
       EDITED_DEFAULT,
     ])
   })

@@ -16,7 +16,7 @@ const envelopeSchema = z.object({
   presets: z.array(z.unknown()).nullish(),
 })
 
-function parseJson(text: string): unknown {
+function parseFileText(text: string): unknown {
   if (UNDECODED_CHARACTERS.some((character) => text.includes(character))) {
     throw new ImportError({ kind: 'notUtf8' })
   }
@@ -92,7 +92,7 @@ function assertEntryCount<Entry>(
 
 /** Validates the text of an exported file, or throws `ImportError`. Unknown keys are ignored. */
 export function parseImportFile(text: string): ExportContents {
-  const json = parseJson(text)
+  const json = parseFileText(text)
   if (newerFileSchema.safeParse(json).success) {
     throw new ImportError({ kind: 'newerVersion' })
   }

@@ -17,7 +17,7 @@ import { createModelsStore } from './modelsStore'
 
 const settleTasks = () => new Promise((resolve) => setTimeout(resolve, 5))
 
-async function launch(services: TestServices = createTestServices()) {
+async function openStore(services: TestServices = createTestServices()) {
   const recordStore = await createTestRecordStore(services)
   const settings = await createSettingsStore(recordStore)
   const store = await createModelsStore({ services, recordStore, settings })
@@ -32,7 +32,7 @@ async function launch(services: TestServices = createTestServices()) {
     actions: store.getState(),
     listFiles: () => services.fileSystem.listDirectory('models'),
     restart: () =>
-      launch({
+      openStore({
         ...createStandInServices(services.fileSystem, services.secretStore),
         clock: services.clock,
       }),
@@ -48,15 +48,15 @@ async function launch(services: TestServices = createTestServices()) {
   }
 }
 
-async function launchWithModels(modelIds: ModelId[]) {
+async function openStoreWithModels(modelIds: ModelId[]) {
   const services = createTestServices()
   await installModels(services.fileSystem, modelIds)
-  return launch(services)
+  return openStore(services)
 }
 
 describe('downloading', () => {
   it('makes no request while nothing is downloading', async () => {
-    const { services } = await launchWithModels(['qwen3Small'])
+    const { services } = await openStoreWithModels(['qwen3Small'])
 
     services.appLifecycle.setStatus('active')
     services.networkMonitor.setConnected(true)
@@ -66,7 +66,7 @@ describe('downloading', () => {
   })
 
   it('makes the recogniser ready at paths that exist', async () => {
-    const { services, store, download, listFiles } = await launch()
+    const { services, store, download, listFiles } = await openStore()
 
     await download('senseVoice')
 
@@ -84,7 +84,7 @@ describe('downloading', () => {
   })
 
   it('downloads the VAD file once for both speech models', async () => {
-    const { services, actions, download } = await launch()
+    const { services, actions, download } = await openStore()
 
     await actions.downloadModel('campplus')
     await download('senseVoice')
@@ -97,7 +97,7 @@ describe('downloading', () => {
   })
 
   it('does not install an archive that yielded no files', async () => {
-    const { services, store, download } = await launch()
+    const { services, store, download } = await openStore()
     services.archiveExtractor.extractTarBz2 = async () => {}
 
     await download('senseVoice', {
@@ -109,7 +109,8 @@ describe('downloading', () => {
   })
 
   it('does not make a speech model wait for a language model', async () => {
-    const { services, store, download, downloadUntilStalled } = await launch()
+    const { services, store, download, downloadUntilStalled } =
+      await openStore()
     await downloadUntilStalled('qwen3Small')
     services.modelHost.fault = null
 
@@ -119,7 +120,7 @@ describe('downloading', () => {
   })
 
   it('holds a wake lock only while it downloads', async () => {
-    const { services, actions, downloadUntilStalled } = await launch()
+    const { services, actions, downloadUntilStalled } = await openStore()
 
     await downloadUntilStalled('qwen3Small')
     expect(services.displayController.wakeLockCount).toBe(1)
@@ -129,7 +130,7 @@ describe('downloading', () => {
   })
 
   it('keeps the identity of readyModels while a download progresses', async () => {
-    const { store, downloadUntilStalled } = await launch()
+    const { store, downloadUntilStalled } = await openStore()
     const { readyModels } = store.getState()
 
     await downloadUntilStalled('qwen3Small')
@@ -138,7 +139,7 @@ describe('downloading', () => {
   })
 
   it('refuses a model that exceeds free memory', async () => {
-    const { services, download } = await launch()
+    const { services, download } = await openStore()
 
     await download('gemma4', {
       status: 'error',
@@ -151,7 +152,7 @@ describe('downloading', () => {
 
 describe('resuming', () => {
   it('continues from the same byte after a restart', async () => {
-    const { services, downloadUntilStalled, restart } = await launch()
+    const { services, downloadUntilStalled, restart } = await openStore()
     await downloadUntilStalled('qwen3Small')
     const stalledRequest = services.modelHost.requests.at(-1)
 
@@ -163,7 +164,7 @@ describe('resuming', () => {
   })
 
   it('starts by itself when the network returns', async () => {
-    const { services, download, waitForModel } = await launch()
+    const { services, download, waitForModel } = await openStore()
     services.networkMonitor.setConnected(false)
     await download('senseVoice', { status: 'error', errorCode: 'offline' })
 
@@ -173,7 +174,7 @@ describe('resuming', () => {
   })
 
   it('stops after the last retry, and continues on return to the foreground', async () => {
-    const { services, actions, waitForModel } = await launch()
+    const { services, actions, waitForModel } = await openStore()
     services.modelHost.fault = 'drop'
     await actions.downloadModel('qwen3Small')
     for (const delayMs of RETRY_DELAYS_MS) {
@@ -193,7 +194,7 @@ describe('resuming', () => {
   })
 
   it('does not repeat a download that had a wrong checksum', async () => {
-    const { services, download, restart } = await launch()
+    const { services, download, restart } = await openStore()
     services.modelHost.fault = 'wrongBytes'
     await download('campplus', { status: 'error', errorCode: 'replyMalformed' })
     const requestCount = services.modelHost.requests.length
@@ -212,7 +213,8 @@ describe('resuming', () => {
 
 describe('cancelling and deleting', () => {
   it('removes a cancelled download and does not resume it', async () => {
-    const { actions, downloadUntilStalled, listFiles, restart } = await launch()
+    const { actions, downloadUntilStalled, listFiles, restart } =
+      await openStore()
     await downloadUntilStalled('qwen3Small')
 
     await actions.cancelDownload('qwen3Small')
@@ -225,7 +227,7 @@ describe('cancelling and deleting', () => {
   })
 
   it('cancels a queued model without waiting for the one ahead of it', async () => {
-    const { store, actions, downloadUntilStalled } = await launch()
+    const { store, actions, downloadUntilStalled } = await openStore()
     await downloadUntilStalled('qwen3Small')
     await actions.downloadModel('qwen3Medium')
 
@@ -236,7 +238,7 @@ describe('cancelling and deleting', () => {
   })
 
   it('keeps the VAD file until the last speech model is deleted', async () => {
-    const { actions, listFiles } = await launchWithModels([
+    const { actions, listFiles } = await openStoreWithModels([
       'senseVoice',
       'campplus',
     ])
@@ -254,7 +256,7 @@ describe('cancelling and deleting', () => {
 
 describe('the language model in use', () => {
   it('follows the choice', async () => {
-    const { store, actions } = await launchWithModels([
+    const { store, actions } = await openStoreWithModels([
       'qwen3Small',
       'qwen3Medium',
     ])
@@ -265,7 +267,7 @@ describe('the language model in use', () => {
   })
 
   it('stays the same when another model is downloaded', async () => {
-    const { store, download } = await launchWithModels(['qwen3Medium'])
+    const { store, download } = await openStoreWithModels(['qwen3Medium'])
 
     await download('qwen3Small')
 
@@ -273,7 +275,7 @@ describe('the language model in use', () => {
   })
 
   it('falls back to another ready model when it is deleted', async () => {
-    const { store, actions } = await launchWithModels([
+    const { store, actions } = await openStoreWithModels([
       'qwen3Small',
       'qwen3Medium',
     ])

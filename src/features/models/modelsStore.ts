@@ -72,7 +72,7 @@ export async function createModelsStore({
       setModelStatus(modelId, status, progress)
       if (status.status === 'error' && !isResumable(status)) {
         // If this write fails, the next launch tries the download once more.
-        void Promise.allSettled([forgetRequest(modelId)])
+        void Promise.allSettled([removeRequest(modelId)])
       }
     }
   )
@@ -82,7 +82,7 @@ export async function createModelsStore({
     return settings.getState().settings.languageModelId
   }
 
-  async function forgetRequest(modelId: ModelId): Promise<void> {
+  async function removeRequest(modelId: ModelId): Promise<void> {
     await requestedIdsRecord.update((ids) => ids.filter((id) => id !== modelId))
   }
 
@@ -149,7 +149,7 @@ export async function createModelsStore({
     )
     await removeModelFiles(fileSystem, modelId, isVoiceActivityNeeded)
     setModelStatus(modelId, { status: 'absent' }, 0)
-    await forgetRequest(modelId)
+    await removeRequest(modelId)
   }
 
   const store: ModelsStore = createStore<ModelsState>()((_set, get) => ({

@@ -1,7 +1,7 @@
 import { toMaskedText, type MaskedText } from '@/features/masking/maskedText'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { ScannerProfile } from '@/types/scannerProfile'
-import { splitText } from './splitText'
+import { splitIntoChunks } from './splitIntoChunks'
 import { canEncodeCharacter, encodeText, getSizeBytes } from './textEncoding'
 import { transliterateText } from './transliterateText'
 
@@ -41,7 +41,7 @@ function splitIntoBodies(
   const headerLength = profile.hasHeader
     ? formatHeader(assumedPartCount, assumedPartCount).length
     : 0
-  const bodies = splitText(text, {
+  const bodies = splitIntoChunks(text, {
     maxCharacterCount: MAX_PART_CHARACTER_COUNT - headerLength,
     maxSizeBytes: MAX_PART_SIZE_BYTES - headerLength,
     getSizeBytes: (character) => getSizeBytes(character, profile.encoding),

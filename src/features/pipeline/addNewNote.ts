@@ -1,6 +1,6 @@
 import { buildBlankNote } from '@/features/notes/buildBlankNote'
 import { selectPreset } from '@/features/presets/selectPreset'
-import { calculateExpiresAt } from '@/features/retention/retentionRules'
+import { computeExpiresAt } from '@/features/retention/retentionRules'
 import { getVisitLanguage } from '@/features/settings/languages'
 import { getSummaryRoute } from '@/features/summary/summaryRoute'
 import { AppError } from '@/types/appError'
@@ -41,7 +41,7 @@ function buildNoteFromSettings({
   return buildBlankNote({
     id: createId(),
     createdAt: now.toISOString(),
-    expiresAt: calculateExpiresAt(now, settings),
+    expiresAt: computeExpiresAt(now, settings),
     retentionHours: settings.retentionHours,
     noHistory: settings.noHistory,
     language: getVisitLanguage(settings, services.deviceInfo.getLanguageTags()),

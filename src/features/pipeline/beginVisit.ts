@@ -22,7 +22,7 @@ export async function beginVisit(
   const { notes, progress, services, settings } = context
   // Storing the note takes time, in which an earlier note must not open or be copied.
   progress.setState({ awaitedNoteId: null })
-  const endBackgroundWork = await keepRunning(services, notification)
+  const endBackgroundWork = await beginBackgroundWork(services, notification)
   const { id: noteId } = await addNewNote(context, (note) => ({
     ...note,
     label: label.trim(),
@@ -104,7 +104,7 @@ async function clearClipboardWhenActive({
 }
 
 /** Keeps the process alive in the background. Returns the function that ends this; it never rejects. */
-async function keepRunning(
+async function beginBackgroundWork(
   { appLifecycle }: Services,
   notification: BackgroundNotification
 ): Promise<() => Promise<void>> {

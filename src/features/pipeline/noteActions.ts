@@ -20,7 +20,7 @@ export interface NoteActions {
   /** Call on going back from Note Result. Never rejects: the sweep repeats a failed deletion. */
   leaveNote(noteId: string): Promise<void>
   /** Makes a failed note that has a transcript ready, with no summary. */
-  finishByHand(noteId: string): Promise<void>
+  finishManually(noteId: string): Promise<void>
   /** Resolves the id of a new note that has `text` in O. */
   createDocumentNote(text: string): Promise<string>
 }
@@ -68,7 +68,7 @@ export function createNoteActions(context: PipelineDependencies): NoteActions {
         await Promise.allSettled([deleteNote(noteId)])
     },
 
-    async finishByHand(noteId) {
+    async finishManually(noteId) {
       const { status, failedStep } = getNote(context, noteId)
       if (status !== 'failed' || failedStep === 'transcribing') {
         throw new AppError(

@@ -71,7 +71,7 @@ export function createNoteProcessor(context: PipelineContext): NoteProcessor {
 async function runRemainingSteps(job: NoteJob): Promise<void> {
   try {
     const firstStep = getCurrentStep(getNote(job, job.noteId))
-    // The note was finished by hand while its Retry was being stored.
+    // The note was finished manually while its Retry was being stored.
     if (firstStep === null) return
     if (firstStep === 'transcribing') await runTranscribeStep(job)
     if (getNote(job, job.noteId).status === 'masking') await runMaskStep(job)

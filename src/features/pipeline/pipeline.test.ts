@@ -177,7 +177,7 @@ describe('a failed step', () => {
     const app = await startTestApp({ modelIds: ['senseVoice'] })
     const noteId = await app.recordVisit()
 
-    await app.noteActions.finishByHand(noteId)
+    await app.noteActions.finishManually(noteId)
 
     expect(app.getNote(noteId).status).toBe('ready')
     expect(listAudioFiles(app)).toEqual([])
@@ -228,7 +228,7 @@ describe('live transcription that stops', () => {
       errorCode: 'transcriptionFailed',
       transcript: [],
     })
-    await expect(app.noteActions.finishByHand(noteId)).rejects.toThrow()
+    await expect(app.noteActions.finishManually(noteId)).rejects.toThrow()
   })
 })
 

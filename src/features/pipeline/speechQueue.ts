@@ -2,7 +2,7 @@
 export interface SpeechQueue {
   /** An urgent job goes before every job that is not urgent and has not started. */
   run<Result>(job: () => Promise<Result>, isUrgent: boolean): Promise<Result>
-  /** A long job checks this between blocks of audio, and gives way. */
+  /** A long job checks this between blocks of audio, and yields. */
   isUrgentJobWaiting(): boolean
 }
 

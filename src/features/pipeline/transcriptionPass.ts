@@ -15,7 +15,7 @@ import { createTranscriptDraft, type TranscriptDraft } from './transcriptDraft'
 /** Audio between two saves of the partial transcript. */
 const CHECKPOINT_INTERVAL_MS = 60_000
 
-/** With no more audio left than this, finishing is quicker than giving way. */
+/** With no more audio left than this, finishing is quicker than yielding. */
 const MIN_DISPLACED_BACKLOG_MS = 15_000
 
 interface TranscriptionPass {
@@ -27,7 +27,7 @@ interface TranscriptionPass {
 
 /**
  * Transcribes from the note's checkpoint to the end of `audio`, following it
- * while it grows. Resolves null when it gave way to an urgent job.
+ * while it grows. Resolves null when it yielded to an urgent job.
  */
 export async function runTranscriptionPass(
   job: NoteJob,

@@ -13,7 +13,7 @@ const INPUT: PresetInput = {
   sections: ['P', 'A'],
 }
 
-async function launch(
+async function openStore(
   entitlement: Entitlement,
   services = createTestServices()
 ) {
@@ -33,18 +33,18 @@ async function launch(
 }
 
 it('keeps a preset after the default, across a restart', async () => {
-  const { services, actions } = await launch('full')
+  const { services, actions } = await openStore('full')
 
   await actions.addPreset(INPUT)
 
-  expect((await launch('full', services)).getPresets()).toMatchObject([
+  expect((await openStore('full', services)).getPresets()).toMatchObject([
     DEFAULT_PRESET,
     INPUT,
   ])
 })
 
 it('refuses to add or edit on the free tier', async () => {
-  const { actions } = await launch('free')
+  const { actions } = await openStore('free')
 
   await expect(actions.addPreset(INPUT)).rejects.toMatchObject({
     code: 'fullAccessRequired',
@@ -55,7 +55,7 @@ it('refuses to add or edit on the free tier', async () => {
 })
 
 it('deletes a locked preset on the free tier', async () => {
-  const { actions, getPresets, importPresets } = await launch('free')
+  const { actions, getPresets, importPresets } = await openStore('free')
   await importPresets([
     DEFAULT_PRESET,
     { ...INPUT, id: 'locked', isDefault: false },
@@ -67,7 +67,7 @@ it('deletes a locked preset on the free tier', async () => {
 })
 
 it('refuses to delete the default', async () => {
-  const { actions } = await launch('full')
+  const { actions } = await openStore('full')
 
   await expect(actions.deletePreset('default')).rejects.toThrow(
     'cannot be deleted'
@@ -75,7 +75,7 @@ it('refuses to delete the default', async () => {
 })
 
 it('edits the default but keeps its name', async () => {
-  const { actions, getPresets } = await launch('full')
+  const { actions, getPresets } = await openStore('full')
 
   await actions.updatePreset('default', INPUT)
 
@@ -85,7 +85,7 @@ it('edits the default but keeps its name', async () => {
 })
 
 it('refuses a name that another preset has', async () => {
-  const { actions } = await launch('full')
+  const { actions } = await openStore('full')
 
   expect(await actions.addPreset({ ...INPUT, name: 'ｓｏａｐ' })).toBe(
     'duplicate'
@@ -99,13 +99,13 @@ it.each<Partial<PresetInput>>([
   { sections: [] },
   { sections: ['S', 'S'] },
 ])('rejects invalid input %#', async (changes) => {
-  const { actions } = await launch('full')
+  const { actions } = await openStore('full')
 
   await expect(actions.addPreset({ ...INPUT, ...changes })).rejects.toThrow()
 })
 
 it('accepts presets up to the limit and no further', async () => {
-  const { actions, importPresets } = await launch('full')
+  const { actions, importPresets } = await openStore('full')
   const customPresets = Array.from(
     { length: MAX_CUSTOM_PRESET_COUNT - 1 },
     (_, index) => ({

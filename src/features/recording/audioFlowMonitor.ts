@@ -11,7 +11,7 @@ export interface AudioFlowMonitor {
   /** Call when the microphone stops on purpose or is taken away. */
   suspend(reason: 'paused' | 'interrupted'): void
   /** Call for each buffer; `atMs` is its offset in the recorded audio. */
-  noteSamples(atMs: number, bufferMs: number): void
+  registerBuffer(atMs: number, bufferMs: number): void
   /** Reports a gap at the end of the recording, unless the clinician chose it. */
   finish(atMs: number): void
 }
@@ -77,7 +77,7 @@ export function createAudioFlowMonitor(
       suspendReason ??= reason
     },
 
-    noteSamples(atMs, bufferMs) {
+    registerBuffer(atMs, bufferMs) {
       expectSamples()
       const intervalMs = takeIntervalMs()
       if (pendingStall && intervalMs < bufferMs) {

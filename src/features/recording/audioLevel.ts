@@ -6,7 +6,7 @@ const METER_FLOOR_DBFS = -55
 const METER_CEILING_DBFS = -12
 
 /** How many of the latest levels the meter draws. */
-export const METER_LEVEL_COUNT = 52
+const METER_LEVEL_COUNT = 52
 
 /** Returns the RMS level; digital silence is `-Infinity`. */
 export function measureLevelDbfs(samples: Float32Array): number {

@@ -75,7 +75,10 @@ export function createRecordingSession({
     const samples = buffer.subarray(0, countSamplesUntilLimit(meter))
     if (samples.length === 0) return
 
-    flowMonitor.noteSamples(getRecordedMs(), convertSamplesToMs(samples.length))
+    flowMonitor.registerBuffer(
+      getRecordedMs(),
+      convertSamplesToMs(samples.length)
+    )
     const nextMeter = advanceMeter(meter, samples)
     setState({
       meter: nextMeter,

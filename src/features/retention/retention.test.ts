@@ -2,9 +2,9 @@ import { addHours, addMilliseconds, subDays } from 'date-fns'
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { buildNote } from '../../../test/builders/buildNote'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
-import { startTestApp, waitUntilIdle } from '../../../test/startTestApp'
 import { interceptNoteListing } from '../../../test/reliability/interceptCalls'
-import { calculateExpiresAt, isExpired } from './retentionRules'
+import { startTestApp, waitUntilIdle } from '../../../test/startTestApp'
+import { computeExpiresAt, isExpired } from './retentionRules'
 
 const HOUR_MS = 3_600_000
 
@@ -17,7 +17,7 @@ async function recordNote(settings = {}, setup = {}) {
   return { app, noteId, clock: app.services.clock }
 }
 
-async function returnAt(app, now) {
+async function reopenAppAt(app, now) {
   await app.goToBackground()
   app.services.clock.setNow(now)
   await app.goToForeground()
@@ -39,10 +39,10 @@ describe('expiry', () => {
       vi.stubEnv('TZ', timeZone)
       const policy = { retentionHours: 24, noHistory: false }
 
-      expect(calculateExpiresAt('2027-03-27T12:00:00Z', policy)).toBe(
+      expect(computeExpiresAt('2027-03-27T12:00:00Z', policy)).toBe(
         '2027-03-28T12:00:00.000Z'
       )
-      expect(calculateExpiresAt('2027-03-13T12:00:00Z', policy)).toBe(
+      expect(computeExpiresAt('2027-03-13T12:00:00Z', policy)).toBe(
         '2027-03-14T12:00:00.000Z'
       )
     }
@@ -52,7 +52,7 @@ describe('expiry', () => {
     const { app, noteId, clock } = await recordNote()
     vi.stubEnv('TZ', 'Pacific/Kiritimati')
 
-    await returnAt(app, addHours(clock.getNow(), 23))
+    await reopenAppAt(app, addHours(clock.getNow(), 23))
 
     expect(app.getNote(noteId)).toBeDefined()
   })
@@ -102,7 +102,7 @@ describe('the sweep', () => {
   it('removes the audio of an expired failed note', async () => {
     const { app, clock } = await recordNote({}, { modelIds: ['senseVoice'] })
 
-    await returnAt(app, addHours(clock.getNow(), 24))
+    await reopenAppAt(app, addHours(clock.getNow(), 24))
 
     expect(app.listNoteData()).toEqual([])
   })
@@ -111,7 +111,7 @@ describe('the sweep', () => {
     const app = await startTestApp()
     const noteId = await app.startVisit()
 
-    await returnAt(app, addHours(app.services.clock.getNow(), 500))
+    await reopenAppAt(app, addHours(app.services.clock.getNow(), 500))
 
     expect(app.getNote(noteId).status).toBe('recording')
   })
@@ -121,9 +121,9 @@ describe('a clock set back', () => {
   it('gives a note at most one more retention period', async () => {
     const { app, clock } = await recordNote()
     const pastTime = subDays(clock.getNow(), 365)
-    await returnAt(app, pastTime)
+    await reopenAppAt(app, pastTime)
 
-    await returnAt(app, addHours(pastTime, 24))
+    await reopenAppAt(app, addHours(pastTime, 24))
 
     expect(app.listNotes()).toEqual([])
   })
@@ -131,9 +131,9 @@ describe('a clock set back', () => {
   it('loses no note when it is corrected', async () => {
     const { app, noteId, clock } = await recordNote()
     const trueTime = clock.getNow()
-    await returnAt(app, subDays(trueTime, 365))
+    await reopenAppAt(app, subDays(trueTime, 365))
 
-    await returnAt(app, addHours(trueTime, 1))
+    await reopenAppAt(app, addHours(trueTime, 1))
 
     expect(app.getNote(noteId)).toBeDefined()
   })
@@ -142,7 +142,7 @@ describe('a clock set back', () => {
 describe('a change of retention', () => {
   it('counts the notes that shortening deletes', async () => {
     const { app, clock } = await recordNote({ retentionHours: 168 })
-    await returnAt(app, addHours(clock.getNow(), 30))
+    await reopenAppAt(app, addHours(clock.getNow(), 30))
     await app.recordVisit()
 
     expect(await app.retention.countNotesDeletedBy(72)).toBe(0)
@@ -151,7 +151,7 @@ describe('a change of retention', () => {
 
   it('deletes them when it is confirmed', async () => {
     const { app, clock } = await recordNote({ retentionHours: 168 })
-    await returnAt(app, addHours(clock.getNow(), 30))
+    await reopenAppAt(app, addHours(clock.getNow(), 30))
     const recentId = await app.recordVisit()
 
     await app.retention.changeRetention(24)
@@ -163,7 +163,7 @@ describe('a change of retention', () => {
     const { app, noteId, clock } = await recordNote()
 
     await app.retention.changeRetention(168)
-    await returnAt(app, addHours(clock.getNow(), 100))
+    await reopenAppAt(app, addHours(clock.getNow(), 100))
 
     expect(app.getNote(noteId)).toBeDefined()
   })
@@ -175,7 +175,7 @@ describe.each([{ retentionHours: 0 }, { noHistory: true }])(
     it('a note is deleted on leaving it, and not before', async () => {
       const { app, noteId, clock } = await recordNote(settings)
       app.noteActions.openNote(noteId)
-      await returnAt(app, addHours(clock.getNow(), 1))
+      await reopenAppAt(app, addHours(clock.getNow(), 1))
       expect(app.getNote(noteId)).toBeDefined()
 
       await app.noteActions.leaveNote(noteId)
@@ -200,7 +200,7 @@ describe.each([{ retentionHours: 0 }, { noHistory: true }])(
         modelIds: ['senseVoice'],
       })
 
-      await returnAt(app, addHours(clock.getNow(), 24))
+      await reopenAppAt(app, addHours(clock.getNow(), 24))
 
       expect(app.listNoteData()).toEqual([])
     })

@@ -21,7 +21,7 @@ export function isDeletedOnLeave(note: Note): boolean {
 }
 
 /** Counts elapsed hours, so time zones and daylight saving change nothing. */
-export function calculateExpiresAt(
+export function computeExpiresAt(
   start: Date | string,
   policy: RetentionPolicy
 ): string {
@@ -58,7 +58,7 @@ export function needsSetBackExpiry(note: Note, now: Date): boolean {
  * retention period from `now`. `expiresAt` applies again once the clock is corrected.
  */
 export function applySetBackExpiry(note: Note, now: Date): Note {
-  return { ...note, setBackExpiresAt: calculateExpiresAt(now, note) }
+  return { ...note, setBackExpiresAt: computeExpiresAt(now, note) }
 }
 
 export function applyRetentionHours(
@@ -69,7 +69,7 @@ export function applyRetentionHours(
   return {
     ...note,
     retentionHours,
-    expiresAt: calculateExpiresAt(note.createdAt, policy),
+    expiresAt: computeExpiresAt(note.createdAt, policy),
     setBackExpiresAt: null,
   }
 }

@@ -2,8 +2,8 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { findSubsegments, getFrameCount } from './subsegments'
 
-function buildLevels(...stretches: [levelDb: number, frameCount: number][]) {
-  return stretches.flatMap(([levelDb, frameCount]) =>
+function buildLevels(...levelRuns: [levelDb: number, frameCount: number][]) {
+  return levelRuns.flatMap(([levelDb, frameCount]) =>
     Array<number>(frameCount).fill(levelDb)
   )
 }

@@ -49,7 +49,7 @@ function setRemainingTime({ stores }: ScenarioContext, remainingSec: number) {
   }))
 }
 
-function withNotes(language: Language): AppSetup {
+function buildSetupWithNotes(language: Language): AppSetup {
   const notes = buildListNotes(language).slice(1, 3)
   return {
     notes,
@@ -61,12 +61,12 @@ function withNotes(language: Language): AppSetup {
   }
 }
 
-function withServer(settings: Partial<Settings>): AppSetup {
+function buildSetupWithServer(settings: Partial<Settings>): AppSetup {
   return { settings: { entitlement: 'full', summaryAi: 'custom', ...settings } }
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'idle', setup: withNotes },
+  { name: 'idle', setup: buildSetupWithNotes },
   { name: 'idle-first-day' },
   { name: 'models-missing', setup: { modelIds: [], hasVoiceprint: false } },
   {
@@ -88,11 +88,13 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'route-external',
-    setup: withServer({ customServerUrl: 'https://summary.example.org/' }),
+    setup: buildSetupWithServer({
+      customServerUrl: 'https://summary.example.org/',
+    }),
   },
   {
     name: 'route-lan',
-    setup: withServer({
+    setup: buildSetupWithServer({
       customServerUrl: 'https://192.168.1.20/',
       noHistory: true,
     }),

@@ -8,8 +8,8 @@ import {
 } from '../transcript/transcriptIndex'
 import type { Fault } from './fault'
 
-/** A Japanese chart term with its verdict: `腱肥厚なし`, `潜血陽性`. A condition such as `安静時` is not part of it. */
-const VERDICT_PATTERN =
+/** A Japanese chart term with its result: `腱肥厚なし`, `潜血陽性`. A condition such as `安静時` is not part of it. */
+const RESULT_PATTERN =
   /((?:(?!時)[一-鿿ァ-ヺー])+)(あり|なし|陽性|陰性)(?=[、。]|$)/g
 /** A deficit is spoken with the opposite polarity: 嗅覚低下 is `においがわからない`. */
 const DEFICIT_PATTERN = /低下|不|障害|困難|減|異常|問題|制限/
@@ -45,7 +45,7 @@ function findClosestMentions(
 }
 
 /**
- * Finds the verdicts that `checkNegation` cannot decide, because the finding
+ * Finds the results that `checkNegation` cannot decide, because the finding
  * was spoken in other words, and that their kanji contradict: `肥厚あり` for
  * `厚くありません`.
  */
@@ -54,8 +54,8 @@ export function findKanjiConflicts(
   mentions: Mention[],
   index: TranscriptIndex
 ): Fault[] {
-  return [...text.matchAll(VERDICT_PATTERN)].flatMap((match): Fault[] => {
-    const [, finding = '', verdict] = match
+  return [...text.matchAll(RESULT_PATTERN)].flatMap((match): Fault[] => {
+    const [, finding = '', result] = match
     const terms = mentions.filter(
       (mention) =>
         isComparable(mention) &&
@@ -67,7 +67,7 @@ export function findKanjiConflicts(
         isFinding(term) && findSpokenMentions(index, term).some(isDecided)
     )
     if (isSpoken || DEFICIT_PATTERN.test(finding)) return []
-    const isNegatedInNote = verdict === 'なし' || verdict === '陰性'
+    const isNegatedInNote = result === 'なし' || result === '陰性'
     const closest = findClosestMentions(terms, index)
     const [spoken] = closest
     if (

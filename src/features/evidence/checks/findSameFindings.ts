@@ -2,7 +2,7 @@ import { countSharedContext, isDecided, type Mention } from '../text/mentions'
 import type { SpokenMention } from '../transcript/transcriptIndex'
 
 /** Chest pain is not knee pain. */
-function hasSameSite(mention: Mention, spoken: Mention): boolean {
+function hasCompatibleSite(mention: Mention, spoken: Mention): boolean {
   if (mention.site === spoken.site) return true
   if (!mention.site) return countSharedContext(mention, spoken) > 0
   // Speech and chart often name one sided part differently: `右の親指の関節`, `右母趾`.
@@ -49,6 +49,8 @@ export function findSameFindings(
   const isSiteIgnored =
     (!mention.site && mention.context.length <= 1) ||
     spokenMentions.every(({ site }) => !site)
-  const sameSite = decided.filter((spoken) => hasSameSite(mention, spoken))
+  const sameSite = decided.filter((spoken) =>
+    hasCompatibleSite(mention, spoken)
+  )
   return sameSite.length === 0 && isSiteIgnored ? decided : sameSite
 }

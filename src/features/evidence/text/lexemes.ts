@@ -58,7 +58,7 @@ function stemWord(word: string): string {
     .replace(/(...)iz$/, '$1is')
 }
 
-function normaliseWord(text: string): string {
+function normalizeWord(text: string): string {
   if (NORMALISED_PATTERN.test(text)) return text
   const word = text.normalize('NFKC').toLowerCase()
   return /n['’]t$/.test(word) ? 'not' : word.replace(/(.)['’].*/, '$1')
@@ -98,7 +98,7 @@ function readLexeme(
   const match = LEXEME_PATTERN.exec(text)
   if (!match) return null
   const type = TYPE_BY_GROUP.find((_, index) => match[index + 1]) ?? 'other'
-  const word = normaliseWord(match[0])
+  const word = normalizeWord(match[0])
   const stem = type === 'latin' ? stemWord(word) : word
   return { type, word, stem, start, end: start + match[0].length }
 }

@@ -10,7 +10,7 @@ import {
 import { getPolarities, type Polarity } from './polarity'
 import { splitSentences, type Sentence } from './sentences'
 import { isContent, isFinding, type Token } from './token'
-import { tokenise } from './tokenise'
+import { tokenize } from './tokenize'
 
 /** A content token with what its sentence says about it. */
 export interface Mention extends Term {
@@ -98,7 +98,7 @@ function buildMentions(
 /** Parses a turn or a note line. A sentence that opens with `he` or `she` continues the relative before it. */
 export function parseText(text: string): ParsedSentence[] {
   let lastRelative: Term | null = null
-  return splitSentences(tokenise(text), text).map(
+  return splitSentences(tokenize(text), text).map(
     ({ tokens, questionType }) => {
       const isContinued = tokens[0]?.kind === 'thirdPerson'
       const mentions = buildMentions(

@@ -106,7 +106,7 @@ export function findRepliedAllergens(
 ): SpokenAllergen[] {
   if (TREATMENT_PATTERN.test(question.text)) return []
   // A bare name after `any medicines or allergies?` may answer either half.
-  const isTwofold =
+  const isCompoundQuestion =
     question.tokens.some(({ kind }) => kind === 'conjunction') &&
     question.mentions.some(({ key }) => key === 'medication')
   return question.replies.flatMap((reply) => {
@@ -114,7 +114,9 @@ export function findRepliedAllergens(
       reply.mentions.every(canBeAllergen) &&
       !reply.tokens.some(({ kind }) => kind === 'firstPerson')
     return toSpokenAllergens(
-      isBareList && !isTwofold ? reply.mentions : findReactionCauses(reply),
+      isBareList && !isCompoundQuestion
+        ? reply.mentions
+        : findReactionCauses(reply),
       reply
     )
   })

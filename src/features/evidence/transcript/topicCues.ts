@@ -1,5 +1,5 @@
 import { isContent } from '../text/token'
-import { tokenise } from '../text/tokenise'
+import { tokenize } from '../text/tokenize'
 import { DENIAL_TOPICS, TOPICS } from '../vocabulary/topics'
 import type { TranscriptIndex } from './transcriptIndex'
 
@@ -11,7 +11,7 @@ let cueTables: { affirmed: CuesByKey; denied: CuesByKey } | undefined
 
 function parsePhrases(list: string): Cue[] {
   return list.split(', ').map((phrase) =>
-    tokenise(phrase)
+    tokenize(phrase)
       .filter(isContent)
       .map(({ key }) => key)
   )

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
-import { tokenise } from '../text/tokenise'
 import { isContent } from '../text/token'
+import { tokenize } from '../text/tokenize'
 import { BODY_PARTS, MEASUREMENTS } from './anatomy'
 import { EXPANSIONS } from './care'
 import { DRUGS } from './drugs'
@@ -8,7 +8,7 @@ import { CONDITIONS, GENERAL_FINDINGS, LOCAL_FINDINGS } from './findings'
 import { DENIAL_TOPICS, TOPICS } from './topics'
 
 function listKeys(text: string) {
-  return tokenise(text).map(({ key }) => key)
+  return tokenize(text).map(({ key }) => key)
 }
 
 function listEntries(list: string) {
@@ -49,7 +49,7 @@ describe('the lexicon', () => {
     )
 
     expect(
-      phrases.filter((phrase) => !tokenise(phrase).some(isContent))
+      phrases.filter((phrase) => !tokenize(phrase).some(isContent))
     ).toEqual([])
   })
 

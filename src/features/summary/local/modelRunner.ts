@@ -4,7 +4,7 @@ import type { ReadyModels } from '@/types/readyModels'
 import { subscribeToAbort, throwIfAborted } from '@/utils/abort'
 import { subscribeToInactive } from '@/utils/foreground'
 import { createSerialQueue } from '@/utils/serialQueue'
-import { createModelHost } from './modelHost'
+import { createModelLoader } from './modelLoader'
 import { createNoteSession, type NoteSession } from './noteSession'
 
 export interface ModelDependencies {
@@ -34,7 +34,7 @@ export function createModelRunner({
   getReadyModels,
 }: ModelDependencies): ModelRunner {
   const enqueue = createSerialQueue()
-  const host = createModelHost(services)
+  const loader = createModelLoader(services)
   const sessionByNoteId = new Map<string, NoteSession>()
 
   async function openSession(noteId: string): Promise<NoteSession> {
@@ -42,7 +42,7 @@ export function createModelRunner({
     if (model === null) {
       throw new AppError('languageModelMissing', 'No language model is ready')
     }
-    await host.prepare(model, noteId)
+    await loader.prepare(model, noteId)
     const cachedSession = sessionByNoteId.get(noteId)
     if (cachedSession?.model.path === model.path) return cachedSession
     const session = createNoteSession(services.languageModel, model)
@@ -67,7 +67,7 @@ export function createModelRunner({
     } catch (error) {
       const code = getErrorCode(error, 'languageModelFailed')
       // After one failed command the GPU backend stays failed until it is recreated.
-      if (code === 'languageModelFailed') await host.release()
+      if (code === 'languageModelFailed') await loader.release()
       throwIfAborted(controller.signal)
       throw error instanceof AppError
         ? error
@@ -84,9 +84,9 @@ export function createModelRunner({
       return enqueue(() => {
         // A job that was ahead in the queue may have opened the session again.
         sessionByNoteId.delete(noteId)
-        return host.eraseNote(noteId)
+        return loader.eraseNote(noteId)
       })
     },
-    release: () => enqueue(host.release),
+    release: () => enqueue(loader.release),
   }
 }

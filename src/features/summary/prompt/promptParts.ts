@@ -37,7 +37,7 @@ function buildLines(request: SummaryRequest, tokenLimit: number): string[] {
   const maxLength = Math.floor(tokenLimit / 2 / MAX_TOKENS_PER_CODE_UNIT)
   return request.transcript
     .flatMap(({ speaker, text }) =>
-      splitLongText(text, maxLength).map((piece) => ({ speaker, text: piece }))
+      splitLongText(text, maxLength).map((chunk) => ({ speaker, text: chunk }))
     )
     .filter((turn) => turn.text.trim() !== '')
     .map((turn) => formatTranscriptLine(turn, request.language))

@@ -3,12 +3,12 @@ import { expect, it } from 'vitest'
 import { splitLongText } from './splitLongText'
 
 it('cuts after a sentence, and not at a decimal point', () => {
-  const pieces = splitLongText('The cough is worse. Take 2.5 mg daily.', 28)
+  const chunks = splitLongText('The cough is worse. Take 2.5 mg daily.', 28)
 
-  expect(pieces).toEqual(['The cough is worse.', ' Take 2.5 mg daily.'])
+  expect(chunks).toEqual(['The cough is worse.', ' Take 2.5 mg daily.'])
 })
 
-it('returns short pieces that concatenate to the text, with placeholders and characters whole', () => {
+it('returns short chunks that concatenate to the text, with placeholders and characters whole', () => {
   const unit = fc.constantFrom('[ADDRESS12]', '𠮷', 'あ', 'a', ' ', '。', '[')
   fc.assert(
     fc.property(
@@ -17,13 +17,13 @@ it('returns short pieces that concatenate to the text, with placeholders and cha
       (units, maxLength) => {
         const text = units.join('')
 
-        const pieces = splitLongText(text, maxLength)
+        const chunks = splitLongText(text, maxLength)
 
-        expect(pieces.join('')).toBe(text)
-        expect(pieces.every((piece) => piece.length <= maxLength)).toBe(true)
-        const findUnits = (piece: string) =>
-          piece.match(/\[ADDRESS12]|𠮷/g) ?? []
-        expect(pieces.flatMap(findUnits)).toEqual(findUnits(text))
+        expect(chunks.join('')).toBe(text)
+        expect(chunks.every((chunk) => chunk.length <= maxLength)).toBe(true)
+        const findUnits = (chunk: string) =>
+          chunk.match(/\[ADDRESS12]|𠮷/g) ?? []
+        expect(chunks.flatMap(findUnits)).toEqual(findUnits(text))
       }
     ),
     { seed: 1 }

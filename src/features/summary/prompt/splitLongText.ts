@@ -20,17 +20,17 @@ function findCutIndex(text: string): number {
 }
 
 /**
- * Splits `text` into pieces that concatenate to it, at a sentence end where
+ * Splits `text` into chunks that concatenate to it, at a sentence end where
  * possible. `maxLength` must exceed the length of a placeholder.
  */
 export function splitLongText(text: string, maxLength: number): string[] {
-  const pieces: string[] = []
+  const chunks: string[] = []
   let startIndex = 0
   while (text.length - startIndex > maxLength) {
     const candidate = text.slice(startIndex, startIndex + maxLength)
-    const piece = candidate.slice(0, findCutIndex(candidate))
-    pieces.push(piece)
-    startIndex += piece.length
+    const chunk = candidate.slice(0, findCutIndex(candidate))
+    chunks.push(chunk)
+    startIndex += chunk.length
   }
-  return [...pieces, text.slice(startIndex)]
+  return [...chunks, text.slice(startIndex)]
 }

@@ -45,7 +45,9 @@ export function useRecoveryButtons({
   const settings = useAppState('settings', (state) => state.settings)
   const readyModels = useAppState('models', (state) => state.readyModels)
   const isSystemEngineAvailable = useIsSystemEngineAvailable(note)
-  const finishByHand = useAsyncAction(() => noteActions.finishByHand(note.id))
+  const finishManually = useAsyncAction(() =>
+    noteActions.finishManually(note.id)
+  )
 
   const { summaryAi, serverUrl, host, isMasked } = getSummaryRoute(settings)
   const language = note.language === 'en' ? 'ja' : 'en'
@@ -90,8 +92,8 @@ export function useRecoveryButtons({
     writeByHand: {
       label: t('note.recovery.writeByHand'),
       variant: 'plain',
-      isLoading: finishByHand.isPending,
-      onPress: finishByHand.run,
+      isLoading: finishManually.isPending,
+      onPress: finishManually.run,
     },
   }
 

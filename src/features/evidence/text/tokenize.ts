@@ -18,7 +18,7 @@ function matchNumberToken(lexemes: Lexeme[], index: number): TokenMatch | null {
 }
 
 /** Splits English or Japanese text into concepts, cues and quantities, without stop words. */
-export function tokenise(text: string): Token[] {
+export function tokenize(text: string): Token[] {
   const lexemes = splitLexemes(text)
   const tokens: Token[] = []
   let index = 0

@@ -3,17 +3,17 @@ import { AppError } from '@/types/appError'
 import type { LanguageModelFile } from '@/types/readyModels'
 
 /** Tracks what the one llama.cpp context holds. Callers make one call at a time. */
-export interface ModelHost {
+export interface ModelLoader {
   /** Loads `model` if necessary, and erases the text of any other note. */
   prepare(model: LanguageModelFile, noteId: string): Promise<void>
   eraseNote(noteId: string): Promise<void>
   release(): Promise<void>
 }
 
-export function createModelHost({
+export function createModelLoader({
   languageModel,
   deviceInfo,
-}: Pick<Services, 'languageModel' | 'deviceInfo'>): ModelHost {
+}: Pick<Services, 'languageModel' | 'deviceInfo'>): ModelLoader {
   let loadedPath: string | null = null
   let cachedNoteId: string | null = null
 

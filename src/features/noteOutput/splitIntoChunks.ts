@@ -56,7 +56,7 @@ function trimToLastBreak(chunk: string): string {
 }
 
 /** Returns chunks within `limits` that concatenate to exactly `text`. */
-export function splitText(text: string, limits: ChunkLimits): string[] {
+export function splitIntoChunks(text: string, limits: ChunkLimits): string[] {
   const chunks: string[] = []
   let startIndex = 0
   while (startIndex < text.length) {

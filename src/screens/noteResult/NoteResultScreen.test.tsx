@@ -214,12 +214,13 @@ describe('a failed note', () => {
     expect(services.httpClient.postRequests).toEqual([])
   })
 
-  it('can be written by hand', async () => {
+  it('can be written by hand, beside its transcript', async () => {
     await openNote(FAILED, { modelIds: [] })
 
     await pressControl('Write the note by hand')
 
     expect(await screen.findAllByText('Not discussed')).toHaveLength(4)
+    expect(screen.getByText('Tap a turn to correct it.')).toBeTruthy()
   })
 })
 

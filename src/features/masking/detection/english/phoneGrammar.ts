@@ -1,6 +1,5 @@
 import {
   DIGIT_WORD,
-  ENGLISH_UNIT,
   NUMBER_WORD,
   TEEN_WORD,
   TENS_WORD,
@@ -16,8 +15,9 @@ const SEPARATOR = anyOf(
   '\\.(?=\\d{3})' // 415.555.0142
 )
 
+const DOSE_UNIT = '(?:mg|(?:milligram|tablet|puff|unit|time|day|week)s?)'
 /** A dose or a duration that follows the number is not its last group: `and then two tablets`. */
-const QUANTITY = `(?:,|,? and|,? (?:and )?then) (?:\\d{1,2}|${NUMBER_WORD}(?: ${DIGIT_WORD})?) ?${ENGLISH_UNIT}`
+const QUANTITY = `(?:,|,? and|,? (?:and )?then) (?:\\d{1,2}|[a-z]{3,7}) ?${DOSE_UNIT}\\b`
 
 const DIGIT_NAMES = splitTerms(
   'zero one two three four five six seven eight nine'

@@ -67,7 +67,7 @@ async function startServers(
       },
       body,
     })
-  return { ...client, server, url, note, post, runtimeRequests, logEntries }
+  return { ...client, server, url, note, postBody, runtimeRequests, logEntries }
 }
 
 describe("the app's client over TLS", () => {
@@ -191,7 +191,7 @@ describe('the server', () => {
     [400, 'Missing or invalid field: body', '"Okafor"'],
     [413, 'Payload Too Large', JSON.stringify('Okafor'.padEnd(MAX_BODY_BYTES))],
   ])('answers %i "%s" and logs no text', async (status, error, body) => {
-    const { post, logEntries } = await startServers()
+    const { postBody, logEntries } = await startServers()
 
     const reply = await postBody(body)
 

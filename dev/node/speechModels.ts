@@ -1,6 +1,7 @@
 import { basename, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { ensureCachedFile, readPackageFile } from './modelCache'
+import { ensureCachedFile } from '../../scripts/ensureCachedFile'
+import { readPackageFile } from './npmPackage'
 
 const CACHE_DIRECTORY = fileURLToPath(
   new URL('../../.cache/models', import.meta.url)

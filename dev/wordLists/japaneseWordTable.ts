@@ -31,10 +31,10 @@ function getWeightedCost({ category, cost }: Entry): number {
 function findLikelyNames(dictionaries: Entry[][]): string[] {
   const categories = new Map<string, Category>()
   for (const entries of dictionaries) {
-    const costliestFirst = [...entries].sort(
+    const entriesByDescendingCost = [...entries].sort(
       (left, right) => getWeightedCost(right) - getWeightedCost(left)
     )
-    for (const { surface, category } of costliestFirst) {
+    for (const { surface, category } of entriesByDescendingCost) {
       categories.set(surface, category)
     }
   }

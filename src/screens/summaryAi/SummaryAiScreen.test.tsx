@@ -2,11 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { expect, it } from 'vitest'
 import type { AppSetup } from '../../../test/arrangeApp'
 import { renderApp } from '../../../test/renderApp'
+import { pressControl } from '../../../test/screenActions'
 
 const LAN_URL = 'https://192.168.1.20:8443/'
 
-const press = (name: string | RegExp, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })))
 const typeText = (label: string | RegExp, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
 
@@ -20,7 +19,7 @@ async function openScreen(
 
 async function openCustomServerForm() {
   const app = await openScreen()
-  await press(/Custom server/, 'radio')
+  await pressControl(/Custom server/, 'radio')
   await typeText('Address', LAN_URL)
   return app
 }
@@ -28,7 +27,7 @@ async function openCustomServerForm() {
 it('leads from a locked route to the paywall and keeps the built-in model', async () => {
   const { navigation, getSettings } = await openScreen({})
 
-  await press(/Cloud AI/, 'radio')
+  await pressControl(/Cloud AI/, 'radio')
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Subscription',
@@ -43,7 +42,7 @@ it('says that a model is needed, and links to Model Manager', async () => {
     screen.getByText('Download a model in Model Manager.')
   ).toBeOnTheScreen()
 
-  await press(/Model Manager/)
+  await pressControl(/Model Manager/)
 
   expect(navigation.getCurrentRoute()?.name).toBe('ModelManager')
 })
@@ -63,7 +62,7 @@ it('changes the route only when the server is saved', async () => {
   const { getSettings } = await openCustomServerForm()
   expect(getSettings().summaryAi).toBe('local')
 
-  await press('Save and use')
+  await pressControl('Save and use')
 
   expect(
     await screen.findByRole('radio', { name: /Custom server/, checked: true })
@@ -73,10 +72,10 @@ it('changes the route only when the server is saved', async () => {
 
 it('explains an invalid address and a missing cloud key', async () => {
   await openScreen()
-  await press(/Cloud AI/, 'radio')
+  await pressControl(/Cloud AI/, 'radio')
   await typeText('Address', 'http://notes.example.com')
 
-  await press('Save and use')
+  await pressControl('Save and use')
 
   expect(
     screen.getByText('The address must start with https://.')
@@ -89,7 +88,7 @@ it('shows a failed save and keeps what was typed', async () => {
   await typeText(/^Key/, 'typed-key')
   services.secretStore.isFailing = true
 
-  await press('Save and use')
+  await pressControl('Save and use')
 
   expect(
     await screen.findByText(t('errors.keychainFailed.title'))
@@ -100,14 +99,14 @@ it('shows a failed save and keeps what was typed', async () => {
 it('asks before closing a changed form', async () => {
   await openCustomServerForm()
 
-  await press('Close')
+  await pressControl('Close')
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
 })
 
 it('shows a passed connection test until the address changes', async () => {
   await openCustomServerForm()
-  await press('Test connection')
+  await pressControl('Test connection')
   expect(await screen.findByText(/^Connected/)).toBeOnTheScreen()
 
   await typeText('Address', 'https://192.168.1.21')
@@ -119,7 +118,7 @@ it('gives the cause of a failed connection test', async () => {
   const { services, t } = await openCustomServerForm()
   services.httpClient.answerPost = async () => ({ status: 401, body: '' })
 
-  await press('Test connection')
+  await pressControl('Test connection')
 
   expect(
     await screen.findByText(t('errors.keyRefused.title'))
@@ -134,10 +133,10 @@ it('removes a server after a confirmation', async () => {
       customServerUrl: LAN_URL,
     },
   })
-  await press(/Address and key of Custom server/)
-  await press('Remove server')
+  await pressControl(/Address and key of Custom server/)
+  await pressControl('Remove server')
 
-  await press('Remove')
+  await pressControl('Remove')
 
   expect(
     await screen.findByText('Summaries send no text off this device.')

@@ -3,7 +3,7 @@ import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
-import { ensureCachedFile } from './modelCache'
+import { ensureCachedFile } from '../../scripts/ensureCachedFile'
 
 const BYTES = Buffer.from('weights')
 const SHA256 = createHash('sha256').update(BYTES).digest('hex')

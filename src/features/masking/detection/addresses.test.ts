@@ -32,6 +32,7 @@ it.each([
   'ご住所は同じですか。 // はい。 // 140の90ですね。',
   'B12 1mg, D3 2BD, L4 5TH root.',
   '東京の病院に通っていました。市販薬を1日3回。',
+  'stay on allopurinol three hundred milligrams',
 ])('keeps %j', (example) => {
   expect(markSpans(example, 'address')).toBe(example)
 })

@@ -21,6 +21,7 @@ it.each([
 })
 
 it.each([
+  'Warfarin 3 3 4 3 3 4 3 mg',
   'my readings were 132 140 138 145 and 150',
   'count back // ten nine eight seven six five four three two one',
   'If it gets worse, phone 999.',

@@ -31,6 +31,8 @@ const EMERGENCY_NUMBER_PATTERN = /^(?:999|911|11[0129])$/
 const COUNTING_PATTERN = /12345|98765/
 /** A decimal, a ratio or a time goes on where a phone number would end. */
 const NUMBER_SUFFIX_PATTERN = /^[./:]\d/
+/** Ends a dose schedule, as in `3 3 4 3 3 4 3 mg`. */
+const DOSE_UNIT_PATTERN = /^ ?(?:mg|mcg|milligrams?|units)\b/i
 
 const WRITTEN_NUMBER_PATTERN = new RegExp(
   anyOf(
@@ -77,6 +79,7 @@ function isPhoneNumber(
   const isIntroduced = grammar.prefixPattern.test(textBefore)
   if (isIntroduced && isLong) return true
   if (MEASURE_PREFIX_PATTERN.test(textBefore)) return false
+  if (DOSE_UNIT_PATTERN.test(textAfter)) return false
   if (isShapedLikePhoneNumber(match.text, digits)) return true
   if (UNIT_PREFIX_PATTERN.test(textAfter)) return false
   if (NUMBER_SUFFIX_PATTERN.test(textAfter)) return false

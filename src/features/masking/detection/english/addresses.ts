@@ -95,7 +95,8 @@ function isAnnouncedAddress(
     return hasNumber || hasPlace || hasStreet
   }
   if (RESIDENCE_PREFIX_PATTERN.test(textBefore)) {
-    return hasStreet || (hasNumber && hasPlace)
+    // `stay on allopurinol three hundred` has a number too, but not in front.
+    return hasStreet || (isHouseNumber(firstWord) && hasPlace)
   }
 
   const isAnswer = isInAnswer(line, 'address', range.start)

@@ -3,6 +3,7 @@ import { markSpans } from '../../../../../test/maskingExamples'
 
 describe('English names', () => {
   it.each([
+    'hi doctor this is {priyanka} {venkataraman} calling',
     "i'm doctor {okonkwo} what's your name // {oluwaseun} {adeyemi}",
     'good morning mrs {papadopoulos} // my daughter {eleni} drove me',
     'so {frank} is a 70 -year-old male with copd',

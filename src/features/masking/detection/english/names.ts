@@ -33,6 +33,10 @@ function isNameAnswer(word: Word, cue: NameCue | null, line: Line): boolean {
   )
 }
 
+function followsThisIs(words: Word[], index: number): boolean {
+  return words[index - 2]?.key === 'this' && words[index - 1]?.key === 'is'
+}
+
 function canStartName(word: Word, kind: WordKind): boolean {
   if (kind === 'number' || kind === 'excluded') return false
   return kind !== 'word' || word.casing === 'title' || word.casing === 'upper'
@@ -49,7 +53,10 @@ function findPartIndexes(words: Word[], index: number, line: Line): number[] {
 
   const cue = findNameCue(words, index)
   const isAnswer = isNameAnswer(word, cue, line)
-  const isIntroduced = cue === 'label' || cue === 'title' || isAnswer
+  const isPresented =
+    kind === 'givenName' && (cue === 'person' || followsThisIs(words, index))
+  const isIntroduced =
+    cue === 'label' || cue === 'title' || isAnswer || isPresented
   const laterIndexes = findLaterPartIndexes(words, index, isIntroduced)
   const laterWords = laterIndexes.flatMap((partIndex) => words[partIndex] ?? [])
   const candidate = {

@@ -41,9 +41,18 @@ export function groupByDay(notes: Note[]): NoteDay[] {
   return days
 }
 
-/** Returns the notes that hold every word of `query`, ignoring case and character width. */
+/**
+ * Returns the notes that hold every word of `query`, ignoring case and character width.
+ * A numbered label matches only its own notes, since most notes hold the same digits.
+ */
 export function searchNotes(notes: Note[], query: string): Note[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean)
+  const foldedQuery = foldText(query).trim()
+  const labelledNotes = /\d/.test(foldedQuery)
+    ? notes.filter(({ label }) => foldText(label) === foldedQuery)
+    : []
+  if (labelledNotes.length > 0) return labelledNotes
+
+  const words = foldedQuery.split(/\s+/).filter(Boolean)
   return notes.filter((note) =>
     words.every((word) => getSearchText(note).includes(word))
   )
@@ -65,7 +74,8 @@ function getSearchText(note: Note): string {
         note.label,
         note.preset.name,
         ...SOAP_KEYS.map((key) => note.soap[key]),
-        ...note.maskMap.map((span) => span.original),
+        // A surname and a given name are two spans, and Japanese joins them with no space.
+        note.maskMap.map((span) => span.original).join(''),
       ].join('\n')
     )
   searchTextByNote.set(note, searchText)

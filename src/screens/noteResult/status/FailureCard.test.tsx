@@ -27,3 +27,13 @@ it('stops asking for a download once a model is ready', async () => {
   expect(screen.getByText('The summary model is now ready')).toBeTruthy()
   expect(screen.queryByText('Download a model in Model Manager.')).toBeNull()
 })
+
+it('warns against closing the app while full storage may hold back audio', async () => {
+  await openNoteScreen('NoteResult', {
+    ...NOTE,
+    failedStep: 'transcribing',
+    errorCode: 'storageFull',
+  })
+
+  expect(screen.getByText(/Don’t close Shinroku/)).toBeTruthy()
+})

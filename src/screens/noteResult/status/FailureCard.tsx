@@ -35,6 +35,9 @@ export function FailureCard({
     'models',
     ({ models }) => isModelFailure && isDownloadingLanguageModel(models)
   )
+  const mayHaveUnwrittenAudio =
+    failure.errorCode === 'storageFull' &&
+    failure.note.failedStep === 'transcribing'
   const textKey = hasModelArrived
     ? 'note.modelReady'
     : (`errors.${failure.errorCode}` as const)
@@ -47,6 +50,9 @@ export function FailureCard({
     >
       {isModelDownloading && !hasModelArrived && (
         <Banner message={t('note.modelDownloading')} />
+      )}
+      {mayHaveUnwrittenAudio && (
+        <Banner tone="caution" message={t('note.unwrittenAudio')} />
       )}
       {buttons.map((button, index) => (
         <Button

@@ -35,7 +35,10 @@ export function createPlayback(samples: Float32Array): Playback {
           previewStore.setState({ audioStatus })
         }
       }, TICK_MS)
-      return () => clearInterval(timerId)
+      return () => {
+        clearInterval(timerId)
+        previewStore.setState({ audioStatus: '' })
+      }
     },
   }
 }

@@ -8,7 +8,7 @@ import { registerSummaryEndpoint } from './summaryEndpoint'
 /** About four times the request of a 90-minute visit. */
 export const MAX_BODY_BYTES = 1024 * 1024
 
-export type WriteLog = (entry: Record<string, string | number>) => void
+type WriteLog = (entry: Record<string, string | number>) => void
 
 /** Fastify's own logger stays off, because it writes URLs and error messages. */
 export function buildServer(

@@ -44,11 +44,11 @@ export async function recordVisit(app: RenderedApp, turns: SpokenTurn[]) {
   return app.stores.notes.getState().notesById[noteId]
 }
 
-export async function leaveAndReturn(
+export async function backgroundAndResumeApp(
   { services }: RenderedApp,
-  whileAway = () => {}
+  runInBackground = () => {}
 ) {
   await act(async () => services.appLifecycle.setStatus('background'))
-  whileAway()
+  runInBackground()
   await act(async () => services.appLifecycle.setStatus('active'))
 }

@@ -15,7 +15,7 @@ import { readJsonLines } from './jsonLines'
 import {
   consultationSchema,
   scoreConsultation,
-  totalResults,
+  computeTotals,
   type NoteResult,
 } from './noteScores'
 import { runFileCommand } from './runFileCommand'
@@ -61,7 +61,7 @@ async function evaluateNotes(consultationsPath: string): Promise<void> {
   const languages = new Set(results.map(({ language }) => language))
   const totals = [...languages].map((language) => ({
     language,
-    ...totalResults(results.filter((result) => result.language === language)),
+    ...computeTotals(results.filter((result) => result.language === language)),
   }))
   console.log(JSON.stringify({ totals }))
 }

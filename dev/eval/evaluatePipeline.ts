@@ -16,7 +16,7 @@ import { recordVisit } from './recordVisit'
 const USAGE =
   'Usage: npm run -s eval:pipeline -- AUDIO.wav [--enrollment VOICE.wav] [--batch]'
 
-function selectLanguageModel(): Partial<Services> {
+function createLanguageModelOverride(): Partial<Services> {
   const modelPath = process.env.LLM_MODEL_PATH
   if (!modelPath) {
     console.error('LLM_MODEL_PATH is not set, so a stand-in writes the summary')
@@ -56,7 +56,7 @@ async function evaluatePipeline(): Promise<void> {
     enrollmentSamples: values.enrollment
       ? await readWavFile(values.enrollment)
       : undefined,
-    engines: { ...createNodeSpeechEngines(), ...selectLanguageModel() },
+    engines: { ...createNodeSpeechEngines(), ...createLanguageModelOverride() },
     isLive: !values.batch,
   })
   const { note, timings } = await recordVisit(app, samples)

@@ -3,7 +3,7 @@ import { AppError } from '@/types/appError'
 import { EMPTY_SOAP } from '@/types/soap'
 import {
   scoreConsultation,
-  totalResults,
+  computeTotals,
   type Consultation,
 } from './noteScores'
 
@@ -58,7 +58,7 @@ describe('note scores', () => {
       await scoreConsultation(CONSULTATION, failingRouter),
     ]
 
-    expect(totalResults(results)).toMatchObject({
+    expect(computeTotals(results)).toMatchObject({
       noteCount: 2,
       failedCount: 1,
       flaggedLineRate: 0.5,

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { checkNoteEvidence } from '@/features/evidence/noteEvidence'
-import { extendMaskMap } from '@/features/masking/maskMap'
 import { toMaskedText } from '@/features/masking/maskedText'
+import { extendMaskMap } from '@/features/masking/maskMap'
 import type { SummaryRouter } from '@/features/summary/summaryRouter'
 import { getErrorCode, type ErrorCode } from '@/types/appError'
 import { languageSchema, type Language } from '@/types/language'
@@ -32,7 +32,7 @@ export interface NoteResult {
   errorCode: ErrorCode | null
 }
 
-export interface NoteTotals {
+interface NoteTotals {
   noteCount: number
   failedCount: number
   /** Each is null when every summary failed. */
@@ -77,7 +77,7 @@ export async function scoreConsultation(
 }
 
 /** Averages over the notes that were written; `failedCount` holds the rest. */
-export function totalResults(results: NoteResult[]): NoteTotals {
+export function computeTotals(results: NoteResult[]): NoteTotals {
   const scoresList = results.flatMap(({ scores }) => scores ?? [])
   const sumScores = (name: keyof NoteScores): number =>
     scoresList.reduce((sum, scores) => sum + scores[name], 0)

@@ -6,7 +6,7 @@ import { waitUntil } from '@/utils/abort'
 import { MICROPHONE_BUFFER_SAMPLE_COUNT } from '../standIns/microphone'
 import type { HeadlessApp } from './headlessApp'
 
-export interface RecordedVisit {
+interface RecordedVisit {
   /** Null when the audio held no speech. */
   note: Note | null
   timings: {

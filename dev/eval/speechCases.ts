@@ -8,7 +8,7 @@ const speechCaseSchema = z.object({
   audio: z.string(),
   enrollment: z.string(),
 })
-export type SpeechCase = z.infer<typeof speechCaseSchema>
+type SpeechCase = z.infer<typeof speechCaseSchema>
 
 /** Resolves each WAV path from the directory of `casesPath`. */
 export function readSpeechCases(casesPath: string): SpeechCase[] {

@@ -13,7 +13,7 @@ export const RANDOM_WEIGHTS_FILE: LanguageModelFile = {
   minFreeMemBytes: 0,
 }
 
-export interface RandomWeightsModel extends LanguageModel {
+interface RandomWeightsModel extends LanguageModel {
   /** Each finished call of `complete`, with the text of its last message. */
   completions: (Completion & { userText: string })[]
 }

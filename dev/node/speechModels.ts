@@ -10,7 +10,7 @@ const MOONSHINE_PACKAGE = '@moonshine-ai/moonshine-js@0.1.29'
 const MOONSHINE_SPECIAL_TOKEN_COUNT = 768
 const BYTE_TOKEN = /^<0x([0-9A-F]{2})>$/ // <0x0A>
 
-export interface MoonshinePaths {
+interface MoonshinePaths {
   encoder: string
   mergedDecoder: string
   tokens: string

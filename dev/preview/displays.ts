@@ -3,7 +3,7 @@ import type { Conditions } from './conditions'
 /** A narrower window shows the app alone, with no frame and no panel. */
 export const FRAME_MEDIA_QUERY = '(width >= 800px)'
 
-export interface Display {
+interface Display {
   width: number
   height: number
   insetTop: number

@@ -16,7 +16,7 @@ export interface PreviewState {
   /** The transcript in the latest request to the summary server's stand-in. */
   serverText: string
 }
-export type PreviewStore = StoreApi<PreviewState>
+type PreviewStore = StoreApi<PreviewState>
 
 declare global {
   interface Window {

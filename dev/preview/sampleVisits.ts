@@ -1,7 +1,7 @@
 import type { Language } from '@/types/language'
 import type { Soap, SoapKey } from '@/types/soap'
 
-export interface SampleVisit {
+interface SampleVisit {
   turns: [speaker: 'clinician' | 'patient', text: string][]
   /** Words of the last instruction, which a recording that stopped early lacks. */
   closingWords: string

@@ -1,7 +1,7 @@
 import type { AppLifecycle, AppStatus } from '@/services/appLifecycle'
 import { createListeners } from './listeners'
 
-export interface AppLifecycleStandIn extends AppLifecycle {
+interface AppLifecycleStandIn extends AppLifecycle {
   isSplashScreenVisible: boolean
   backgroundTaskCount: number
   /** `settings` stands for the system's Settings app. */

@@ -30,7 +30,7 @@ const PLANS: Plan[] = [
   },
 ]
 
-export interface BillingStandIn extends Billing {
+interface BillingStandIn extends Billing {
   /** `pending` and `cancelled` are results of `buy`; `failing` and `slow` affect every method. */
   setBehaviour(behaviour: BillingBehaviour): void
   /** Sets what the store holds, as when a pending purchase clears or a subscription lapses. */

@@ -6,7 +6,7 @@ import type {
 } from '@/services/camera'
 import { createPermissionStandIn, type PermissionStandIn } from './permission'
 
-export interface CameraStandIn extends Camera, PermissionStandIn {
+interface CameraStandIn extends Camera, PermissionStandIn {
   /** Photos that were captured and not yet removed. */
   photoCount: number
 }
@@ -32,7 +32,7 @@ export function createCameraStandIn(): CameraStandIn {
   return camera
 }
 
-export interface TextRecognizerStandIn extends TextRecognizer {
+interface TextRecognizerStandIn extends TextRecognizer {
   /** The text that is found in any photo. */
   text: string
 }

@@ -14,7 +14,7 @@ import type { NetworkMonitor } from '@/services/network'
 import { AppError } from '@/types/appError'
 import { createListeners } from './listeners'
 
-export interface AuthenticatorStandIn extends Authenticator {
+interface AuthenticatorStandIn extends Authenticator {
   method: AuthenticationMethod
   /** The answer to each prompt; a promise keeps the prompt open until it settles. */
   result: AuthenticationResult | Promise<AuthenticationResult>
@@ -35,7 +35,7 @@ export function createAuthenticatorStandIn(): AuthenticatorStandIn {
   return authenticator
 }
 
-export interface ClipboardStandIn extends Clipboard {
+interface ClipboardStandIn extends Clipboard {
   content: { text: string; isShared: boolean } | null
   isFailing: boolean
 }
@@ -60,7 +60,7 @@ export function createClipboardStandIn(): ClipboardStandIn {
   return clipboard
 }
 
-export interface DeviceInfoStandIn extends DeviceInfo {
+interface DeviceInfoStandIn extends DeviceInfo {
   languageTags: string[]
   deviceType: 'phone' | 'tablet'
   freeMemoryBytes: number
@@ -82,7 +82,7 @@ export function createDeviceInfoStandIn(): DeviceInfoStandIn {
   return deviceInfo
 }
 
-export interface DisplayControllerStandIn extends DisplayController {
+interface DisplayControllerStandIn extends DisplayController {
   isBrightnessOverridden: boolean
   wakeLockCount: number
 }
@@ -102,7 +102,7 @@ export function createDisplayControllerStandIn(): DisplayControllerStandIn {
   return displayController
 }
 
-export interface HapticsStandIn extends Haptics {
+interface HapticsStandIn extends Haptics {
   patterns: HapticPattern[]
 }
 
@@ -111,7 +111,7 @@ export function createHapticsStandIn(): HapticsStandIn {
   return { patterns, trigger: (pattern) => void patterns.push(pattern) }
 }
 
-export interface NetworkMonitorStandIn extends NetworkMonitor {
+interface NetworkMonitorStandIn extends NetworkMonitor {
   setConnected(isConnected: boolean): void
 }
 

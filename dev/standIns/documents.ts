@@ -1,6 +1,6 @@
 import type { DocumentPicker, ShareSheet } from '@/services/documents'
 
-export interface ShareSheetStandIn extends ShareSheet {
+interface ShareSheetStandIn extends ShareSheet {
   sharedFiles: { fileName: string; json: string }[]
 }
 
@@ -15,7 +15,7 @@ export function createShareSheetStandIn(): ShareSheetStandIn {
   }
 }
 
-export interface DocumentPickerStandIn extends DocumentPicker {
+interface DocumentPickerStandIn extends DocumentPicker {
   /** The file that the user picks; null cancels. */
   file: { fileName: string; text: string } | null
 }

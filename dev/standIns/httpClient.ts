@@ -10,7 +10,7 @@ export const SERVER_SOAP: Soap = {
 }
 
 /** Records each summary request and connects to nothing. */
-export interface HttpClientStandIn extends HttpClient {
+interface HttpClientStandIn extends HttpClient {
   postRequests: PostRequest[]
   /** By default, answers with `SERVER_SOAP`. */
   answerPost(request: PostRequest): Promise<PostReply>

@@ -1,4 +1,4 @@
-export interface Listeners<Value> {
+interface Listeners<Value> {
   subscribe(listener: (value: Value) => void): () => void
   notify(value: Value): void
 }

@@ -21,7 +21,7 @@ const EMBEDDING_DIMENSION = 192
 const EMBEDDING_SAMPLE_STRIDE = 7
 
 /** Speech engines that decode the words and the voice from `synthesize`'s audio. */
-export interface ScriptedSpeech {
+interface ScriptedSpeech {
   /** `voiceIndex` is from 0 to 15. No silence is added before the text. */
   synthesize(text: string, voiceIndex: number): Float32Array
   voiceActivityDetector: VoiceActivityDetector

@@ -19,7 +19,7 @@ const JAPANESE_WORD = `[${JAPANESE_CHARACTER_CLASS}]{1,2}[、。？！]*` // 頭
 const SPACED_WORD = `[^\\s${JAPANESE_CHARACTER_CLASS}]+` // headache, 120/80
 const WORD = new RegExp(`${JAPANESE_WORD}|${SPACED_WORD}`, 'gu')
 
-export interface DecodedWord extends SampleRange {
+interface DecodedWord extends SampleRange {
   text: string
 }
 

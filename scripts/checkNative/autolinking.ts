@@ -6,7 +6,7 @@ const linkedLibrariesSchema = z.record(
   z.string(),
   z.object({ platforms: z.object({ ios: z.unknown(), android: z.unknown() }) })
 )
-export type LinkedLibraries = z.infer<typeof linkedLibrariesSchema>
+type LinkedLibraries = z.infer<typeof linkedLibrariesSchema>
 
 const packageSchema = z.object({
   dependencies: z.record(z.string(), z.string()),

@@ -1,6 +1,6 @@
 import { readCode, type ProjectFiles } from './projectFiles'
 
-export interface RequiredSetting {
+interface RequiredSetting {
   filePath: string
   /** What the setting guarantees. */
   purpose: string

@@ -5,7 +5,7 @@ import { buildVisitNote } from '../builders/buildVisitNote'
 import { emitSilence, emitSpeech, type SpokenTurn } from '../fakes/speech'
 import { renderApp } from '../renderApp'
 import {
-  leaveAndReturn,
+  backgroundAndResumeApp,
   pressControl,
   recordVisit,
   startRecording,
@@ -145,7 +145,7 @@ describe('acceptance checks', () => {
     await pressControl('History')
     expect(screen.getByText('1 note')).toBeTruthy()
 
-    await leaveAndReturn(app, () =>
+    await backgroundAndResumeApp(app, () =>
       app.services.clock.setNow(
         new Date(Date.parse(createdAt) + 25 * 3_600_000)
       )

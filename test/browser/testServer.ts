@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises'
 import { join, resolve } from 'node:path'
 
-export interface TestServer {
+interface TestServer {
   previewUrl: string
   harnessUrl: string
   close(): Promise<void>

@@ -19,7 +19,7 @@ export const SPEECH_MODELS = {
 }
 
 /** Voice 0 is the clinician's. */
-export type ScriptLine = [voiceIndex: number, text: string, pauseMs?: number]
+type ScriptLine = [voiceIndex: number, text: string, pauseMs?: number]
 
 export function createSilence(durationMs: number): Float32Array {
   return new Float32Array(convertMsToSamples(durationMs))

@@ -10,7 +10,7 @@ export type RequestHandler = (
   response: ServerResponse
 ) => void
 
-export interface ModelServer {
+interface ModelServer {
   url: string
   /** Each answers one request, in order. Once they are used up, ranges are served correctly. */
   handlers: RequestHandler[]

@@ -8,7 +8,7 @@ import { createLanguageModelStandIn } from '../../dev/standIns/languageModel'
 type ScriptedResult = Pick<Completion, 'text' | 'stopReason'>
 type Answer = (request: CompletionRequest) => Promise<ScriptedResult>
 
-export interface ScriptedLanguageModel extends LanguageModel {
+interface ScriptedLanguageModel extends LanguageModel {
   /** Every call but `countTokens`, in order. A completion is `generate` or `prefill`. */
   calls: string[]
   requests: CompletionRequest[]

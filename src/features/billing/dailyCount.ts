@@ -7,7 +7,7 @@ export const countedNoteSchema = z.object({
   noteId: z.string(),
   localDate: z.iso.date(),
 })
-export type CountedNote = z.infer<typeof countedNoteSchema>
+type CountedNote = z.infer<typeof countedNoteSchema>
 
 function getLocalDate(date: Date): string {
   return lightFormat(date, 'yyyy-MM-dd')

@@ -11,7 +11,7 @@ import { foldText } from '@/utils/foldText'
 import { createSerialQueue } from '@/utils/serialQueue'
 import { MAX_TERM_COUNT, termInputSchema, type TermInput } from './termInput'
 
-export type SaveTermResult = 'saved' | 'duplicate' | 'limitReached'
+type SaveTermResult = 'saved' | 'duplicate' | 'limitReached'
 
 /** Each action changes the state only after its write succeeds. */
 export interface DictionaryState {

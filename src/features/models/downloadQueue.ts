@@ -6,10 +6,10 @@ import { installAsset, type InstallServices } from './installAsset'
 import { getDownloadSizeBytes, getModelAssets } from './modelAssets'
 import { MODEL_CATALOGUE, type ModelId } from './modelCatalogue'
 
-export type DownloadQueueServices = InstallServices &
+type DownloadQueueServices = InstallServices &
   Pick<Services, 'displayController'>
 
-export interface DownloadQueue {
+interface DownloadQueue {
   /** Does nothing when the model is already queued or downloading. */
   start(modelId: ModelId): void
   /** Resolves once the model's files are no longer being written. */

@@ -13,7 +13,7 @@ import { isAssetInstalled } from './modelFiles'
 export type InstallServices = DownloadServices &
   Pick<Services, 'archiveExtractor'>
 
-export interface InstallRequest extends DownloadRequest {
+interface InstallRequest extends DownloadRequest {
   /** Called when the last byte has arrived, before the checksum is computed. */
   onVerify(): void
 }

@@ -7,7 +7,7 @@ import {
 
 export const MODELS_DIRECTORY = 'models'
 
-export interface AssetPaths {
+interface AssetPaths {
   /** Exists only once the asset is complete and verified. */
   installed: string
   /** The bytes received so far. Its size is the offset to resume from. */

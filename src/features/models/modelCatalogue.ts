@@ -32,7 +32,7 @@ export interface ModelAsset {
   archive?: ArchiveContents
 }
 
-export interface CatalogueModel {
+interface CatalogueModel {
   kind: 'speech' | 'llm'
   productName: string
   asset: ModelAsset

@@ -23,7 +23,7 @@ export interface QrPart {
   bytes: Uint8Array
 }
 
-export interface QrContent {
+interface QrContent {
   /** Empty when there are `unsupportedCharacters`, so no altered note reaches a chart. */
   parts: QrPart[]
   unsupportedCharacters: string[]

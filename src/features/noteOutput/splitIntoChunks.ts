@@ -1,6 +1,6 @@
 import { PLACEHOLDER_SOURCE } from '@/features/masking/placeholders'
 
-export interface ChunkLimits {
+interface ChunkLimits {
   maxCharacterCount: number
   maxSizeBytes: number
   getSizeBytes(character: string): number

@@ -19,7 +19,7 @@ export type RecoveryAction =
   | 'openPaywall'
   | 'writeByHand'
 
-export interface RecoveryContext {
+interface RecoveryContext {
   /** A failed note, or a ready one whose Re-summarise failed. */
   note: Note
   errorCode: ErrorCode

@@ -4,7 +4,7 @@ import type { Note } from '@/types/note'
 import { SOAP_KEYS, splitLines } from '@/types/soap'
 import { foldText } from '@/utils/foldText'
 
-export interface NoteDay {
+interface NoteDay {
   /** `createdAt` of the day's newest note. */
   date: string
   notes: Note[]

@@ -20,7 +20,7 @@ export type ReadinessIssue =
   | 'serverOffline'
   | 'fullAccessRequired'
 
-export interface ReadinessInputs {
+interface ReadinessInputs {
   settings: Settings
   models: AiModels
   readyModels: ReadyModels

@@ -13,7 +13,7 @@ import {
   type PresetInput,
 } from './presetInput'
 
-export type SavePresetResult = 'saved' | 'duplicate' | 'limitReached'
+type SavePresetResult = 'saved' | 'duplicate' | 'limitReached'
 
 const stagedImportSchema = z.object({
   importId: z.string(),

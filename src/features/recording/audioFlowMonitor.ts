@@ -5,7 +5,7 @@ import type { RecordingGap } from '@/types/note'
 const STALL_TIMEOUT_MS = 3000
 
 /** Notices when a started microphone delivers nothing, and measures each gap. */
-export interface AudioFlowMonitor {
+interface AudioFlowMonitor {
   /** Call when the microphone has started. */
   expectSamples(): void
   /** Call when the microphone stops on purpose or is taken away. */

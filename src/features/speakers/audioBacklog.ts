@@ -8,7 +8,7 @@ export interface MeasuredClip extends AudioClip {
 }
 
 /** Recent audio, held in whole frames. */
-export interface AudioBacklog {
+interface AudioBacklog {
   /** Only the last call may pass a part of a frame. */
   append(samples: Float32Array, frameLevels: number[]): void
   getRange(): SampleRange

@@ -5,10 +5,7 @@ const MAX_GAIN_DB = 26
 const PEAK_DECAY_DB_PER_SEC = 4
 
 /** Takes consecutive buffers with their frame levels, and returns amplified copies. */
-export type GainControl = (
-  samples: Float32Array,
-  levels: number[]
-) => Float32Array
+type GainControl = (samples: Float32Array, levels: number[]) => Float32Array
 
 /** Raises quiet audio for the voice activity detector, which misses distant speech. */
 export function createGainControl(): GainControl {

@@ -7,7 +7,7 @@ const MIN_LEVEL_ABOVE_FLOOR_DB = 10
 const FLOOR_FRAME_COUNT = 2000 / FRAME_MS
 
 /** Estimates the amount of speech from its level alone, with no model. */
-export interface SoundMeter {
+interface SoundMeter {
   append(samples: Float32Array): void
   /** Returns the time spent well above the noise floor; steady noise counts for nothing. */
   getActiveMs(): number

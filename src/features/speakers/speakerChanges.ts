@@ -16,7 +16,7 @@ const FULL_PAUSE_MS = 300
 const SOLE_SPEECH_SCORE = 0
 
 /** Consecutive subsegments of one speaker. */
-export type SubsegmentGroup = Pick<Subsegment, 'startSample' | 'pool'>
+type SubsegmentGroup = Pick<Subsegment, 'startSample' | 'pool'>
 
 /** A change of speaker is likelier the longer the pause. */
 function getSwitchCost(pauseMs: number): number {

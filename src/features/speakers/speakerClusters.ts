@@ -35,7 +35,7 @@ interface Membership {
 }
 
 /** Online clustering of turns. Recent turns are open: `refine` can still move them. */
-export interface SpeakerClusters {
+interface SpeakerClusters {
   getPools(): EmbeddingPool[]
   addTurn(pool: EmbeddingPool): SpeakerTurn
   /** Joins two open turns of one cluster into `first`, and returns whether it did. */

@@ -19,7 +19,7 @@ export interface LabellerOptions {
 }
 
 /** Finds speaker runs when it can. It never rejects, so that transcription continues. */
-export interface SpeakerLabeller {
+interface SpeakerLabeller {
   findRuns(utterance: Utterance): Promise<SpeakerRun[]>
   /** While this is not null, every run is `unknown`, including earlier ones. */
   getLabelIssue(): LabelIssue | null

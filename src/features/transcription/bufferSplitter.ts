@@ -2,7 +2,7 @@ import { concatenateSamples, splitSamples } from '@/features/speakers/audioClip'
 import { BUFFER_SAMPLE_COUNT } from '@/features/speakers/utteranceDetector'
 
 /** Regroups audio into buffers of one size, so that results do not depend on its source. */
-export interface BufferSplitter {
+interface BufferSplitter {
   /** Returns the whole buffers, and keeps the rest for the next call. */
   append(samples: Float32Array): Float32Array[]
   /** Returns the rest as one short buffer, or none. */

@@ -6,7 +6,7 @@ import type { Phrase } from './transcriber'
 const MAX_SEGMENT_MS = 30_000
 
 /** Builds the transcript of a session from its phrases. */
-export interface SegmentList {
+interface SegmentList {
   addPhrases(phrases: Phrase[]): void
   /** Returns the segments with current labels; unchanged ones keep their identity. */
   getSegments(isLabelled: boolean): Segment[]

@@ -8,7 +8,7 @@ const MAX_RUN_DISTANCE_MS = 1000
 const MAX_CONTINUATION_GAP_MS = 500
 
 /** Pairs the system engine's text with speaker runs; either can arrive first. */
-export interface TextAligner {
+interface TextAligner {
   addTexts(texts: TimedText[]): void
   addRuns(runs: SpeakerRun[]): void
   /** Removes and returns the text that ends by `completedMs`, where the runs are final. */

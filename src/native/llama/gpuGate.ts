@@ -1,7 +1,7 @@
 import type { AppLifecycle } from '@/services/appLifecycle'
 import { waitUntil } from '@/utils/abort'
 
-export interface GpuGate {
+interface GpuGate {
   /** Resolves false when `signal` aborts first. */
   waitUntilOpen(signal: AbortSignal): Promise<boolean>
   /** Calls `listener` when GPU work must stop. Returns the function that unsubscribes. */

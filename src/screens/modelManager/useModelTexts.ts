@@ -10,7 +10,7 @@ import { joinDetails, type Formatters } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/useFormatters'
 import type { ErrorCode } from '@/types/appError'
 
-export interface ModelTexts {
+interface ModelTexts {
   name: string
   /** `Qwen3 4B · 1.5 GB of 2.5 GB` */
   details: string

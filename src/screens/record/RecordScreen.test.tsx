@@ -2,14 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect, it, vi } from 'vitest'
 import * as displayText from '@/features/masking/displayText'
 import { AppError } from '@/types/appError'
-import {
-  leaveAndReturn,
-  pressControl,
-  startRecording,
-} from '../../../test/screenActions'
 import { pauseSummaries } from '../../../test/fakes/pausedSummaries'
 import { emitSilence, emitSpeech } from '../../../test/fakes/speech'
 import { renderApp } from '../../../test/renderApp'
+import {
+  backgroundAndResumeApp,
+  pressControl,
+  startRecording,
+} from '../../../test/screenActions'
 
 async function renderLiveTranscript() {
   const app = await renderApp()
@@ -64,7 +64,7 @@ it('replaces the button while the microphone is denied, and restores it when all
   await pressControl('Open Settings')
   expect(screen.queryByRole('button', { name: 'Start recording' })).toBeNull()
 
-  await leaveAndReturn(
+  await backgroundAndResumeApp(
     app,
     () => (app.services.microphone.permission.status = 'granted')
   )

@@ -1,6 +1,6 @@
 import type { Lexeme } from './lexemes'
 
-export interface NumberMatch {
+interface NumberMatch {
   /** The likeliest reading first: `one forty` is 140, or else 1 and 40. */
   values: number[]
   lexemeCount: number

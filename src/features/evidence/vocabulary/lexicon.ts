@@ -27,7 +27,7 @@ const LIST_BY_KIND = {
 
 export type ConceptKind = keyof typeof LIST_BY_KIND | 'number'
 
-export interface Concept {
+interface Concept {
   kind: ConceptKind
   key: string
 }
@@ -38,7 +38,7 @@ interface TrieNode {
   children?: Map<string, TrieNode>
 }
 
-export interface LexiconMatch {
+interface LexiconMatch {
   concepts: Concept[]
   lexemeCount: number
 }

@@ -25,7 +25,7 @@ export const UNITS = `
   year, yr, yrs, yo, y/o, 年, 年間, 歳, 才
   time, x, 回`
 
-export interface UnitScale {
+interface UnitScale {
   dimension: 'mass' | 'volume' | 'length' | 'duration'
   /** In micrograms, millilitres, millimetres or minutes. */
   size: number

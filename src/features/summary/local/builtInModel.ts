@@ -14,7 +14,7 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = [
 ]
 
 /** Schedules summaries and prefill on the built-in model. A summary always goes first. */
-export interface BuiltInModel {
+interface BuiltInModel {
   createSummariser(noteId: string): Summariser
   /** `buildRequest` is not called when the prefill is skipped. Never rejects. */
   prefill(

@@ -3,7 +3,7 @@ import { AppError } from '@/types/appError'
 import type { LanguageModelFile } from '@/types/readyModels'
 
 /** Tracks what the one llama.cpp context holds. Callers make one call at a time. */
-export interface ModelLoader {
+interface ModelLoader {
   /** Loads `model` if necessary, and erases the text of any other note. */
   prepare(model: LanguageModelFile, noteId: string): Promise<void>
   eraseNote(noteId: string): Promise<void>

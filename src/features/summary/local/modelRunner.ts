@@ -18,7 +18,7 @@ type ModelJob<Result> = (
 ) => Promise<Result>
 
 /** Runs one operation at a time on the built-in model, in the order of the calls. */
-export interface ModelRunner {
+interface ModelRunner {
   /** Rejects with `cancelled` when `signal` aborts or the app is not active. */
   runJob<Result>(
     noteId: string,

@@ -22,7 +22,7 @@ export interface PromptPart {
   maxTokenCount: number
 }
 
-export interface ModelContext {
+interface ModelContext {
   contextTokenCount: number
   countTokens(text: string): Promise<number>
 }

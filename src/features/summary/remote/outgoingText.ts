@@ -6,7 +6,7 @@ import type { SummaryPreset } from '@/types/summaryRequest'
 import { maskTurns } from '../maskTurns'
 import type { LanText, SummaryTurn } from '../summariser'
 
-export interface OutgoingText {
+interface OutgoingText {
   turns: SummaryTurn[]
   preset: SummaryPreset
   /** The note's map, extended over the preset. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { AppText, type AppTextProps } from './AppText'
 
-/** A full stop with more text after it, outside a quotation: `です。次に` but not `です。」`. */
+/** A full stop that is followed by text other than a closing bracket: `です。次に` but not `です。」`. */
 const INNER_JAPANESE_FULL_STOP = /。(?=[^」）])/g
 
 /** Starts each Japanese sentence on a new line, because Japanese wraps in the middle of words. */

@@ -10,6 +10,8 @@ const ENGLISH_TIME =
 const JAPANESE_COUNT = '(?:[1１一]日|週|朝|夕)に?[1-6１-６一二三四五六]回'
 const JAPANESE_TIME =
   '毎食後|朝昼[夕晩]|朝夕|朝晩|毎朝|朝食後|夕食後|寝る前|就寝前'
+/** `for five days`, `5日分` */
+const DURATION = String.raw`for \w+ (?:day|week)s?|[\d０-９一二三四五六七八九十]{1,3}(?:日[分間]|週間分?)`
 const AS_NEEDED =
   'as needed|when needed|if needed|if you need it|as required|頓服'
 const SEPARATOR = '[\\s,、をでと]*'
@@ -22,6 +24,7 @@ const DIRECTION_PATTERN = new RegExp(
     ENGLISH_TIME,
     JAPANESE_COUNT,
     JAPANESE_TIME,
+    DURATION,
     AS_NEEDED,
   ].join('|')}))`,
   'giy'

@@ -200,3 +200,13 @@ describe('findOmissions', () => {
     ).toEqual([])
   })
 })
+
+it("offers a clinician's order for the plan, with its duration", () => {
+  const omissions = findOmissions([
+    'C: Take amoxicillin 500 mg three times a day for 5 days.',
+  ])
+
+  expect(omissions).toMatchObject([
+    { soapKey: 'p', text: 'Amoxicillin 500 mg three times a day for 5 days.' },
+  ])
+})

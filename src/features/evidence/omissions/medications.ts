@@ -13,6 +13,9 @@ const UNIT_LABELS: Record<Language, Partial<Record<string, string>>> = {
   ja: { ml: 'mL', unit: '単位', meq: 'mEq', mcg: 'μg', milli: 'ミリ' },
 }
 
+/** `Take` prescribes only as an order; `you take` is history. */
+const IMPERATIVE_PATTERN = /^\s*(?:(?:so|please|just),? )*(?:take|use)\b/i
+
 function formatMedication(
   { drug, amount, unit, directions }: StatedDose,
   language: Language
@@ -71,7 +74,8 @@ export function findSpokenMedications(
       if (!dose || isWithdrawn(drug, sentenceIndex, index, language)) return []
       const isPlanned =
         sentence.speaker !== 'patient' &&
-        findVerb(drug, sentence, language)?.kind === 'prescribing'
+        (findVerb(drug, sentence, language)?.kind === 'prescribing' ||
+          IMPERATIVE_PATTERN.test(sentence.text))
       return [
         {
           key: drug.key,

@@ -12,6 +12,7 @@ it.each([
   '携帯は{090の、えーと、1234の5678}です。',
   '娘の携帯が{〇九〇、八七六五、四三二一}です。',
   'お電話番号は。 // {０９０} // {１２３４} // {５６７８}です。',
+  '東京都中野区本町3丁目2番1号、{090-0000-1234}です。',
   '患者ID：{00123456}',
   'and a good phone number // {five one oh} // uh-huh // {five five five}',
   'ring me on {020 7946 0958} and then two tablets at night',

@@ -63,7 +63,7 @@ const PHRASE_CHARACTER = '(?:[^。、 ?^はがをでに]|が丘)'
 const PHRASE_END = '(?=です|になり|に住|で[、ご]|[。、]|$)'
 /** The rest of an address up to its last number, however it is written: 、さくら荘の二〇一. */
 const REMAINDER_PATTERN = new RegExp(
-  `^[、 ]?(?!電話|携帯|番号)${PHRASE_CHARACTER}{0,24}${NUMBER}(?:号室?|番地?|階)?${PHRASE_END}`
+  `^[、 ]?(?!電話|携帯|番号|[0〇]|ゼロ|ぜろ)${PHRASE_CHARACTER}{0,24}${NUMBER}(?:号室?|番地?|階)?${PHRASE_END}`
 )
 const PHRASE_PATTERN = new RegExp(
   `${NAME_CHARACTER}${PHRASE_CHARACTER}{2,40}${PHRASE_END}`,

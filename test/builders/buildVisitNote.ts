@@ -1,7 +1,7 @@
-import type { MaskSpan } from '@/types/maskSpan'
 import type { Note } from '@/types/note'
 import type { Segment, Speaker } from '@/types/segment'
 import { buildNote } from './buildNote'
+import { buildSpan } from './buildSpan'
 
 export function buildSegments(turns: [Speaker, string][]): Segment[] {
   return turns.map(([speaker, text], index) => ({
@@ -10,14 +10,6 @@ export function buildSegments(turns: [Speaker, string][]): Segment[] {
     speaker,
     text,
   }))
-}
-
-function buildSpan(
-  type: MaskSpan['type'],
-  placeholder: string,
-  original: string
-): MaskSpan {
-  return { type, placeholder, original, userUnmasked: false }
 }
 
 /** A ready note with four masked spans, and a plan whose dose was not spoken. */
@@ -49,10 +41,10 @@ export function buildVisitNote(overrides: Partial<Note> = {}): Note {
       ],
     ]),
     maskMap: [
-      buildSpan('name', '[NAME1]', 'Helen Okafor'),
-      buildSpan('dob', '[DOB1]', '9 March 1961'),
-      buildSpan('name', '[NAME2]', 'Grace'),
-      buildSpan('address', '[ADDRESS1]', 'Mill Lane'),
+      buildSpan('Helen Okafor', '[NAME1]'),
+      buildSpan('9 March 1961', '[DOB1]', { type: 'dob' }),
+      buildSpan('Grace', '[NAME2]'),
+      buildSpan('Mill Lane', '[ADDRESS1]', { type: 'address' }),
     ],
     soap: {
       s: 'Productive cough for 5 days, worse at night.\nNo chest pain or shortness of breath.\nLives with daughter [NAME2], who is well.',
@@ -83,10 +75,10 @@ export function buildJapaneseVisitNote(overrides: Partial<Note> = {}): Note {
       ['clinician', '改善しなければ2日後に再診してください。'],
     ]),
     maskMap: [
-      buildSpan('name', '[NAME1]', '山田花子'),
-      buildSpan('dob', '[DOB1]', '昭和36年3月9日'),
-      buildSpan('name', '[NAME2]', '美咲'),
-      buildSpan('address', '[ADDRESS1]', '本町三丁目'),
+      buildSpan('山田花子', '[NAME1]'),
+      buildSpan('昭和36年3月9日', '[DOB1]', { type: 'dob' }),
+      buildSpan('美咲', '[NAME2]'),
+      buildSpan('本町三丁目', '[ADDRESS1]', { type: 'address' }),
     ],
     soap: {
       s: '5日前から湿性の咳。夜間に増悪。\n胸痛・呼吸困難なし。\n長女[NAME2]と同居。',

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { buildSpan } from '../../../test/maskingExamples'
+import { buildSpan } from '../../../test/builders/buildSpan'
 import { findSpanContext, splitDisplayText, toDisplayText } from './displayText'
 
 const maskedSpan = buildSpan('Ada', '[NAME1]')

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
-import { buildSpan, maskTexts, toTurns } from '../../../test/maskingExamples'
+import { buildSpan } from '../../../test/builders/buildSpan'
+import { maskTexts, toTurns } from '../../../test/builders/maskingExamples'
 import { createLiveMaskMapBuilder } from './liveMaskMap'
 import { toMaskedText } from './maskedText'
 import { addManualSpan, extendMaskMap } from './maskMap'

@@ -3,7 +3,7 @@ import { splitText } from './matching/splitText'
 
 declare const maskedTextBrand: unique symbol
 
-/** Text that may leave the phone. The casts in this module are its only source. */
+/** Text that may leave the phone. The cast in this module is its only source. */
 export type MaskedText = string & { readonly [maskedTextBrand]: true }
 
 /** Replaces every original with its placeholder, ignoring `userUnmasked`. Idempotent. */
@@ -11,12 +11,4 @@ export function toMaskedText(text: string, maskMap: MaskSpan[]): MaskedText {
   return splitText(text, maskMap)
     .map((part) => part.span?.placeholder ?? part.text)
     .join('') as MaskedText
-}
-
-/** `separator` is not masked, so it must be a constant. */
-export function joinMaskedTexts(
-  texts: MaskedText[],
-  separator: string
-): MaskedText {
-  return texts.join(separator) as MaskedText
 }

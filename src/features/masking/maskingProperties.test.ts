@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { maskTypeSchema } from '@/types/maskSpan'
-import { toTurns } from '../../../test/maskingExamples'
+import { toTurns } from '../../../test/builders/maskingExamples'
 import { toDisplayText } from './displayText'
 import { createLiveMaskMapBuilder } from './liveMaskMap'
 import { toMaskedText } from './maskedText'
@@ -52,14 +52,14 @@ const noteArbitrary = fc
     ),
   }))
 
-const fold = (text: string) =>
+const foldCase = (text: string) =>
   text
     .replace(/[\uff01-\uff9f]+/g, (run) => run.normalize('NFKC'))
     .toLowerCase()
 
 /** An oracle that shares no code with the matcher. */
 function containsOriginal(text: string, original: string) {
-  const source = fold(original).replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+  const source = foldCase(original).replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
   const wordCharacter =
     "[\\p{Script=Latin}\\p{Script=Greek}\\p{Script=Cyrillic}\\p{M}\\d']"
   const prefix = /^[\p{Script=Latin}\d]/u.test(original)
@@ -70,8 +70,8 @@ function containsOriginal(text: string, original: string) {
     : ''
   return text
     .split(PLACEHOLDER_PATTERN)
-    .some((piece) =>
-      new RegExp(prefix + source + suffix, 'u').test(fold(piece))
+    .some((fragment) =>
+      new RegExp(prefix + source + suffix, 'u').test(foldCase(fragment))
     )
 }
 
@@ -83,13 +83,13 @@ it('leaves no original in masked text', () => {
   fc.assert(
     fc.property(noteArbitrary, ({ texts, maskMap }) => {
       const maskedTexts = texts.map((text) => toMaskedText(text, maskMap))
-      const survivors = maskMap.filter(
+      const leakedSpans = maskMap.filter(
         ({ original }) =>
           !VERY_SHORT_PATTERN.test(original) &&
           maskedTexts.some((text) => containsOriginal(text, original))
       )
 
-      expect(survivors).toEqual([])
+      expect(leakedSpans).toEqual([])
     }),
     PARAMETERS
   )

@@ -27,8 +27,7 @@ export const ENGLISH_UNIT = anyOf(
     out_of`)}\\b`,
   '%|°'
 )
-export const JAPANESE_UNIT =
-  anyTerm(`ミリ マイクロ グラム キロ センチ パーセント
+const JAPANESE_UNIT = anyTerm(`ミリ マイクロ グラム キロ センチ パーセント
   単位 錠 包 滴 回 度 歳 才 時 分 秒 日 週 [かヶカ]月 年 円 個 本 倍 点 人 万 [㎎㎏㎖㎝㍉℃]`)
 
 const ENGLISH_MEASURE = anyTerm(`pressure bp pulse rate hr rr temp(?:erature)?

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { markSpans } from '../../../../test/maskingExamples'
+import { markSpans } from '../../../../test/builders/maskingExamples'
 
 it.each([
   "What's your address? // It's {flat 3, 18 Mill Lane}, {Headingley}, {LS6 2AB}.",

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { markSpans } from '../../../../test/maskingExamples'
+import { markSpans } from '../../../../test/builders/maskingExamples'
 
 it.each([
   'I was born on {the fourth, sorry, the fifth of May, nineteen sixty}.',

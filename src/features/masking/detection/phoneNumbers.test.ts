@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { markSpans } from '../../../../test/maskingExamples'
+import { markSpans } from '../../../../test/builders/maskingExamples'
 
 it.each([
   'ring me on {oh two oh seven nine four six oh nine five eight}',

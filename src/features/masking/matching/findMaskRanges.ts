@@ -3,7 +3,7 @@ import { findEnclosingTerm } from './enclosingTerms'
 import { findLongestMatch, getSpanTrie, type TokenMatch } from './spanTrie'
 import { tokenize, type TextRange, type Token } from './tokenize'
 
-export interface MaskRange extends TextRange {
+interface MaskRange extends TextRange {
   span: MaskSpan
 }
 

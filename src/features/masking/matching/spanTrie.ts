@@ -1,7 +1,7 @@
 import type { MaskSpan } from '@/types/maskSpan'
 import { tokenize, type Token } from './tokenize'
 
-export interface SpanTrie {
+interface SpanTrie {
   span: MaskSpan | null
   children: Map<string, SpanTrie>
 }

@@ -1,5 +1,5 @@
 /** Returns one letter for each tag of `word`, or '' if the list lacks it. */
-export type WordList = (word: string) => string
+type WordList = (word: string) => string
 
 /** The larger the script, the shorter the prefix that makes a small bucket. */
 export function getBucketKey(word: string): string {

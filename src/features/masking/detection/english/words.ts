@@ -50,7 +50,7 @@ export function splitWords(text: string): Word[] {
   })
 }
 
-export function startsSentence(word: Word): boolean {
+function startsSentence(word: Word): boolean {
   return word.gap.length === word.start || SENTENCE_END_PATTERN.test(word.gap)
 }
 

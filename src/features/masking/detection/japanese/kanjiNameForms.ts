@@ -45,7 +45,7 @@ const MODERN_FORMS = new Map(
 
 const TRADITIONAL_FORM_PATTERN = new RegExp(anyOf(...MODERN_FORMS.keys()))
 
-function modernize(text: string): string {
+function modernizeKanji(text: string): string {
   return [...text]
     .map((character) => MODERN_FORMS.get(character) ?? character)
     .join('')
@@ -104,7 +104,7 @@ export function scoreNamePart(text: string, part: NamePart): number {
   if (AFFIX_PATTERN.test(text)) return FORM_SCORES.impossible
   if (hasJapaneseTag(text, part)) return scoreListedPart(text, part)
   return TRADITIONAL_FORM_PATTERN.test(text)
-    ? scoreNamePart(modernize(text), part)
+    ? scoreNamePart(modernizeKanji(text), part)
     : scoreUnlistedPart(text, part)
 }
 
@@ -116,11 +116,11 @@ function scoreFullName(text: string, surnameLength: number): number {
   const surnameScore = scoreNamePart(text.slice(0, surnameLength), 'surname')
   if (surnameScore === FORM_SCORES.impossible) return surnameScore
   // 前総務 splits into names only by cutting through 総務.
-  const straddlingText = text.slice(surnameLength - 1, surnameLength + 1)
+  const boundaryText = text.slice(surnameLength - 1, surnameLength + 1)
   const splitsWord =
     surnameLength === 1
-      ? isListedTerm(straddlingText)
-      : hasJapaneseTag(straddlingText, 'word')
+      ? isListedTerm(boundaryText)
+      : hasJapaneseTag(boundaryText, 'word')
   return (
     surnameScore +
     scoreNamePart(text.slice(surnameLength), 'givenName') +

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { markSpans } from '../../../../../test/maskingExamples'
+import { markSpans } from '../../../../../test/builders/maskingExamples'
 
 describe('Japanese names', () => {
   it.each([

@@ -2,27 +2,13 @@ import { toMaskedText } from '@/features/masking/maskedText'
 import { extendMaskMap } from '@/features/masking/maskMap'
 import { splitText } from '@/features/masking/matching/splitText'
 import type { Language } from '@/types/language'
-import type { MaskSpan, MaskType } from '@/types/maskSpan'
+import type { MaskType } from '@/types/maskSpan'
 import type { Turn } from '@/types/segment'
 
 const TURN_SEPARATOR = ' // '
 
 export function toTurns(...texts: string[]): Turn[] {
   return texts.map((text) => ({ speaker: 'unknown', text }))
-}
-
-export function buildSpan(
-  original: string,
-  placeholder: string,
-  overrides: Partial<MaskSpan> = {}
-): MaskSpan {
-  return {
-    type: 'name',
-    placeholder,
-    original,
-    userUnmasked: false,
-    ...overrides,
-  }
 }
 
 export function maskTexts(

@@ -12,9 +12,9 @@ import { SearchField } from '@/components/SearchField'
 import { useToast } from '@/components/Toast'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import { createTermSearch } from '@/features/dictionary/termSearch'
+import { TermFormSheet } from '@/screens/shared/dictionary/TermFormSheet'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import type { DictionaryTerm } from '@/types/dictionaryTerm'
-import { TermFormSheet } from './TermFormSheet'
 import { TermList } from './TermList'
 
 export function DictionaryScreen(): ReactElement {

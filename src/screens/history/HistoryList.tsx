@@ -2,16 +2,16 @@ import { memo, useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet } from 'react-native'
 import { CardSlice } from '@/components/Card'
+import { ListRow } from '@/components/ListRow'
 import { SectionHeader } from '@/components/SectionHeader'
 import { SwipeToDeleteRow } from '@/components/SwipeToDeleteRow'
 import { groupByDay } from '@/features/notes/noteLists'
 import { getDeletionTime } from '@/features/retention/retentionRules'
 import { useFormatters } from '@/i18n/useFormatters'
-import { useNoteRowProps } from '@/screens/shared/useNoteRowProps'
+import { useNoteRowProps } from '@/screens/shared/note/useNoteRowProps'
 import { useNow } from '@/screens/shared/useNow'
 import { spacing } from '@/theme/metrics'
 import type { Note } from '@/types/note'
-import { ListRow } from '@/components/ListRow'
 
 interface HistoryListProps {
   notes: Note[]

@@ -9,7 +9,7 @@ import {
   maskMissedText,
   type MissedTextIssue,
 } from '@/features/noteEditing/editMasking'
-import { useNoteUpdate } from '@/screens/noteShared/useNoteUpdate'
+import { useNoteUpdate } from '@/screens/shared/note/useNoteUpdate'
 import { maskTypeSchema, type MaskType } from '@/types/maskSpan'
 import type { Note } from '@/types/note'
 

@@ -13,12 +13,12 @@ import {
   type ModelId,
 } from '@/features/models/modelCatalogue'
 import { recommendLanguageModel } from '@/features/models/modelRequirements'
+import { ModelRow } from '@/screens/shared/models/ModelRow'
+import { useDeviceCapacity } from '@/screens/shared/models/useDeviceCapacity'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 import { CapacityCards } from './CapacityCards'
 import { DeleteModelDialog } from './DeleteModelDialog'
-import { ModelRow } from './ModelRow'
-import { useDeviceCapacity } from './useDeviceCapacity'
 
 export function ModelManagerScreen(): ReactElement {
   const { t } = useTranslation()

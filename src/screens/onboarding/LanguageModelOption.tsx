@@ -7,7 +7,7 @@ import {
   findMemoryIssue,
   type DeviceCapacity,
 } from '@/features/models/modelRequirements'
-import { useModelTexts } from '@/screens/modelManager/useModelTexts'
+import { useModelTexts } from '@/screens/shared/models/useModelTexts'
 
 interface LanguageModelOptionProps {
   model: AiModel

@@ -15,7 +15,7 @@ import {
 } from '@/features/models/modelCatalogue'
 import { recommendLanguageModel } from '@/features/models/modelRequirements'
 import { useFormatters } from '@/i18n/useFormatters'
-import { useDeviceCapacity } from '@/screens/modelManager/useDeviceCapacity'
+import { useDeviceCapacity } from '@/screens/shared/models/useDeviceCapacity'
 import { useAppState } from '@/stores/useAppStores'
 import { LanguageModelOption } from './LanguageModelOption'
 import { StepLayout } from './StepLayout'

@@ -12,12 +12,15 @@ import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
 import { SwipeToDeleteRow } from '@/components/SwipeToDeleteRow'
 import { hasFullAccess } from '@/features/billing/freeTier'
+import { PresetTag } from '@/screens/shared/presets/PresetTag'
+import {
+  usePresetItems,
+  type PresetItem,
+} from '@/screens/shared/presets/usePresetItems'
 import { useAppState } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 import type { Preset } from '@/types/preset'
 import { DeletePresetDialog } from './DeletePresetDialog'
-import { PresetTag } from './PresetTag'
-import { usePresetItems, type PresetItem } from './usePresetItems'
 
 export function PresetsScreen(): ReactElement {
   const { t } = useTranslation()

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native'
 import { Tag } from '@/components/Tag'
 import { Touchable } from '@/components/Touchable'
 import { joinDetails } from '@/i18n/formatters'
-import { LabelSheet } from '@/screens/shared/LabelSheet'
+import { LabelSheet } from '@/screens/shared/note/LabelSheet'
 import { useAppState } from '@/stores/useAppStores'
 
 const APPEARANCES = {

@@ -5,8 +5,8 @@ import { Card } from '@/components/Card'
 import { Sheet } from '@/components/Sheet'
 import { buildTestCodeParts } from '@/features/noteOutput/scannerTestCode'
 import { getVisitLanguage } from '@/features/settings/languages'
-import { QrCodeCard } from '@/screens/qr/QrCodeCard'
-import { useScanDisplay } from '@/screens/qr/useScanDisplay'
+import { QrCodeCard } from '@/screens/shared/qr/QrCodeCard'
+import { useScanDisplay } from '@/screens/shared/qr/useScanDisplay'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 
 const TEST_CODE_SIZE = 240

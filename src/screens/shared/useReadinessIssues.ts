@@ -3,9 +3,9 @@ import {
   type ReadinessIssue,
 } from '@/features/pipeline/readiness'
 import { useAppState } from '@/stores/useAppStores'
+import { useSystemSpeechStatus } from './speechEngine/useSystemSpeechStatus'
 import { useIsConnected } from './useIsConnected'
 import { useSettings } from './useSettings'
-import { useSystemSpeechStatus } from './useSystemSpeechStatus'
 
 export function useReadinessIssues(): ReadinessIssue[] {
   const { settings, visitLanguage } = useSettings()

@@ -6,10 +6,10 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Screen } from '@/components/Screen'
 import { RECOGNIZER_MODEL_ID } from '@/features/models/modelCatalogue'
-import { ModelRow } from '@/screens/modelManager/ModelRow'
+import { ModelRow } from '@/screens/shared/models/ModelRow'
+import { SpeechEngineOptions } from '@/screens/shared/speechEngine/SpeechEngineOptions'
+import { useSystemSpeech } from '@/screens/shared/speechEngine/useSystemSpeech'
 import { useSettings } from '@/screens/shared/useSettings'
-import { SpeechEngineOptions } from './SpeechEngineOptions'
-import { useSystemSpeech } from './useSystemSpeech'
 
 export function SpeechEngineScreen(): ReactElement {
   const { t } = useTranslation()

@@ -7,10 +7,10 @@ import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { Screen } from '@/components/Screen'
 import { useAsyncAction } from '@/components/useAsyncAction'
+import { useVoiceRegistration } from '@/screens/shared/voice/useVoiceRegistration'
+import { VoiceActions } from '@/screens/shared/voice/VoiceActions'
+import { VoiceBody } from '@/screens/shared/voice/VoiceBody'
 import { useAppState } from '@/stores/useAppStores'
-import { useVoiceRegistration } from './useVoiceRegistration'
-import { VoiceActions } from './VoiceActions'
-import { VoiceBody } from './VoiceBody'
 
 export function VoiceRegistrationScreen(): ReactElement {
   const { t } = useTranslation()

@@ -6,10 +6,10 @@ import { Icon } from '@/components/Icon'
 import { Touchable } from '@/components/Touchable'
 import type { LineEvidence } from '@/features/evidence/evidenceTypes'
 import { toDisplayText } from '@/features/masking/displayText'
+import { DisplayText } from '@/screens/shared/note/DisplayText'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
 import type { MaskSpan } from '@/types/maskSpan'
-import { DisplayText } from '../DisplayText'
 
 interface NoteLineProps {
   line: LineEvidence

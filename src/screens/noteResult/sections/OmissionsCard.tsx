@@ -8,7 +8,7 @@ import type { Omission } from '@/features/evidence/evidenceTypes'
 import { toDisplayText } from '@/features/masking/displayText'
 import { addOmission } from '@/features/noteEditing/editSection'
 import { formatElapsedTime, joinDetails } from '@/i18n/formatters'
-import { useNoteUpdate } from '@/screens/noteShared/useNoteUpdate'
+import { useNoteUpdate } from '@/screens/shared/note/useNoteUpdate'
 import type { Note } from '@/types/note'
 
 interface OmissionsCardProps {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import { undoSummary } from '@/features/noteEditing/applySummary'
-import { useNoteUpdate } from '@/screens/noteShared/useNoteUpdate'
+import { useNoteUpdate } from '@/screens/shared/note/useNoteUpdate'
 import { useAppStores } from '@/stores/useAppStores'
 
 interface NoteDialogProps {

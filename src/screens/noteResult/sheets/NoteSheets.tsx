@@ -5,7 +5,7 @@ import {
   editSection,
   getDisplayLines,
 } from '@/features/noteEditing/editSection'
-import { LabelSheet } from '@/screens/shared/LabelSheet'
+import { LabelSheet } from '@/screens/shared/note/LabelSheet'
 import type { Note } from '@/types/note'
 import type { Preset } from '@/types/preset'
 import type { ActiveSheet, ShowSheet } from '../activeSheet'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
 import { TextField } from '@/components/TextField'
-import { useNoteUpdate } from '@/screens/noteShared/useNoteUpdate'
+import { useNoteUpdate } from '@/screens/shared/note/useNoteUpdate'
 import type { Note } from '@/types/note'
 import type { SoapKey } from '@/types/soap'
 

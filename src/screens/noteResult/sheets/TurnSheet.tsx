@@ -13,11 +13,11 @@ import { toDisplayText } from '@/features/masking/displayText'
 import { correctTurn } from '@/features/noteEditing/correctTurn'
 import { overlapsMaskedSpan } from '@/features/noteEditing/editMasking'
 import { formatElapsedTime } from '@/i18n/formatters'
-import { TermFormSheet } from '@/screens/dictionary/TermFormSheet'
-import { useNoteUpdate } from '@/screens/noteShared/useNoteUpdate'
+import { TermFormSheet } from '@/screens/shared/dictionary/TermFormSheet'
+import { DisplayText } from '@/screens/shared/note/DisplayText'
+import { useNoteUpdate } from '@/screens/shared/note/useNoteUpdate'
 import type { Note } from '@/types/note'
 import { speakerSchema, type Segment } from '@/types/segment'
-import { DisplayText } from '../DisplayText'
 
 interface TurnSheetProps {
   note: Note

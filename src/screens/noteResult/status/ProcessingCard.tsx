@@ -9,11 +9,11 @@ import { SectionLabel } from '@/components/SectionLabel'
 import { Skeleton } from '@/components/Skeleton'
 import { Spinner } from '@/components/Spinner'
 import { isDeletedOnLeave } from '@/features/retention/retentionRules'
+import { DisplayText } from '@/screens/shared/note/DisplayText'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 import type { Note } from '@/types/note'
 import { EMPTY_SOAP, SOAP_KEYS } from '@/types/soap'
-import { DisplayText } from '../DisplayText'
 
 /** The current step of a note that is being written, with the summary as it streams in. */
 export function ProcessingCard({ note }: { note: Note }): ReactElement {

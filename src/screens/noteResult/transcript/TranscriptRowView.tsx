@@ -8,10 +8,10 @@ import { TranscriptTurn } from '@/components/TranscriptTurn'
 import type { TranscriptRow } from '@/features/noteOutput/transcriptRows'
 import { joinDetails } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/useFormatters'
+import { DisplayText } from '@/screens/shared/note/DisplayText'
 import { spacing } from '@/theme/metrics'
 import type { MaskSpan } from '@/types/maskSpan'
 import type { ShowSheet } from '../activeSheet'
-import { DisplayText } from '../DisplayText'
 
 interface TranscriptRowViewProps {
   row: TranscriptRow

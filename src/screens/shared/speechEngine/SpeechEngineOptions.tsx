@@ -4,10 +4,10 @@ import { Card } from '@/components/Card'
 import { OptionRow } from '@/components/OptionRow'
 import { RECOGNIZER_MODEL_ID } from '@/features/models/modelCatalogue'
 import { useFormatters } from '@/i18n/useFormatters'
-import { useSettings } from '@/screens/shared/useSettings'
 import type { SystemSpeechStatus } from '@/services/speech'
 import { useAppState } from '@/stores/useAppStores'
 import type { SpeechEngine } from '@/types/settings'
+import { useSettings } from '../useSettings'
 
 interface SpeechEngineOptionsProps {
   selectedEngine: SpeechEngine

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useToast } from '@/components/Toast'
-import { useSettings } from '@/screens/shared/useSettings'
-import { useSystemSpeechStatus } from '@/screens/shared/useSystemSpeechStatus'
 import type { SystemSpeechStatus } from '@/services/speech'
 import { useAppStores } from '@/stores/useAppStores'
+import { useSettings } from '../useSettings'
+import { useSystemSpeechStatus } from './useSystemSpeechStatus'
 
 interface SystemSpeech {
   status: SystemSpeechStatus | null

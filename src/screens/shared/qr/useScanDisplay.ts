@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
-import { useIsScreenVisible } from '@/screens/noteShared/useIsScreenVisible'
 import { useAppStores } from '@/stores/useAppStores'
+import { useIsScreenVisible } from '../useIsScreenVisible'
 
 /** Keeps the display awake at maximum brightness while the calling screen is visible. */
 export function useScanDisplay(): void {

@@ -5,9 +5,9 @@ import {
   type RecordingMeter,
 } from '@/features/recording/recordingMeter'
 import { recordVoiceSample } from '@/features/recording/recordVoiceSample'
-import { useMicrophonePermission } from '@/screens/shared/useMicrophonePermission'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import { AppError } from '@/types/appError'
+import { useMicrophonePermission } from '../useMicrophonePermission'
 
 export interface VoiceRegistration {
   phase:

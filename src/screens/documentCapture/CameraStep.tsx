@@ -9,9 +9,9 @@ import { Button } from '@/components/Button'
 import { StatusCard } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import type { ScreenHeaderProps } from '@/components/ScreenHeader'
-import { useAsyncAction } from '@/components/useAsyncAction'
 import { captureDocumentText } from '@/features/documentCapture/captureDocumentText'
 import { useIsScreenVisible } from '@/screens/shared/useIsScreenVisible'
+import { useOpenSettingsAction } from '@/screens/shared/useOpenSettingsAction'
 import type { CameraHandle } from '@/services/camera'
 import { useAppStores } from '@/stores/useAppStores'
 import { FIXED_COLORS } from '@/theme/colors'
@@ -33,11 +33,11 @@ export function CameraStep({
   onText,
 }: CameraStepProps): ReactElement {
   const { t } = useTranslation()
-  const { camera, textRecognizer, appLifecycle } = useAppStores().services
+  const { camera, textRecognizer } = useAppStores().services
   const permission = useCameraPermission()
   const isVisible = useIsScreenVisible()
   const cameraRef = useRef<CameraHandle>(null)
-  const openSettings = useAsyncAction(() => appLifecycle.openSystemSettings())
+  const openSettingsAction = useOpenSettingsAction()
   const [status, setStatus] = useState<CaptureStatus>('idle')
 
   function captureText(): void {
@@ -59,10 +59,7 @@ export function CameraStep({
           message={t(`capture.${reason}.message`)}
         >
           {reason === 'denied' ? (
-            <Button
-              label={t('common.openSettings')}
-              onPress={openSettings.run}
-            />
+            <Button {...openSettingsAction} />
           ) : (
             <Button
               label={t('common.retry')}

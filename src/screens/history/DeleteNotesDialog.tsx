@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { useToast } from '@/components/Toast'
-import { getNoteTitle } from '@/screens/shared/note/useNoteRowProps'
+import { getNoteTitle } from '@/screens/shared/note/getNoteTitle'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 
 export type DeletionTarget = 'all' | { noteId: string }

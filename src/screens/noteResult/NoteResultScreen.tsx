@@ -57,7 +57,7 @@ function NoteResult({ note }: { note: Note }): ReactElement {
   const [sheet, showSheet] = useState<ActiveSheet | null>(null)
 
   const isEditable = note.status === 'ready' && !resummarise.isRunning
-  const isWrittenByHand = isEditable && note.summaryOrigin === null
+  const isWrittenManually = isEditable && note.summaryOrigin === null
   const hasTranscript = note.transcript.length > 0 && isTranscriptMasked(note)
   const hasTwoColumns =
     hasTranscript && deviceInfo.isTablet() && width >= MIN_TWO_COLUMN_WIDTH
@@ -83,7 +83,7 @@ function NoteResult({ note }: { note: Note }): ReactElement {
         contentAbove: resummariseRow && <Card>{resummariseRow}</Card>,
       }
     : {
-        isExpandedByDefault: note.status === 'failed' || isWrittenByHand,
+        isExpandedByDefault: note.status === 'failed' || isWrittenManually,
         contentAbove: content,
         lastRow: resummariseRow,
         contentBelow: details,

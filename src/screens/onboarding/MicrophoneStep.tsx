@@ -19,7 +19,7 @@ export function MicrophoneStep(): ReactElement {
   const { goForward } = useStepNavigation('microphone')
   const { status, requestPermission } = useMicrophonePermission()
   // Apple's guidelines ask for a neutral label on the button before a permission prompt.
-  const proceed = useAsyncAction(async () => {
+  const completeStep = useAsyncAction(async () => {
     if (status === 'denied' || (await requestPermission())) await goForward()
   })
 
@@ -32,8 +32,8 @@ export function MicrophoneStep(): ReactElement {
       footer={
         <Button
           label={t('common.continue')}
-          isLoading={proceed.isPending}
-          onPress={proceed.run}
+          isLoading={completeStep.isPending}
+          onPress={completeStep.run}
         />
       }
     >

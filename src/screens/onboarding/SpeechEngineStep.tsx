@@ -38,7 +38,7 @@ export function SpeechEngineStep(): ReactElement {
       ? systemSpeech.status === 'assetsMissing'
       : isModelAbsent
 
-  async function proceed(): Promise<void> {
+  async function completeStep(): Promise<void> {
     if (speechEngine === 'downloadable') {
       await downloadModel(RECOGNIZER_MODEL_ID)
     } else if (needsDownload && !(await systemSpeech.installAssets())) {
@@ -61,7 +61,7 @@ export function SpeechEngineStep(): ReactElement {
               : 'common.continue'
           )}
           isLoading={systemSpeech.isInstalling}
-          onPress={proceed}
+          onPress={completeStep}
         />
       }
     >

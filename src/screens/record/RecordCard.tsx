@@ -11,6 +11,7 @@ import { StatusContent } from '@/components/EmptyState'
 import { FloatingCard } from '@/components/FloatingCard'
 import { IconButton } from '@/components/IconButton'
 import { useAsyncAction } from '@/components/useAsyncAction'
+import { useOpenSettingsAction } from '@/screens/shared/useOpenSettingsAction'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 import { RecordButton } from './RecordButton'
@@ -98,8 +99,7 @@ function DiscardButton(): ReactElement {
 
 function MicrophoneDeniedCard(): ReactElement {
   const { t } = useTranslation()
-  const { appLifecycle } = useAppStores().services
-  const openSettings = useAsyncAction(() => appLifecycle.openSystemSettings())
+  const openSettingsAction = useOpenSettingsAction()
   return (
     <FloatingCard>
       <StatusContent
@@ -108,7 +108,7 @@ function MicrophoneDeniedCard(): ReactElement {
         title={t('errors.microphoneDenied.title')}
         message={t('errors.microphoneDenied.message')}
       >
-        <Button label={t('common.openSettings')} onPress={openSettings.run} />
+        <Button {...openSettingsAction} />
       </StatusContent>
     </FloatingCard>
   )

@@ -8,7 +8,7 @@ import { useAppState, useAppStores } from '@/stores/useAppStores'
 import { RETENTION_HOURS_OPTIONS, type RetentionHours } from '@/types/settings'
 import { SettingsRow } from './SettingsRow'
 
-interface Shortening {
+interface RetentionReduction {
   hours: RetentionHours
   deletedNoteCount: number
 }
@@ -21,16 +21,16 @@ export function RetentionRow(): ReactElement {
     ({ settings }) => settings.retentionHours
   )
   const [isChoosing, setIsChoosing] = useState(false)
-  const [shortening, setShortening] = useState<Shortening | null>(null)
+  const [reduction, setReduction] = useState<RetentionReduction | null>(null)
 
   const change = useAsyncAction(async (hours: RetentionHours) => {
     await retention.changeRetention(hours)
-    setShortening(null)
+    setReduction(null)
   })
   const choose = useAsyncAction(async (hours: RetentionHours) => {
     if (hours > currentHours) await retention.changeRetention(hours)
     if (hours < currentHours) {
-      setShortening({
+      setReduction({
         hours,
         deletedNoteCount: await retention.countNotesDeletedBy(hours),
       })
@@ -59,22 +59,22 @@ export function RetentionRow(): ReactElement {
           onClose={() => setIsChoosing(false)}
         />
       )}
-      {shortening !== null && (
+      {reduction !== null && (
         <ConfirmDialog
           icon={Timer}
-          isDestructive={shortening.deletedNoteCount > 0}
+          isDestructive={reduction.deletedNoteCount > 0}
           title={t('settings.retention.confirmTitle')}
           message={
-            shortening.deletedNoteCount > 0
+            reduction.deletedNoteCount > 0
               ? t('settings.retention.confirmMessage', {
-                  count: shortening.deletedNoteCount,
+                  count: reduction.deletedNoteCount,
                 })
               : t('settings.retention.confirmNone')
           }
           confirmLabel={t('settings.retention.confirm')}
           isPending={change.isPending}
-          onConfirm={() => change.run(shortening.hours)}
-          onCancel={() => setShortening(null)}
+          onConfirm={() => change.run(reduction.hours)}
+          onCancel={() => setReduction(null)}
         />
       )}
     </>

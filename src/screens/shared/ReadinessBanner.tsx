@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner'
 import type { ReadinessIssue } from '@/features/pipeline/readiness'
 
 /** The screen that resolves each issue, and whether the issue is resolving by itself. */
-const REMEDIES = {
+const RESOLUTION_BY_ISSUE = {
   speechModelMissing: { route: 'ModelManager', tone: 'caution' },
   speechModelOffline: { route: 'ModelManager', tone: 'caution' },
   speechModelDownloading: { route: 'ModelManager', tone: 'accent' },
@@ -33,11 +33,11 @@ export function ReadinessBanner({
   const [firstIssue] = issues
   if (firstIssue === undefined) return null
 
-  const { route } = REMEDIES[firstIssue]
+  const { route } = RESOLUTION_BY_ISSUE[firstIssue]
   return (
     <Banner
       tone={
-        issues.some((issue) => REMEDIES[issue].tone === 'caution')
+        issues.some((issue) => RESOLUTION_BY_ISSUE[issue].tone === 'caution')
           ? 'caution'
           : 'accent'
       }

@@ -9,9 +9,9 @@ export function useNow(): Date {
   const [now, setNow] = useState(() => clock.getNow())
 
   useEffect(() => {
-    const refresh = (): void => setNow(clock.getNow())
-    const cancelTimer = clock.startTimer(refresh, REFRESH_INTERVAL_MS)
-    const unsubscribe = appLifecycle.subscribe(refresh)
+    const refreshNow = (): void => setNow(clock.getNow())
+    const cancelTimer = clock.startTimer(refreshNow, REFRESH_INTERVAL_MS)
+    const unsubscribe = appLifecycle.subscribe(refreshNow)
     return () => {
       cancelTimer()
       unsubscribe()

@@ -36,7 +36,7 @@ export function EvidenceSheet({
   const { updateNote, isSaving } = useNoteUpdate(note.id)
   const reasons = new Set(line.flags.map((flag) => describeFlag(flag, t)))
 
-  async function keepAsIs(): Promise<void> {
+  async function acceptLine(): Promise<void> {
     if (await updateNote((current) => keepLine(current, position))) {
       showSheet(null)
     }
@@ -53,7 +53,7 @@ export function EvidenceSheet({
               label={t('note.evidence.keep')}
               variant="neutral"
               isLoading={isSaving}
-              onPress={keepAsIs}
+              onPress={acceptLine}
             />
           )}
           <Button

@@ -10,13 +10,14 @@ import type { Note } from '@/types/note'
 import type { Preset } from '@/types/preset'
 import type { ActiveSheet, ShowSheet } from '../activeSheet'
 import type { SectionEvidence } from '../useNoteEvidence'
+import { DeleteNoteDialog } from './DeleteNoteDialog'
 import { EvidenceSheet } from './EvidenceSheet'
-import { DeleteNoteDialog, UndoSummaryDialog } from './NoteDialogs'
 import { NoteMenuSheet } from './NoteMenuSheet'
 import { OmissionsSheet } from './OmissionsSheet'
 import { ResummariseSheet } from './ResummariseSheet'
 import { TextEditSheet } from './TextEditSheet'
 import { TurnSheet } from './TurnSheet'
+import { UndoSummaryDialog } from './UndoSummaryDialog'
 
 interface NoteSheetsProps {
   sheet: ActiveSheet

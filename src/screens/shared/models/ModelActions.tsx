@@ -1,37 +1,18 @@
 import Ban from 'lucide-react-native/icons/ban'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, type ButtonProps } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import type { AiModel } from '@/features/models/aiModel'
 import { useAppStores } from '@/stores/useAppStores'
 import { DownloadProgress } from './DownloadProgress'
+import { ModelButton } from './ModelButton'
 
 interface ModelActionsProps {
   model: AiModel
   name: string
   isOffered: boolean
   onDelete?(): void
-}
-
-/** A compact button whose screen reader label names its model. */
-export function ModelButton({
-  name,
-  ...buttonProps
-}: ButtonProps & { name: string }): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <Button
-      isCompact
-      variant="neutral"
-      accessibilityLabel={t('models.actionLabel', {
-        action: buttonProps.label,
-        name,
-      })}
-      {...buttonProps}
-    />
-  )
 }
 
 export function ModelActions({

@@ -9,7 +9,8 @@ import type { ModelId } from '@/features/models/modelCatalogue'
 import { findMemoryIssue } from '@/features/models/modelRequirements'
 import { useAppState } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
-import { ModelActions, ModelButton } from './ModelActions'
+import { ModelActions } from './ModelActions'
+import { ModelButton } from './ModelButton'
 import { useModelTexts } from './useModelTexts'
 
 interface ModelRowProps {

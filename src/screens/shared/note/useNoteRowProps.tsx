@@ -4,18 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
 import type { ListRowProps } from '@/components/ListRow'
 import { Spinner } from '@/components/Spinner'
-import { getFirstLine } from '@/features/notes/noteLists'
 import { isWaitingForSpeechModel } from '@/features/pipeline/restoreNote'
 import { joinDetails } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/useFormatters'
 import { LIMITED_FONT_SCALE } from '@/theme/typography'
 import { useWindowClass } from '@/theme/useWindowClass'
 import type { Note } from '@/types/note'
+import { getNoteTitle } from './getNoteTitle'
 import { NoteStatusTag } from './NoteStatusTag'
-
-export function getNoteTitle(note: Note, t: TFunction): string {
-  return joinDetails([note.label, getFirstLine(note)]) || t('history.untitled')
-}
 
 /** Returns null for a ready note, whose row gives its preset and length. */
 function describeStatus(note: Note, t: TFunction): string | null {

@@ -74,9 +74,9 @@ export function useVoiceRegistration(): VoiceRegistration {
     }
   })
 
-  const restingPhase = hasVoiceprint ? 'registered' : 'unregistered'
+  const idlePhase = hasVoiceprint ? 'registered' : 'unregistered'
   return {
-    phase: activity ?? (hasModel ? restingPhase : 'needsModel'),
+    phase: activity ?? (hasModel ? idlePhase : 'needsModel'),
     meter,
     isMicrophoneDenied: microphone.status === 'denied',
     hadTooLittleSpeech,

@@ -217,6 +217,28 @@ export const scenarios: Scenario[] = [
     setup: { modelIds: [] },
   }),
   createScenario({
+    name: 'failed-model-downloading',
+    note: failSummary('languageModelMissing'),
+    setup: { modelIds: [] },
+    async run({ services, stores }) {
+      services.modelHost.fault = 'stall'
+      await stores.models.getState().downloadModel('qwen3Small')
+    },
+  }),
+  createScenario({
+    name: 'failed-model-ready',
+    note: failSummary('languageModelMissing'),
+  }),
+  createScenario({
+    name: 'failed-storage',
+    note: {
+      ...UNTRANSCRIBED,
+      status: 'failed',
+      failedStep: 'transcribing',
+      errorCode: 'storageFull',
+    },
+  }),
+  createScenario({
     name: 'failed-transcription',
     note: {
       ...UNTRANSCRIBED,

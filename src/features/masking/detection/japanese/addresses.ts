@@ -38,7 +38,9 @@ const NOT_A_LABEL = '(?!現?住所|自宅|実家)(?<!住(?=所)|自(?=宅)|実(?
 const PLACE = `${NOT_A_LABEL}(?:${HIRAGANA_CITY}|${NAME_CHARACTER})${PLACE_UNIT}{1,30}`
 
 const BLOCK_SUFFIX = '(?:丁目|番地?|号室?)'
-const BLOCK_SEPARATOR = `(?:${BLOCK_SUFFIX}の?|[のー-])${JAPANESE_PAUSE}`
+/** 090-0000-…, which can follow the last block number */
+const PHONE_START = '(?:0\\d{1,3}[-ーの]\\d{2,4}[-ーの]|0\\d{9})'
+const BLOCK_SEPARATOR = `(?:${BLOCK_SUFFIX}の?|[のー-])${JAPANESE_PAUSE}(?!${PHONE_START})`
 /** 3丁目12番7号, 2-41-6, 2の9の14 */
 const BLOCK = `[の、 ]?${NUMBER}?(?:${BLOCK_SEPARATOR}${NUMBER}){0,4}${BLOCK_SUFFIX}?`
 const WING = `(?:${NUMBER}|[A-Z])号?[棟館]の?`

@@ -7,6 +7,16 @@ export function getBucketKey(word: string): string {
   return word.slice(0, word < '一' ? 2 : 1)
 }
 
+/** Searching for the leading space too is several times slower, since every entry has one. */
+function findEnding(bucket: string, ending: string): number {
+  if (ending === '') return bucket.indexOf('  ')
+  let offset = bucket.indexOf(`${ending} `)
+  while (offset >= 0 && bucket[offset - 1] !== ' ') {
+    offset = bucket.indexOf(`${ending} `, offset + 1)
+  }
+  return offset
+}
+
 /**
  * `buckets` maps a prefix to `tags: ending ending ;tags: ending `. A lookup
  * searches that string in place, so a list needs no parsing and no index.
@@ -16,7 +26,7 @@ export function createWordList(buckets: Record<string, string>): WordList {
     const bucketKey = getBucketKey(word)
     const bucket = buckets[bucketKey]
     if (bucket === undefined || word.includes(' ')) return ''
-    const offset = bucket.indexOf(` ${word.slice(bucketKey.length)} `)
+    const offset = findEnding(bucket, word.slice(bucketKey.length))
     if (offset < 0) return ''
     const tagsStart = bucket.lastIndexOf(';', offset) + 1
     return bucket.slice(tagsStart, bucket.indexOf(':', tagsStart))

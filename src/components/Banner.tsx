@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native'
 import { TONES, type Tone } from '@/theme/colors'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useTheme'
-import { AppText } from './AppText'
 import { Icon } from './Icon'
+import { ThemedText } from './ThemedText'
 import { Touchable } from './Touchable'
 
 export interface BannerProps {
@@ -49,11 +49,11 @@ export function Banner({
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : 'status'} aria-live="polite">
           {title ? (
-            <AppText variant="secondary" weight="semibold" color={foreground}>
+            <ThemedText variant="secondary" weight="semibold" color={foreground}>
               {title}
             </AppText>
           ) : null}
-          <AppText
+          <ThemedText
             variant="secondary"
             weight={title ? 'regular' : 'medium'}
             color={foreground}
@@ -67,7 +67,7 @@ export function Banner({
             hitSlop={(sizes.touchTarget - LINE_HEIGHT) / 2}
             style={styles.action}
           >
-            <AppText
+            <ThemedText
               variant="secondary"
               weight="semibold"
               color={foreground}

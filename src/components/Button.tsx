@@ -4,9 +4,9 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import type { ColorName } from '@/theme/colors'
 import { opacity, radius, sizes, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useTheme'
-import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { Spinner } from './Spinner'
+import { ThemedText } from './ThemedText'
 import { Touchable } from './Touchable'
 
 export type ButtonVariant =
@@ -75,7 +75,7 @@ export function Button({
       {!isLoading && icon && (
         <Icon icon={icon} size={isCompact ? 16 : 20} color={foreground} />
       )}
-      <AppText
+      <ThemedText
         variant={isCompact && background ? 'secondary' : 'body'}
         weight="semibold"
         color={foreground}

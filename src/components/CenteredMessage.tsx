@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { AppText, type AppTextProps } from './AppText'
+import { ThemedText, type ThemedTextProps } from './ThemedText'
 
 /** A full stop that is followed by text other than a closing bracket: `です。次に` but not `です。」`. */
 const INNER_JAPANESE_FULL_STOP = /。(?=[^」）])/g
@@ -8,9 +8,9 @@ const INNER_JAPANESE_FULL_STOP = /。(?=[^」）])/g
 export function CenteredMessage({
   children,
   variant = 'secondary',
-}: Pick<AppTextProps, 'variant'> & { children: string }): ReactElement {
+}: Pick<ThemedTextProps, 'variant'> & { children: string }): ReactElement {
   return (
-    <AppText variant={variant} color="textMuted" align="center">
+    <ThemedText variant={variant} color="textMuted" align="center">
       {children.replace(INNER_JAPANESE_FULL_STOP, '。\n')}
     </AppText>
   )

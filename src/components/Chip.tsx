@@ -4,8 +4,8 @@ import { StyleSheet, type AccessibilityProps } from 'react-native'
 import { TONES, type Tone } from '@/theme/colors'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useTheme'
-import { AppText } from './AppText'
 import { Icon } from './Icon'
+import { ThemedText } from './ThemedText'
 import { Touchable } from './Touchable'
 
 interface ChipProps extends AccessibilityProps {
@@ -33,7 +33,7 @@ export function Chip({
       {...touchableProps}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}
-      <AppText
+      <ThemedText
         variant="secondary"
         weight="medium"
         color={color}

@@ -4,11 +4,11 @@ import { ScrollView, View } from 'react-native'
 import type { Tone } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppText, LimitedFontScale } from './AppText'
 import { CenteredMessage } from './CenteredMessage'
 import { IconTile } from './IconTile'
 import { ModalFrame } from './ModalFrame'
 import { Overlay } from './Overlay'
+import { ThemedText, LimitedFontScale } from './ThemedText'
 
 export interface DialogProps {
   /** Defaults to true, for a dialog that is mounted only while it is open. */
@@ -43,7 +43,7 @@ export function Dialog({
             contentContainerStyle={styles.content}
           >
             {icon && <IconTile icon={icon} tone={tone} size="large" isRound />}
-            <AppText role="heading" variant="heading" align="center">
+            <ThemedText role="heading" variant="heading" align="center">
               {title}
             </AppText>
             {message ? (

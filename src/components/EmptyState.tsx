@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Tone } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
-import { AppText } from './AppText'
 import { Card } from './Card'
 import { CenteredMessage } from './CenteredMessage'
 import { IconTile } from './IconTile'
+import { ThemedText } from './ThemedText'
 
 interface StatusProps {
   icon: LucideIcon
@@ -46,7 +46,7 @@ export function StatusContent({
     <View style={styles.content}>
       <IconTile icon={icon} tone={tone} size="large" isRound />
       <View style={styles.texts}>
-        <AppText role="heading" variant="heading" align="center">
+        <ThemedText role="heading" variant="heading" align="center">
           {title}
         </AppText>
         {message ? <CenteredMessage>{message}</CenteredMessage> : null}

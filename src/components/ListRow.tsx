@@ -6,9 +6,9 @@ import type { ColorName } from '@/theme/colors'
 import { sizes, spacing } from '@/theme/metrics'
 import type { FontWeight } from '@/theme/typography'
 import { useWindowClass } from '@/theme/useWindowClass'
-import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { IconTile } from './IconTile'
+import { ThemedText } from './ThemedText'
 import { Touchable } from './Touchable'
 
 export interface ListRowProps extends AccessibilityProps {
@@ -60,7 +60,7 @@ export function ListRow({
       {icon && !hasIconTile && <Icon icon={icon} color={titleColor} />}
       <View style={styles.body}>
         <View style={styles.titleLine}>
-          <AppText
+          <ThemedText
             color={isDisabled ? 'textMuted' : titleColor}
             weight={titleWeight}
             numberOfLines={titleLineLimit}
@@ -69,13 +69,13 @@ export function ListRow({
             {title}
           </AppText>
           {value ? (
-            <AppText variant="note" color="textMuted" style={styles.text}>
+            <ThemedText variant="note" color="textMuted" style={styles.text}>
               {value}
             </AppText>
           ) : null}
         </View>
         {subtitle ? (
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             {subtitle}
           </AppText>
         ) : null}

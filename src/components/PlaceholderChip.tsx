@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppText } from './AppText'
+import { ThemedText } from './ThemedText'
 
-/** Marks a placeholder such as `[NAME1]` inside an `AppText`. */
+/** Marks a placeholder such as `[NAME1]` inside an `ThemedText`. */
 export function PlaceholderChip({ text }: { text: string }): ReactElement {
   return (
-    <AppText weight="semibold" color="textMuted" style={useStyles().chip}>
+    <ThemedText weight="semibold" color="textMuted" style={useStyles().chip}>
       {text}
     </AppText>
   )

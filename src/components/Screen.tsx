@@ -3,9 +3,9 @@ import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
-import { LimitedFontScale } from './AppText'
 import { KeyboardSafeView } from './KeyboardSafeView'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
+import { LimitedFontScale } from './ThemedText'
 
 interface ScreenProps extends ScreenHeaderProps {
   /** False gives a body of fixed height, for a virtualised list or a camera. */

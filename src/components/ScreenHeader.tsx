@@ -4,8 +4,8 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { sizes, spacing } from '@/theme/metrics'
-import { AppText } from './AppText'
 import { IconButton } from './IconButton'
+import { ThemedText } from './ThemedText'
 
 export interface ScreenHeaderProps {
   title?: string
@@ -50,7 +50,7 @@ export function ScreenHeader({
       <View style={styles.center}>
         {headerCenter}
         {title ? (
-          <AppText
+          <ThemedText
             role="heading"
             variant="heading"
             align="center"
@@ -60,7 +60,7 @@ export function ScreenHeader({
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="textMuted" align="center">
+          <ThemedText variant="caption" color="textMuted" align="center">
             {subtitle}
           </AppText>
         ) : null}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppTextInput } from './AppTextInput'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
+import { ThemedTextInput } from './ThemedTextInput'
 
 interface SearchFieldProps {
   /** The placeholder and the screen reader label. */
@@ -26,7 +26,7 @@ export function SearchField({
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} />
-      <AppTextInput
+      <ThemedTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

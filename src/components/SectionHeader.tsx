@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { spacing } from '@/theme/metrics'
-import { AppText } from './AppText'
+import { ThemedText } from './ThemedText'
 
 interface SectionHeaderProps {
   title: string
@@ -18,7 +18,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View style={[styles.header, style]}>
-      <AppText
+      <ThemedText
         role="heading"
         variant="caption"
         weight="semibold"
@@ -27,7 +27,7 @@ export function SectionHeader({
         {title}
       </AppText>
       {detail ? (
-        <AppText variant="caption" weight="medium" color="textMuted">
+        <ThemedText variant="caption" weight="medium" color="textMuted">
           {detail}
         </AppText>
       ) : null}

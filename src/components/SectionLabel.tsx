@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { radius, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
 import type { SoapKey } from '@/types/soap'
-import { AppText } from './AppText'
+import { ThemedText } from './ThemedText'
 
 /** The letter and name of a SOAP section. */
 export function SectionLabel({ soapKey }: { soapKey: SoapKey }): ReactElement {
@@ -13,11 +13,11 @@ export function SectionLabel({ soapKey }: { soapKey: SoapKey }): ReactElement {
   return (
     <View style={styles.label}>
       <View aria-hidden style={styles.letter}>
-        <AppText variant="secondary" weight="bold" color="accentText">
+        <ThemedText variant="secondary" weight="bold" color="accentText">
           {soapKey.toUpperCase()}
         </AppText>
       </View>
-      <AppText role="heading" variant="secondary" weight="semibold">
+      <ThemedText role="heading" variant="secondary" weight="semibold">
         {t(`common.sections.${soapKey}`)}
       </AppText>
     </View>

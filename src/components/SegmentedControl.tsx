@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppText } from './AppText'
+import { ThemedText } from './ThemedText'
 import { Touchable } from './Touchable'
 
 interface SegmentedControlProps<Value> {
@@ -36,7 +36,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText
+            <ThemedText
               variant="secondary"
               weight="semibold"
               align="center"

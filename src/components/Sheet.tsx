@@ -7,11 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MOTION_DURATION_MS, radius, sizes, spacing } from '@/theme/metrics'
 import { LIMITED_FONT_SCALE } from '@/theme/typography'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppText, LimitedFontScale } from './AppText'
 import { DiscardChangesDialog } from './DiscardChangesDialog'
 import { IconButton } from './IconButton'
 import { ModalFrame } from './ModalFrame'
 import { Overlay } from './Overlay'
+import { ThemedText, LimitedFontScale } from './ThemedText'
 
 interface SheetProps {
   /** Defaults to true, for a sheet that is mounted only while it is open. */
@@ -86,7 +86,7 @@ function SheetPanel({
       ]}
     >
       <View style={styles.header}>
-        <AppText
+        <ThemedText
           role="heading"
           variant="heading"
           numberOfLines={4}

@@ -4,8 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { TONES, type Tone } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useTheme'
-import { AppText } from './AppText'
 import { Icon } from './Icon'
+import { ThemedText } from './ThemedText'
 
 interface TagProps {
   label: string
@@ -27,7 +27,7 @@ export function Tag({
     <View style={[styles.container, style]}>
       <View style={[styles.tag, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} size={13} color={foreground} />}
-        <AppText variant="tag" color={foreground} style={styles.label}>
+        <ThemedText variant="tag" color={foreground} style={styles.label}>
           {label}
         </AppText>
       </View>

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { createStylesHook } from '@/theme/useTheme'
-import { AppText } from './AppText'
-import { AppTextInput } from './AppTextInput'
+import { ThemedText } from './ThemedText'
+import { ThemedTextInput } from './ThemedTextInput'
 
 interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>
@@ -34,11 +34,11 @@ export function TextField({
   return (
     <View style={styles.field}>
       <View style={styles.labelLine}>
-        <AppText variant="secondary" weight="medium" style={styles.label}>
+        <ThemedText variant="secondary" weight="medium" style={styles.label}>
           {label}
         </AppText>
         {characterLimit !== undefined && (
-          <AppText
+          <ThemedText
             variant="caption"
             color={characterCount > characterLimit ? 'danger' : 'textMuted'}
             isTabular
@@ -47,7 +47,7 @@ export function TextField({
           </AppText>
         )}
       </View>
-      <AppTextInput
+      <ThemedTextInput
         aria-label={label}
         accessibilityHint={message}
         onFocus={(event) => {
@@ -68,7 +68,7 @@ export function TextField({
         {...inputProps}
       />
       {message ? (
-        <AppText
+        <ThemedText
           role={error ? 'alert' : undefined}
           aria-live="polite"
           variant="caption"

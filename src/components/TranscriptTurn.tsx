@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { formatElapsedTime } from '@/i18n/formatters'
 import { spacing } from '@/theme/metrics'
 import type { Speaker } from '@/types/segment'
-import { AppText } from './AppText'
+import { ThemedText } from './ThemedText'
 
 interface TranscriptTurnProps {
   /** `unknown` shows no label. */
@@ -27,7 +27,7 @@ export function TranscriptTurn({
     <View style={styles.turn}>
       <View style={styles.header}>
         {speaker !== 'unknown' && (
-          <AppText
+          <ThemedText
             variant="caption"
             weight="semibold"
             color={speaker === 'clinician' ? 'accentText' : 'success'}
@@ -35,11 +35,11 @@ export function TranscriptTurn({
             {t(`common.speakers.${speaker}`)}
           </AppText>
         )}
-        <AppText variant="caption" color="textMuted" isTabular>
+        <ThemedText variant="caption" color="textMuted" isTabular>
           {formatElapsedTime(startMs)}
         </AppText>
       </View>
-      <AppText variant="note" color={isPartial ? 'textMuted' : 'text'}>
+      <ThemedText variant="note" color={isPartial ? 'textMuted' : 'text'}>
         {children}
       </AppText>
     </View>

@@ -3,13 +3,13 @@ import { Fragment, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppLogo } from '@/components/AppLogo'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Sheet } from '@/components/Sheet'
+import { ThemedText } from '@/components/ThemedText'
 import { useAppStores } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 import { ATTRIBUTION_SECTIONS, type Attribution } from './attributions'
@@ -25,8 +25,8 @@ export function AboutScreen(): ReactElement {
     <Screen title={t('about.title')} onBack={navigation.goBack}>
       <View style={styles.identity}>
         <AppLogo size={64} />
-        <AppText variant="heading">{t('common.appName')}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="heading">{t('common.appName')}</AppText>
+        <ThemedText variant="caption" color="textMuted">
           {t('about.version', { version: deviceInfo.getAppVersion() })}
         </AppText>
       </View>
@@ -52,7 +52,7 @@ export function AboutScreen(): ReactElement {
           title={openAttribution.name}
           onClose={() => setOpenAttribution(null)}
         >
-          <AppText selectable variant="caption" color="textMuted">
+          <ThemedText selectable variant="caption" color="textMuted">
             {openAttribution.notice}
           </AppText>
         </Sheet>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { CardSlice } from '@/components/Card'
 import { SectionHeader } from '@/components/SectionHeader'
 import { SwipeToDeleteRow } from '@/components/SwipeToDeleteRow'
+import { ThemedText } from '@/components/ThemedText'
 import { spacing } from '@/theme/metrics'
 import type { DictionaryTerm } from '@/types/dictionaryTerm'
 
@@ -41,8 +41,8 @@ export function TermList({
           <SwipeToDeleteRow
             title={
               <>
-                <AppText color="textMuted">{term.heard} → </AppText>
-                <AppText weight="medium">{term.corrected}</AppText>
+                <ThemedText color="textMuted">{term.heard} → </AppText>
+                <ThemedText weight="medium">{term.corrected}</AppText>
               </>
             }
             aria-label={t('dictionary.termLabel', {

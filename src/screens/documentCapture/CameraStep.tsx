@@ -3,12 +3,12 @@ import CameraOff from 'lucide-react-native/icons/camera-off'
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { StatusCard } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import type { ScreenHeaderProps } from '@/components/ScreenHeader'
+import { ThemedText } from '@/components/ThemedText'
 import { captureDocumentText } from '@/features/documentCapture/captureDocumentText'
 import { useIsScreenVisible } from '@/screens/shared/useIsScreenVisible'
 import { useOpenSettingsAction } from '@/screens/shared/useOpenSettingsAction'
@@ -109,7 +109,7 @@ export function CameraStep({
         )}
         <View style={styles.guide} />
       </View>
-      <AppText
+      <ThemedText
         variant="caption"
         color="textMuted"
         align="center"

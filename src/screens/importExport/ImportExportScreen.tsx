@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Screen } from '@/components/Screen'
+import { ThemedText } from '@/components/ThemedText'
 import { spacing } from '@/theme/metrics'
 import { ExportCard } from './ExportCard'
 import { ImportCard } from './ImportCard'
@@ -13,7 +13,7 @@ export function ImportExportScreen(): ReactElement {
   const navigation = useNavigation()
   return (
     <Screen title={t('importExport.title')} onBack={navigation.goBack}>
-      <AppText variant="secondary" color="textMuted" style={styles.intro}>
+      <ThemedText variant="secondary" color="textMuted" style={styles.intro}>
         {t('importExport.intro')}
       </AppText>
       <ExportCard />

@@ -1,13 +1,13 @@
 import FileBraces from 'lucide-react-native/icons/file-braces'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { OptionRow } from '@/components/OptionRow'
 import { Sheet } from '@/components/Sheet'
+import { ThemedText } from '@/components/ThemedText'
 import { hasFullAccess } from '@/features/billing/freeTier'
 import type { ImportFile } from '@/features/importExport/importExport'
 import type { ImportMode } from '@/features/importExport/importPlan'
@@ -46,7 +46,7 @@ export function ImportSheet({
         {(['terms', 'presets'] as const).map((list) => {
           const counts = file.previewByMode[mode][list]
           return (
-            <AppText
+            <ThemedText
               key={list}
               variant="caption"
               weight="medium"

@@ -5,11 +5,11 @@ import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, StyleSheet, View } from 'react-native'
 import { AppLogo } from '@/components/AppLogo'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
+import { ThemedText } from '@/components/ThemedText'
 import { useAndroidBack } from '@/components/useAndroidBack'
 import { useAppState } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
@@ -66,10 +66,10 @@ export function LockScreen(): ReactElement {
         ) : (
           <View style={styles.identity}>
             <AppLogo size={88} />
-            <AppText role="heading" variant="title" style={styles.name}>
+            <ThemedText role="heading" variant="title" style={styles.name}>
               {t('common.appName')}
             </AppText>
-            <AppText color="textMuted" align="center">
+            <ThemedText color="textMuted" align="center">
               {t('lock.locked')}
               {method === 'passcode' && `\n${t('lock.passcodeHint')}`}
             </AppText>

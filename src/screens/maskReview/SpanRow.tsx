@@ -6,9 +6,9 @@ import User from 'lucide-react-native/icons/user'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { IconTile } from '@/components/IconTile'
+import { ThemedText } from '@/components/ThemedText'
 import type { SpanWithContext } from '@/features/noteEditing/spanContexts'
 import { joinDetails } from '@/i18n/formatters'
 import { spacing } from '@/theme/metrics'
@@ -45,8 +45,8 @@ export function SpanRow({
             accessible
             style={[styles.identity, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
           >
-            <AppText weight="medium">{original}</AppText>
-            <AppText variant="caption" color="textMuted">
+            <ThemedText weight="medium">{original}</AppText>
+            <ThemedText variant="caption" color="textMuted">
               {joinDetails([t(`maskReview.types.${type}`), placeholder])}
             </AppText>
           </View>
@@ -59,10 +59,10 @@ export function SpanRow({
           />
         </View>
         {context && (
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             {t('maskReview.openQuote')}
             {context.before}
-            <AppText weight="semibold">{original}</AppText>
+            <ThemedText weight="semibold">{original}</AppText>
             {context.after}
             {t('maskReview.closeQuote')}
           </AppText>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Skeleton } from '@/components/Skeleton'
+import { ThemedText } from '@/components/ThemedText'
 import type { DeviceCapacity } from '@/features/models/modelRequirements'
 import { useFormatters } from '@/i18n/useFormatters'
 import { spacing } from '@/theme/metrics'
@@ -20,11 +20,11 @@ export function CapacityCards({
     <View style={styles.row}>
       {(['freeMemory', 'freeStorage'] as const).map((measure) => (
         <Card key={measure} accessible style={styles.card}>
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             {t(`models.${measure}`)}
           </AppText>
           {capacity ? (
-            <AppText variant="heading">
+            <ThemedText variant="heading">
               {formatBytes(capacity[`${measure}Bytes`])}
             </AppText>
           ) : (

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
+import { ThemedText } from '@/components/ThemedText'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import {
   LANGUAGE_MODEL_IDS,
@@ -59,7 +59,7 @@ export function ModelManagerScreen(): ReactElement {
           />
         ))}
       </Card>
-      <AppText variant="caption" color="textMuted" style={styles.footnote}>
+      <ThemedText variant="caption" color="textMuted" style={styles.footnote}>
         {t('models.footnote')}
       </AppText>
       {modelIdToDelete && (

@@ -6,8 +6,8 @@ import Timer from 'lucide-react-native/icons/timer'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
+import { ThemedText } from '@/components/ThemedText'
 import {
   getDeletionTime,
   isDeletedOnLeave,
@@ -73,7 +73,7 @@ function Detail({
       <View style={styles.icon}>
         <Icon icon={icon} size={14} />
       </View>
-      <AppText variant="caption" color="textMuted" style={styles.text}>
+      <ThemedText variant="caption" color="textMuted" style={styles.text}>
         {text}
       </AppText>
     </View>

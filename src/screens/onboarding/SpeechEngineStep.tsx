@@ -2,8 +2,8 @@ import AudioLines from 'lucide-react-native/icons/audio-lines'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { ThemedText } from '@/components/ThemedText'
 import { RECOGNIZER_MODEL_ID } from '@/features/models/modelCatalogue'
 import { SpeechEngineOptions } from '@/screens/shared/speechEngine/SpeechEngineOptions'
 import { useSystemSpeech } from '@/screens/shared/speechEngine/useSystemSpeech'
@@ -70,7 +70,7 @@ export function SpeechEngineStep(): ReactElement {
         systemStatus={systemSpeech.status}
         onSelect={setChosenEngine}
       />
-      <AppText variant="caption" color="textMuted" align="center">
+      <ThemedText variant="caption" color="textMuted" align="center">
         {t('speechEngine.footnote')}
       </AppText>
     </StepLayout>

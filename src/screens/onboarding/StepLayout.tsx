@@ -3,11 +3,11 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { IconTile } from '@/components/IconTile'
 import { ProgressSegments } from '@/components/ProgressSegments'
 import { Screen } from '@/components/Screen'
+import { ThemedText } from '@/components/ThemedText'
 import { useAndroidBack } from '@/components/useAndroidBack'
 import { PageTitle } from '@/screens/shared/PageTitle'
 import { spacing } from '@/theme/metrics'
@@ -72,7 +72,7 @@ export function StepLayout({
         </View>
       )}
       <PageTitle title={title}>
-        {intro ? <AppText color="textMuted">{intro}</AppText> : null}
+        {intro ? <ThemedText color="textMuted">{intro}</AppText> : null}
       </PageTitle>
       {children}
     </Screen>

@@ -3,11 +3,11 @@ import Cpu from 'lucide-react-native/icons/cpu'
 import Server from 'lucide-react-native/icons/server'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
+import { ThemedText } from '@/components/ThemedText'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import {
   LANGUAGE_MODEL_IDS,
@@ -56,7 +56,7 @@ export function SummaryAiStep(): ReactElement {
       footer={
         <>
           {absentModel && (
-            <AppText variant="caption" color="textMuted" align="center">
+            <ThemedText variant="caption" color="textMuted" align="center">
               {t('onboarding.summaryAi.downloadHint')}
             </AppText>
           )}

@@ -4,13 +4,13 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { CardSlice } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
 import { SwipeToDeleteRow } from '@/components/SwipeToDeleteRow'
+import { ThemedText } from '@/components/ThemedText'
 import { hasFullAccess } from '@/features/billing/freeTier'
 import { PresetTag } from '@/screens/shared/presets/PresetTag'
 import {
@@ -81,7 +81,7 @@ export function PresetsScreen(): ReactElement {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            <AppText variant="secondary" color="textMuted" style={styles.intro}>
+            <ThemedText variant="secondary" color="textMuted" style={styles.intro}>
               {t('presets.intro')}
             </AppText>
             {!canEdit && (

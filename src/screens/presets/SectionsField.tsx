@@ -3,10 +3,10 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
 import { OptionRow } from '@/components/OptionRow'
+import { ThemedText } from '@/components/ThemedText'
 import { spacing } from '@/theme/metrics'
 import { getSoapKey, sectionNameSchema, type SectionName } from '@/types/soap'
 
@@ -74,11 +74,11 @@ export function SectionsField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="secondary" weight="medium">
+      <ThemedText variant="secondary" weight="medium">
         {t('presets.form.sections')}
       </AppText>
       {hasError && (
-        <AppText role="alert" variant="caption" color="danger">
+        <ThemedText role="alert" variant="caption" color="danger">
           {t('presets.form.sectionsRequired')}
         </AppText>
       )}

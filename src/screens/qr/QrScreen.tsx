@@ -4,12 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { ProgressSegments } from '@/components/ProgressSegments'
 import { Screen } from '@/components/Screen'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { Tag } from '@/components/Tag'
+import { ThemedText } from '@/components/ThemedText'
 import {
   findKeptMaskedSpans,
   formatMaskedNote,
@@ -101,7 +101,7 @@ function NoteQrCodes({ note, profile }: NoteQrCodesProps): ReactElement {
           />
           <View style={styles.position}>
             <View style={styles.caption}>
-              <AppText variant="heading" aria-live="polite">
+              <ThemedText variant="heading" aria-live="polite">
                 {partLabel}
               </AppText>
               {note.flagCount > 0 && (
@@ -135,7 +135,7 @@ function NoteQrCodes({ note, profile }: NoteQrCodesProps): ReactElement {
       <Card>
         <ScannerRow profile={profile} />
       </Card>
-      <AppText variant="caption" color="textMuted" align="center">
+      <ThemedText variant="caption" color="textMuted" align="center">
         {t('qr.maskingNotice')}
       </AppText>
     </Screen>

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { StatusCard } from '@/components/EmptyState'
+import { ThemedText } from '@/components/ThemedText'
 import type { TextEncoding } from '@/features/noteOutput/textEncoding'
 
 interface UnsupportedCharactersCardProps {
@@ -38,7 +38,7 @@ export function UnsupportedCharactersCard({
       })}
       message={t('qr.unsupported.message')}
     >
-      <AppText variant="large" weight="semibold" align="center">
+      <ThemedText variant="large" weight="semibold" align="center">
         {listedCharacters.map(formatCharacter).join('  ')}
         {characters.length > MAX_LISTED_COUNT && '  …'}
       </AppText>

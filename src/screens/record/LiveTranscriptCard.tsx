@@ -3,10 +3,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { CenteredMessage } from '@/components/CenteredMessage'
 import { IconButton } from '@/components/IconButton'
+import { ThemedText } from '@/components/ThemedText'
 import type { LiveTranscript } from '@/features/pipeline/progressState'
 import { useSettings } from '@/screens/shared/useSettings'
 import { useAppState } from '@/stores/useAppStores'
@@ -44,7 +44,7 @@ export function LiveTranscriptCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText
+        <ThemedText
           role="heading"
           variant="secondary"
           weight="semibold"

@@ -1,9 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { FloatingCard } from '@/components/FloatingCard'
+import { ThemedText } from '@/components/ThemedText'
 
 /** The button appears where Stop was, so a double tap must not start a visit. */
 const DOUBLE_TAP_INTERVAL_MS = 400
@@ -25,7 +25,7 @@ export function NextVisitCard({ onStart }: { onStart(): void }): ReactElement {
         isDisabled={!isEnabled}
         onPress={onStart}
       />
-      <AppText variant="caption" color="textMuted" align="center">
+      <ThemedText variant="caption" color="textMuted" align="center">
         {t('record.processing.nextHint')}
       </AppText>
     </FloatingCard>

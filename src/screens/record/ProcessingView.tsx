@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { ThemedText } from '@/components/ThemedText'
 import { joinDetails } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/useFormatters'
 import { PageTitle } from '@/screens/shared/PageTitle'
@@ -27,7 +27,7 @@ export function ProcessingView({ note }: { note: Note }): ReactElement | null {
   return (
     <>
       <PageTitle title={t('record.processing.title')}>
-        <AppText variant="secondary" color="textMuted">
+        <ThemedText variant="secondary" color="textMuted">
           {joinDetails([note.label, formatExactDuration(note.durationSec)])}
         </AppText>
       </PageTitle>

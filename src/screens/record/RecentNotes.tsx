@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { SectionHeader } from '@/components/SectionHeader'
+import { ThemedText } from '@/components/ThemedText'
 import { FREE_NOTES_PER_DAY } from '@/features/billing/freeTier'
 import {
   listNotesForRecord,
@@ -61,7 +61,7 @@ export function LatestNotes(): ReactElement {
     if (!isLoaded) return <NoteRowsSkeleton rowCount={1} />
     return (
       <Card isPadded>
-        <AppText variant="secondary" color="textMuted" align="center">
+        <ThemedText variant="secondary" color="textMuted" align="center">
           {t('record.noNotesToday')}
         </AppText>
       </Card>
@@ -101,7 +101,7 @@ function NoteRow({
   return (
     <ListRow {...useNoteRowProps(note)}>
       {expiry ? (
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="caption" color="textMuted">
           {expiry}
         </AppText>
       ) : null}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { ThemedText } from '@/components/ThemedText'
 
 const CAPTIONS = {
   idle: { title: 'record.start', hint: 'record.startHint' },
@@ -29,10 +29,10 @@ export function RecordCaption({
               captionState !== state && styles.hidden,
             ]}
           >
-            <AppText weight="semibold" align="center">
+            <ThemedText weight="semibold" align="center">
               {t(title)}
             </AppText>
-            <AppText variant="caption" color="textMuted" align="center">
+            <ThemedText variant="caption" color="textMuted" align="center">
               {t(hint)}
             </AppText>
           </View>

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppLogo } from '@/components/AppLogo'
-import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
+import { ThemedText } from '@/components/ThemedText'
 import { useAppStores } from '@/stores/useAppStores'
 import { spacing } from '@/theme/metrics'
 
@@ -16,7 +16,7 @@ export function RecordHeaderBrand(): ReactElement {
   return (
     <View style={styles.brand}>
       <AppLogo size={28} />
-      <AppText
+      <ThemedText
         weight="semibold"
 
         style={styles.name}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { LevelMeter } from '@/components/LevelMeter'
+import { ThemedText } from '@/components/ThemedText'
 import { getElapsedSec } from '@/features/recording/recordingMeter'
 import { formatElapsedTime } from '@/i18n/formatters'
 import { useAppState } from '@/stores/useAppStores'
@@ -45,7 +45,7 @@ function ElapsedTime({
     useAppState('recorder', ({ meter }) => getElapsedSec(meter)) * 1000
   )
   return (
-    <AppText
+    <ThemedText
       role="timer"
       aria-label={t('record.elapsed', { time })}
       variant={variant}

@@ -4,8 +4,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
+import { ThemedText } from '@/components/ThemedText'
 import {
   getSummaryRoute,
   type SummaryRoute,
@@ -40,7 +40,7 @@ export function RouteLine(): ReactElement {
   return (
     <View style={styles.line}>
       <Icon icon={icon} size={16} color={color} />
-      <AppText
+      <ThemedText
         variant="secondary"
         weight="medium"
         color={color}

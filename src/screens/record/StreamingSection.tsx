@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Skeleton } from '@/components/Skeleton'
+import { ThemedText } from '@/components/ThemedText'
 import { DisplayText } from '@/screens/shared/note/DisplayText'
 import { spacing } from '@/theme/metrics'
 import type { Note } from '@/types/note'
@@ -45,7 +45,7 @@ export function StreamingSection({
       {splitLines(soap[soapKey])
         .slice(-VISIBLE_LINE_COUNT)
         .map((line, index) => (
-          <AppText key={index} variant="note" color="textMuted">
+          <ThemedText key={index} variant="note" color="textMuted">
             <DisplayText text={line} maskMap={note.maskMap} />
           </AppText>
         ))}

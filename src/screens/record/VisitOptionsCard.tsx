@@ -5,11 +5,11 @@ import TagIcon from 'lucide-react-native/icons/tag'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppTextInput } from '@/components/AppTextInput'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
 import { SwitchRow } from '@/components/SwitchRow'
+import { ThemedTextInput } from '@/components/ThemedTextInput'
 import { selectPreset } from '@/features/presets/selectPreset'
 import { OptionSheet } from '@/screens/shared/OptionSheet'
 import { PresetPickerSheet } from '@/screens/shared/presets/PresetPickerSheet'
@@ -41,7 +41,7 @@ export function VisitOptionsCard({
       <Card hasDividers>
         <View style={styles.labelRow}>
           <Icon icon={TagIcon} />
-          <AppTextInput
+          <ThemedTextInput
             aria-label={t('record.label')}
             placeholder={t('record.labelPlaceholder')}
             value={label}

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Sheet } from '@/components/Sheet'
+import { ThemedText } from '@/components/ThemedText'
 import { buildTestCodeParts } from '@/features/noteOutput/scannerTestCode'
 import { getVisitLanguage } from '@/features/settings/languages'
 import { QrCodeCard } from '@/screens/shared/qr/QrCodeCard'
@@ -24,7 +24,7 @@ export function TestCodeSheet({ onClose }: { onClose(): void }): ReactElement {
 
   return (
     <Sheet title={t('qr.test.title')} onClose={onClose}>
-      <AppText variant="secondary" color="textMuted">
+      <ThemedText variant="secondary" color="textMuted">
         {t('qr.test.instructions')}
       </AppText>
       {part && (
@@ -35,10 +35,10 @@ export function TestCodeSheet({ onClose }: { onClose(): void }): ReactElement {
         />
       )}
       <Card isPadded>
-        <AppText variant="caption" weight="semibold" color="textMuted">
+        <ThemedText variant="caption" weight="semibold" color="textMuted">
           {t('qr.test.expectedText')}
         </AppText>
-        <AppText variant="note">{part?.text.replace(/\r\n?/g, '\n')}</AppText>
+        <ThemedText variant="note">{part?.text.replace(/\r\n?/g, '\n')}</AppText>
       </Card>
     </Sheet>
   )

@@ -5,11 +5,11 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { SectionHeader } from '@/components/SectionHeader'
 import { SwitchRow } from '@/components/SwitchRow'
+import { ThemedText } from '@/components/ThemedText'
 import { useSettings } from '@/screens/shared/useSettings'
 import { spacing } from '@/theme/metrics'
 import { RetentionRow } from './RetentionRow'
@@ -47,7 +47,7 @@ export function PrivacySection(): ReactElement {
           onPress={() => navigate('ImportExport')}
         />
       </Card>
-      <AppText variant="caption" color="textMuted" style={styles.footnote}>
+      <ThemedText variant="caption" color="textMuted" style={styles.footnote}>
         {t('settings.maskingNote')}
       </AppText>
       <ConfirmDialog

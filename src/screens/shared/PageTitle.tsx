@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { ThemedText } from '@/components/ThemedText'
 import { spacing } from '@/theme/metrics'
 
 interface PageTitleProps {
@@ -12,7 +12,7 @@ interface PageTitleProps {
 export function PageTitle({ title, children }: PageTitleProps): ReactElement {
   return (
     <View style={styles.container}>
-      <AppText role="heading" variant="title">
+      <ThemedText role="heading" variant="title">
         {title}
       </AppText>
       {children}

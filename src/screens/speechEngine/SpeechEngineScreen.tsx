@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Screen } from '@/components/Screen'
+import { ThemedText } from '@/components/ThemedText'
 import { RECOGNIZER_MODEL_ID } from '@/features/models/modelCatalogue'
 import { ModelRow } from '@/screens/shared/models/ModelRow'
 import { SpeechEngineOptions } from '@/screens/shared/speechEngine/SpeechEngineOptions'
@@ -39,7 +39,7 @@ export function SpeechEngineScreen(): ReactElement {
             onPress={systemSpeech.installAssets}
           />
         )}
-      <AppText variant="caption" color="textMuted" align="center">
+      <ThemedText variant="caption" color="textMuted" align="center">
         {t('speechEngine.footnote')}
       </AppText>
     </Screen>

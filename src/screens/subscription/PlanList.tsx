@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { OptionRow } from '@/components/OptionRow'
 import { Skeleton } from '@/components/Skeleton'
+import { ThemedText } from '@/components/ThemedText'
 import type { Plan } from '@/services/billing'
 import { spacing } from '@/theme/metrics'
 import type { PlansState } from './usePlans'
@@ -66,7 +66,7 @@ export function PlanList({
                   })
                 : undefined
             }
-            trailing={<AppText weight="semibold">{plan.displayPrice}</AppText>}
+            trailing={<ThemedText weight="semibold">{plan.displayPrice}</AppText>}
             isSelected={plan.id === selectedPlanId}
             onPress={() => onSelect(plan.id)}
           />

@@ -2,8 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Screen } from '@/components/Screen'
+import { ThemedText } from '@/components/ThemedText'
 import { useToast } from '@/components/Toast'
 import { FREE_NOTES_PER_DAY, hasFullAccess } from '@/features/billing/freeTier'
 import type { RootStackParamList } from '@/navigation/routes'
@@ -60,10 +60,10 @@ export function SubscriptionScreen({
       }
     >
       <View style={styles.heading}>
-        <AppText role="heading" variant="title">
+        <ThemedText role="heading" variant="title">
           {t(isSubscribed ? 'subscription.activeTitle' : 'subscription.title')}
         </AppText>
-        <AppText color="textMuted">
+        <ThemedText color="textMuted">
           {isSubscribed
             ? t('subscription.activeMessage')
             : t(`subscription.reasons.${reason ?? 'none'}`, {

@@ -3,9 +3,9 @@ import Minus from 'lucide-react-native/icons/minus'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText, LimitedFontScale } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
+import { ThemedText, LimitedFontScale } from '@/components/ThemedText'
 import { FREE_NOTES_PER_DAY } from '@/features/billing/freeTier'
 import { spacing } from '@/theme/metrics'
 
@@ -28,7 +28,7 @@ function TierRow({ feature, label, free, full }: TierRowProps): ReactElement {
       aria-hidden={!label}
       style={styles.row}
     >
-      <AppText variant="secondary" style={styles.feature}>
+      <ThemedText variant="secondary" style={styles.feature}>
         {feature}
       </AppText>
       <LimitedFontScale>
@@ -41,7 +41,7 @@ function TierRow({ feature, label, free, full }: TierRowProps): ReactElement {
 
 function renderFreeText(text: string | number): ReactElement {
   return (
-    <AppText variant="secondary" color="textMuted" align="center">
+    <ThemedText variant="secondary" color="textMuted" align="center">
       {text}
     </AppText>
   )
@@ -49,7 +49,7 @@ function renderFreeText(text: string | number): ReactElement {
 
 function renderFullText(text: string): ReactElement {
   return (
-    <AppText
+    <ThemedText
       variant="secondary"
       weight="semibold"
       color="accentText"

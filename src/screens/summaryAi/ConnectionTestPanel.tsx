@@ -1,9 +1,9 @@
 import PlugZap from 'lucide-react-native/icons/plug-zap'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
+import { ThemedText } from '@/components/ThemedText'
 import type { ConnectionStatus } from './useConnectionTest'
 
 /** The general messages of these codes speak of a note, or point to this very screen. */
@@ -28,7 +28,7 @@ function TestResult({ status }: { status: ConnectionStatus }): ReactElement {
   const { t } = useTranslation()
   if (status === 'untested' || status === 'testing') {
     return (
-      <AppText variant="caption" color="textMuted">
+      <ThemedText variant="caption" color="textMuted">
         {t('summaryAi.form.testHint')}
       </AppText>
     )

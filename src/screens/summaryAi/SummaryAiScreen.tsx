@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
+import { ThemedText } from '@/components/ThemedText'
 import type { RemoteAi } from '@/features/summary/summaryRoute'
 import { RouteOptions } from './RouteOptions'
 import { RouteStatusBanner } from './RouteStatusBanner'
@@ -21,7 +21,7 @@ export function SummaryAiScreen(): ReactElement {
       <RouteOptions onEditServer={setEditedRemoteAi} />
       <SectionHeader title={t('summaryAi.setupHeading')} />
       <SetupCard onEditServer={setEditedRemoteAi} />
-      <AppText variant="caption" color="textMuted">
+      <ThemedText variant="caption" color="textMuted">
         {t('summaryAi.laterVisits')}
       </AppText>
       {editedRemoteAi && (

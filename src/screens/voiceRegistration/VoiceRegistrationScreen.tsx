@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { Screen } from '@/components/Screen'
+import { ThemedText } from '@/components/ThemedText'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import { useVoiceRegistration } from '@/screens/shared/voice/useVoiceRegistration'
 import { VoiceActions } from '@/screens/shared/voice/VoiceActions'
@@ -47,7 +47,7 @@ export function VoiceRegistrationScreen(): ReactElement {
       }
     >
       {phase !== 'registered' && phase !== 'recording' && (
-        <AppText color="textMuted">{t('voice.intro')}</AppText>
+        <ThemedText color="textMuted">{t('voice.intro')}</AppText>
       )}
       <VoiceBody {...registration} />
       <ConfirmDialog

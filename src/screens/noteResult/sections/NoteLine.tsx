@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
+import { ThemedText } from '@/components/ThemedText'
 import { Touchable } from '@/components/Touchable'
 import type { LineEvidence } from '@/features/evidence/evidenceTypes'
 import { toDisplayText } from '@/features/masking/displayText'
@@ -33,7 +33,7 @@ export function NoteLine({
       onPress={onPress}
       style={[styles.line, isFlagged && styles.flagged]}
     >
-      <AppText variant="note" style={styles.text}>
+      <ThemedText variant="note" style={styles.text}>
         <DisplayText text={line.text} maskMap={maskMap} />
       </AppText>
       {isFlagged && <Icon icon={TriangleAlert} size={16} color="caution" />}

@@ -3,9 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { SectionLabel } from '@/components/SectionLabel'
+import { ThemedText } from '@/components/ThemedText'
 import { useToast } from '@/components/Toast'
 import { useAsyncAction } from '@/components/useAsyncAction'
 import type { LineEvidence } from '@/features/evidence/evidenceTypes'
@@ -69,7 +69,7 @@ export function SoapSection({
           />
         ))}
         {lines.length === 0 && (
-          <AppText variant="note" color="textMuted" style={styles.empty}>
+          <ThemedText variant="note" color="textMuted" style={styles.empty}>
             {t('common.notDiscussed')}
           </AppText>
         )}

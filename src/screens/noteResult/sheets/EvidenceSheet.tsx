@@ -2,11 +2,11 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
 import { Sheet } from '@/components/Sheet'
+import { ThemedText } from '@/components/ThemedText'
 import { TranscriptTurn } from '@/components/TranscriptTurn'
 import type { LineEvidence } from '@/features/evidence/evidenceTypes'
 import { toDisplayText } from '@/features/masking/displayText'
@@ -93,7 +93,7 @@ function SourceTurns({
   )
   return (
     <>
-      <AppText
+      <ThemedText
         role="heading"
         variant="secondary"
         weight="semibold"
@@ -112,7 +112,7 @@ function SourceTurns({
           </TranscriptTurn>
         ))}
         {segments.length === 0 && (
-          <AppText variant="note" color="textMuted">
+          <ThemedText variant="note" color="textMuted">
             {t('note.evidence.noTurns')}
           </AppText>
         )}

@@ -1,11 +1,11 @@
 import BookPlus from 'lucide-react-native/icons/book-plus'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
 import { TextField } from '@/components/TextField'
+import { ThemedText } from '@/components/ThemedText'
 import { useToast } from '@/components/Toast'
 import type { TermInput } from '@/features/dictionary/termInput'
 import { createTermReplacer } from '@/features/dictionary/termReplacer'
@@ -120,7 +120,7 @@ export function TurnSheet({
           onSaved={applyTerm}
           onClose={() => setIsTermFormVisible(false)}
         >
-          <AppText variant="note" color="textMuted" numberOfLines={6}>
+          <ThemedText variant="note" color="textMuted" numberOfLines={6}>
             <DisplayText text={segment.text} maskMap={note.maskMap} />
           </AppText>
         </TermFormSheet>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Skeleton } from '@/components/Skeleton'
 import { Spinner } from '@/components/Spinner'
+import { ThemedText } from '@/components/ThemedText'
 import { isDeletedOnLeave } from '@/features/retention/retentionRules'
 import { DisplayText } from '@/screens/shared/note/DisplayText'
 import { useAppState, useAppStores } from '@/stores/useAppStores'
@@ -54,7 +54,7 @@ export function ProcessingCard({ note }: { note: Note }): ReactElement {
         {SOAP_KEYS.filter((key) => partialSoap[key] !== '').map((key) => (
           <View key={key} style={styles.section}>
             <SectionLabel soapKey={key} />
-            <AppText variant="note" color="textMuted">
+            <ThemedText variant="note" color="textMuted">
               <DisplayText text={partialSoap[key]} maskMap={note.maskMap} />
             </AppText>
           </View>

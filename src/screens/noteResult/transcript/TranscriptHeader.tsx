@@ -4,10 +4,10 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Icon } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
+import { ThemedText } from '@/components/ThemedText'
 import { spacing } from '@/theme/metrics'
 import type { Note } from '@/types/note'
 
@@ -49,7 +49,7 @@ export function TranscriptHeader({
             />
           )}
           {isCorrectable && (
-            <AppText variant="caption" color="textMuted">
+            <ThemedText variant="caption" color="textMuted">
               {t('note.transcript.hint')}
             </AppText>
           )}

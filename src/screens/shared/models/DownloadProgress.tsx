@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { CircularProgress } from 'react-native-circular-progress'
-import { AppText } from '@/components/AppText'
+import { ThemedText } from '@/components/ThemedText'
 import { sizes } from '@/theme/metrics'
 import { useColors } from '@/theme/useTheme'
 
@@ -37,7 +37,7 @@ export function DownloadProgress({
         backgroundColor={colors.fill}
       >
         {() => (
-          <AppText variant="tag" allowFontScaling={false}>
+          <ThemedText variant="tag" allowFontScaling={false}>
             {percent}%
           </AppText>
         )}

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Tag } from '@/components/Tag'
+import { ThemedText } from '@/components/ThemedText'
 import type { ModelId } from '@/features/models/modelCatalogue'
 import { findMemoryIssue } from '@/features/models/modelRequirements'
 import { useAppState } from '@/stores/useAppStores'
@@ -55,14 +55,14 @@ export function ModelRow({
     <View style={styles.row}>
       <View style={styles.mainLine}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText weight="semibold" color={isOffered ? 'text' : 'textMuted'}>
+          <ThemedText weight="semibold" color={isOffered ? 'text' : 'textMuted'}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             {details}
           </AppText>
           {statusLine !== null && (
-            <AppText variant="caption" color="textMuted">
+            <ThemedText variant="caption" color="textMuted">
               {statusLine}
             </AppText>
           )}

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react'
-import { AppText } from '@/components/AppText'
 import { PlaceholderChip } from '@/components/PlaceholderChip'
+import { ThemedText } from '@/components/ThemedText'
 import { splitDisplayText } from '@/features/masking/displayText'
 import type { MaskSpan } from '@/types/maskSpan'
 import { splitHighlights } from './splitHighlights'
@@ -12,7 +12,7 @@ interface DisplayTextProps {
   highlightTerms?: string[]
 }
 
-/** Inline content for an `AppText`: masked text, with its placeholders marked. */
+/** Inline content for an `ThemedText`: masked text, with its placeholders marked. */
 export function DisplayText({
   text,
   maskMap,
@@ -39,7 +39,7 @@ function highlightText(
 ): (ReactElement | string)[] {
   return splitHighlights(text, terms).map((part, index) =>
     part.isHighlighted ? (
-      <AppText key={index} weight="bold">
+      <ThemedText key={index} weight="bold">
         {part.text}
       </AppText>
     ) : (

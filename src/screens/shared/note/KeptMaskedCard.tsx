@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { PlaceholderChip } from '@/components/PlaceholderChip'
+import { ThemedText } from '@/components/ThemedText'
 import { spacing } from '@/theme/metrics'
 import type { MaskSpan } from '@/types/maskSpan'
 
@@ -19,15 +19,15 @@ export function KeptMaskedCard({
   if (spans.length === 0) return null
   return (
     <Card isPadded style={styles.card}>
-      <AppText variant="secondary" color="textMuted">
+      <ThemedText variant="secondary" color="textMuted">
         {message}
       </AppText>
       {spans.map(({ placeholder, original }) => (
         <View key={placeholder} accessible style={styles.row}>
-          <AppText variant="note">
+          <ThemedText variant="note">
             <PlaceholderChip text={placeholder} />
           </AppText>
-          <AppText variant="note" weight="medium" style={styles.original}>
+          <ThemedText variant="note" weight="medium" style={styles.original}>
             {original}
           </AppText>
         </View>

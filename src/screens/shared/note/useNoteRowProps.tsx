@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import type { ListRowProps } from '@/components/ListRow'
 import { Spinner } from '@/components/Spinner'
+import { ThemedText } from '@/components/ThemedText'
 import { isWaitingForSpeechModel } from '@/features/pipeline/restoreNote'
 import { joinDetails } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/useFormatters'
@@ -48,7 +48,7 @@ export function useNoteRowProps(
       expiry,
     ]),
     leading: (
-      <AppText
+      <ThemedText
         variant="secondary"
         color="textMuted"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}

@@ -1,9 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { LevelMeter } from '@/components/LevelMeter'
+import { ThemedText } from '@/components/ThemedText'
 import { getElapsedSec } from '@/features/recording/recordingMeter'
 import { VOICE_SAMPLE_SEC } from '@/features/recording/recordVoiceSample'
 import type { VoiceRegistration } from './useVoiceRegistration'
@@ -30,7 +30,7 @@ export function VoiceActions({
     return (
       <>
         <LevelMeter levels={meter.levels} color="accent" />
-        <AppText role="timer" weight="semibold" align="center" isTabular>
+        <ThemedText role="timer" weight="semibold" align="center" isTabular>
           {t('voice.secondsLeft', {
             count: VOICE_SAMPLE_SEC - getElapsedSec(meter),
           })}
@@ -41,7 +41,7 @@ export function VoiceActions({
   }
   return (
     <>
-      <AppText variant="caption" color="textMuted" align="center">
+      <ThemedText variant="caption" color="textMuted" align="center">
         {t('voice.privacy')}
       </AppText>
       <Button

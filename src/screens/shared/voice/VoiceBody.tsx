@@ -1,10 +1,10 @@
 import UserCheck from 'lucide-react-native/icons/user-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { StatusCard } from '@/components/EmptyState'
+import { ThemedText } from '@/components/ThemedText'
 import { SPEAKER_MODEL_ID } from '@/features/models/modelCatalogue'
 import { useFormatters } from '@/i18n/useFormatters'
 import { useAppState } from '@/stores/useAppStores'
@@ -56,7 +56,7 @@ export function VoiceBody({
         />
       ) : (
         <Card isPadded>
-          <AppText variant={isShort ? 'note' : 'large'}>
+          <ThemedText variant={isShort ? 'note' : 'large'}>
             {t('voice.prompt', { lng: visitLanguage })}
           </AppText>
         </Card>

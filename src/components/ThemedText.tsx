@@ -16,7 +16,7 @@ import {
 } from '@/theme/typography'
 import { useColors } from '@/theme/useTheme'
 
-export interface AppTextProps extends TextProps {
+export interface ThemedTextProps extends TextProps {
   variant?: TextVariant
   color?: ColorName
   weight?: FontWeight
@@ -41,8 +41,8 @@ export function LimitedFontScale({
   )
 }
 
-/** Defaults to `body` in `text`; inside another `AppText` it inherits what is not set. */
-export function AppText({
+/** Defaults to `body` in `text`; inside another `ThemedText` it inherits what is not set. */
+export function ThemedText({
   variant,
   color,
   weight,
@@ -50,7 +50,7 @@ export function AppText({
   isTabular = false,
   style,
   ...textProps
-}: AppTextProps): ReactElement {
+}: ThemedTextProps): ReactElement {
   const colors = useColors()
   const isNested = useContext(IsNestedContext)
   const maxFontScale = useContext(MaxFontScaleContext)

@@ -3,19 +3,19 @@ import { TextInput, type TextInputProps } from 'react-native'
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/theme/typography'
 import { createStylesHook, useColors } from '@/theme/useTheme'
 
-interface AppTextInputProps extends TextInputProps {
+interface ThemedTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>
   value: string
   onChangeText(text: string): void
 }
 
 /** A bare themed input, for use inside a row. It needs an `aria-label`. */
-export function AppTextInput({
+export function ThemedTextInput({
   value,
   onChangeText,
   style,
   ...inputProps
-}: AppTextInputProps): ReactElement {
+}: ThemedTextInputProps): ReactElement {
   const colors = useColors()
   const styles = useStyles()
   // In an overlay `value` arrives one render after the keystroke. Passing the stale

@@ -24,9 +24,6 @@ export async function decodeAudioFile(file: File): Promise<Float32Array> {
 export async function captureBrowserMicrophone(
   onSamples: (samples: Float32Array) => void
 ): Promise<() => void> {
-  const stream = await navigator.mediaDevices.getUserMedia({
-    audio: { echoCancellation: false, noiseSuppression: false },
-  })
   const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ })
   await context.audioWorklet.addModule(captureProcessorUrl)
   const captureNode = new AudioWorkletNode(context, 'capture', {
@@ -37,6 +34,10 @@ export async function captureBrowserMicrophone(
   })
   captureNode.port.onmessage = ({ data }: MessageEvent<Float32Array>) =>
     onSamples(data)
+  // Opened last, so that nothing is spoken into it while the module above loads.
+  const stream = await navigator.mediaDevices.getUserMedia({
+    audio: { echoCancellation: false, noiseSuppression: false },
+  })
   context.createMediaStreamSource(stream).connect(captureNode)
 
   return () => {

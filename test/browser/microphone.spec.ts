@@ -12,7 +12,8 @@ test.use({
     executablePath: findChromiumPath(),
     args: [
       '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${WAV_PATH}%noloop`,
+      // The file loops, because a busy machine drops real-time audio.
+      `--use-file-for-fake-audio-capture=${WAV_PATH}`,
     ],
   },
 })

@@ -49,9 +49,13 @@ export function Banner({
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : 'status'} aria-live="polite">
           {title ? (
-            <ThemedText variant="secondary" weight="semibold" color={foreground}>
+            <ThemedText
+              variant="secondary"
+              weight="semibold"
+              color={foreground}
+            >
               {title}
-            </AppText>
+            </ThemedText>
           ) : null}
           <ThemedText
             variant="secondary"
@@ -59,7 +63,7 @@ export function Banner({
             color={foreground}
           >
             {message}
-          </AppText>
+          </ThemedText>
         </View>
         {action && (
           <Touchable
@@ -74,7 +78,7 @@ export function Banner({
               style={styles.actionLabel}
             >
               {action.label}
-            </AppText>
+            </ThemedText>
           </Touchable>
         )}
       </View>

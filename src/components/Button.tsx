@@ -83,7 +83,7 @@ export function Button({
         style={styles.label}
       >
         {label}
-      </AppText>
+      </ThemedText>
     </Touchable>
   )
 }

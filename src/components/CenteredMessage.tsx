@@ -12,6 +12,6 @@ export function CenteredMessage({
   return (
     <ThemedText variant={variant} color="textMuted" align="center">
       {children.replace(INNER_JAPANESE_FULL_STOP, '。\n')}
-    </AppText>
+    </ThemedText>
   )
 }

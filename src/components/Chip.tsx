@@ -40,7 +40,7 @@ export function Chip({
         style={styles.label}
       >
         {label}
-      </AppText>
+      </ThemedText>
     </Touchable>
   )
 }

@@ -45,7 +45,7 @@ export function Dialog({
             {icon && <IconTile icon={icon} tone={tone} size="large" isRound />}
             <ThemedText role="heading" variant="heading" align="center">
               {title}
-            </AppText>
+            </ThemedText>
             {message ? (
               <CenteredMessage variant="note">{message}</CenteredMessage>
             ) : null}

@@ -48,7 +48,7 @@ export function StatusContent({
       <View style={styles.texts}>
         <ThemedText role="heading" variant="heading" align="center">
           {title}
-        </AppText>
+        </ThemedText>
         {message ? <CenteredMessage>{message}</CenteredMessage> : null}
       </View>
       {children ? <View style={styles.actions}>{children}</View> : null}

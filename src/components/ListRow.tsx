@@ -67,17 +67,17 @@ export function ListRow({
             style={styles.text}
           >
             {title}
-          </AppText>
+          </ThemedText>
           {value ? (
             <ThemedText variant="note" color="textMuted" style={styles.text}>
               {value}
-            </AppText>
+            </ThemedText>
           ) : null}
         </View>
         {subtitle ? (
           <ThemedText variant="caption" color="textMuted">
             {subtitle}
-          </AppText>
+          </ThemedText>
         ) : null}
         {children}
         {isNarrow && accessory ? (

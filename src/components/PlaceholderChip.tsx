@@ -7,7 +7,7 @@ export function PlaceholderChip({ text }: { text: string }): ReactElement {
   return (
     <ThemedText weight="semibold" color="textMuted" style={useStyles().chip}>
       {text}
-    </AppText>
+    </ThemedText>
   )
 }
 

@@ -57,12 +57,12 @@ export function ScreenHeader({
             numberOfLines={subtitle ? 1 : 2}
           >
             {title}
-          </AppText>
+          </ThemedText>
         ) : null}
         {subtitle ? (
           <ThemedText variant="caption" color="textMuted" align="center">
             {subtitle}
-          </AppText>
+          </ThemedText>
         ) : null}
       </View>
       <View

@@ -25,11 +25,11 @@ export function SectionHeader({
         color="textMuted"
       >
         {title}
-      </AppText>
+      </ThemedText>
       {detail ? (
         <ThemedText variant="caption" weight="medium" color="textMuted">
           {detail}
-        </AppText>
+        </ThemedText>
       ) : null}
     </View>
   )

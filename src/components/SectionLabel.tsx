@@ -15,11 +15,11 @@ export function SectionLabel({ soapKey }: { soapKey: SoapKey }): ReactElement {
       <View aria-hidden style={styles.letter}>
         <ThemedText variant="secondary" weight="bold" color="accentText">
           {soapKey.toUpperCase()}
-        </AppText>
+        </ThemedText>
       </View>
       <ThemedText role="heading" variant="secondary" weight="semibold">
         {t(`common.sections.${soapKey}`)}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

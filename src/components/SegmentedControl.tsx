@@ -44,7 +44,7 @@ export function SegmentedControl<Value>({
               style={styles.label}
             >
               {option.label}
-            </AppText>
+            </ThemedText>
           </Touchable>
         )
       })}

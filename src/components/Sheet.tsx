@@ -94,7 +94,7 @@ function SheetPanel({
           style={styles.title}
         >
           {title}
-        </AppText>
+        </ThemedText>
         <IconButton
           icon={X}
           label={t('common.close')}

@@ -29,7 +29,7 @@ export function Tag({
         {icon && <Icon icon={icon} size={13} color={foreground} />}
         <ThemedText variant="tag" color={foreground} style={styles.label}>
           {label}
-        </AppText>
+        </ThemedText>
       </View>
     </View>
   )

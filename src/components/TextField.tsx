@@ -36,7 +36,7 @@ export function TextField({
       <View style={styles.labelLine}>
         <ThemedText variant="secondary" weight="medium" style={styles.label}>
           {label}
-        </AppText>
+        </ThemedText>
         {characterLimit !== undefined && (
           <ThemedText
             variant="caption"
@@ -44,7 +44,7 @@ export function TextField({
             isTabular
           >
             {characterCount}/{characterLimit}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <ThemedTextInput
@@ -75,7 +75,7 @@ export function TextField({
           color={error ? 'danger' : 'textMuted'}
         >
           {message}
-        </AppText>
+        </ThemedText>
       ) : null}
     </View>
   )

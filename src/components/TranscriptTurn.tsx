@@ -33,15 +33,15 @@ export function TranscriptTurn({
             color={speaker === 'clinician' ? 'accentText' : 'success'}
           >
             {t(`common.speakers.${speaker}`)}
-          </AppText>
+          </ThemedText>
         )}
         <ThemedText variant="caption" color="textMuted" isTabular>
           {formatElapsedTime(startMs)}
-        </AppText>
+        </ThemedText>
       </View>
       <ThemedText variant="note" color={isPartial ? 'textMuted' : 'text'}>
         {children}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

@@ -25,10 +25,10 @@ export function AboutScreen(): ReactElement {
     <Screen title={t('about.title')} onBack={navigation.goBack}>
       <View style={styles.identity}>
         <AppLogo size={64} />
-        <ThemedText variant="heading">{t('common.appName')}</AppText>
+        <ThemedText variant="heading">{t('common.appName')}</ThemedText>
         <ThemedText variant="caption" color="textMuted">
           {t('about.version', { version: deviceInfo.getAppVersion() })}
-        </AppText>
+        </ThemedText>
       </View>
       <Banner tone="neutral" message={t('about.disclaimer')} />
       {ATTRIBUTION_SECTIONS.map(({ id, attributions }) => (
@@ -54,7 +54,7 @@ export function AboutScreen(): ReactElement {
         >
           <ThemedText selectable variant="caption" color="textMuted">
             {openAttribution.notice}
-          </AppText>
+          </ThemedText>
         </Sheet>
       )}
     </Screen>

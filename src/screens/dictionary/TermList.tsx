@@ -41,8 +41,8 @@ export function TermList({
           <SwipeToDeleteRow
             title={
               <>
-                <ThemedText color="textMuted">{term.heard} → </AppText>
-                <ThemedText weight="medium">{term.corrected}</AppText>
+                <ThemedText color="textMuted">{term.heard} → </ThemedText>
+                <ThemedText weight="medium">{term.corrected}</ThemedText>
               </>
             }
             aria-label={t('dictionary.termLabel', {

@@ -116,7 +116,7 @@ export function CameraStep({
         style={styles.hint}
       >
         {t('capture.hint')}
-      </AppText>
+      </ThemedText>
     </Screen>
   )
 }

@@ -15,7 +15,7 @@ export function ImportExportScreen(): ReactElement {
     <Screen title={t('importExport.title')} onBack={navigation.goBack}>
       <ThemedText variant="secondary" color="textMuted" style={styles.intro}>
         {t('importExport.intro')}
-      </AppText>
+      </ThemedText>
       <ExportCard />
       <ImportCard />
     </Screen>

@@ -53,7 +53,7 @@ export function ImportSheet({
               color={counts.removedCount > 0 ? 'danger' : 'text'}
             >
               {describeChanges(list, counts, t)}
-            </AppText>
+            </ThemedText>
           )
         })}
       </OptionRow>

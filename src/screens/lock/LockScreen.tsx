@@ -68,11 +68,11 @@ export function LockScreen(): ReactElement {
             <AppLogo size={88} />
             <ThemedText role="heading" variant="title" style={styles.name}>
               {t('common.appName')}
-            </AppText>
+            </ThemedText>
             <ThemedText color="textMuted" align="center">
               {t('lock.locked')}
               {method === 'passcode' && `\n${t('lock.passcodeHint')}`}
-            </AppText>
+            </ThemedText>
           </View>
         )}
       </Screen>

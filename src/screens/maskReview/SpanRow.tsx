@@ -45,10 +45,10 @@ export function SpanRow({
             accessible
             style={[styles.identity, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
           >
-            <ThemedText weight="medium">{original}</AppText>
+            <ThemedText weight="medium">{original}</ThemedText>
             <ThemedText variant="caption" color="textMuted">
               {joinDetails([t(`maskReview.types.${type}`), placeholder])}
-            </AppText>
+            </ThemedText>
           </View>
           <Button
             isCompact
@@ -62,10 +62,10 @@ export function SpanRow({
           <ThemedText variant="caption" color="textMuted">
             {t('maskReview.openQuote')}
             {context.before}
-            <ThemedText weight="semibold">{original}</AppText>
+            <ThemedText weight="semibold">{original}</ThemedText>
             {context.after}
             {t('maskReview.closeQuote')}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </View>

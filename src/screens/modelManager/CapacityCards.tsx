@@ -22,11 +22,11 @@ export function CapacityCards({
         <Card key={measure} accessible style={styles.card}>
           <ThemedText variant="caption" color="textMuted">
             {t(`models.${measure}`)}
-          </AppText>
+          </ThemedText>
           {capacity ? (
             <ThemedText variant="heading">
               {formatBytes(capacity[`${measure}Bytes`])}
-            </AppText>
+            </ThemedText>
           ) : (
             <Skeleton width="50%" height={TEXT_VARIANTS.heading.lineHeight} />
           )}

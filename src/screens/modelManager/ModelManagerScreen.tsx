@@ -61,7 +61,7 @@ export function ModelManagerScreen(): ReactElement {
       </Card>
       <ThemedText variant="caption" color="textMuted" style={styles.footnote}>
         {t('models.footnote')}
-      </AppText>
+      </ThemedText>
       {modelIdToDelete && (
         <DeleteModelDialog
           modelId={modelIdToDelete}

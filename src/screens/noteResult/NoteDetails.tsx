@@ -75,7 +75,7 @@ function Detail({
       </View>
       <ThemedText variant="caption" color="textMuted" style={styles.text}>
         {text}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

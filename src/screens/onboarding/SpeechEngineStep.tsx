@@ -72,7 +72,7 @@ export function SpeechEngineStep(): ReactElement {
       />
       <ThemedText variant="caption" color="textMuted" align="center">
         {t('speechEngine.footnote')}
-      </AppText>
+      </ThemedText>
     </StepLayout>
   )
 }

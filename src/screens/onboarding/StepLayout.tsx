@@ -72,7 +72,7 @@ export function StepLayout({
         </View>
       )}
       <PageTitle title={title}>
-        {intro ? <ThemedText color="textMuted">{intro}</AppText> : null}
+        {intro ? <ThemedText color="textMuted">{intro}</ThemedText> : null}
       </PageTitle>
       {children}
     </Screen>

@@ -58,7 +58,7 @@ export function SummaryAiStep(): ReactElement {
           {absentModel && (
             <ThemedText variant="caption" color="textMuted" align="center">
               {t('onboarding.summaryAi.downloadHint')}
-            </AppText>
+            </ThemedText>
           )}
           <Button
             label={

@@ -81,9 +81,13 @@ export function PresetsScreen(): ReactElement {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ThemedText variant="secondary" color="textMuted" style={styles.intro}>
+            <ThemedText
+              variant="secondary"
+              color="textMuted"
+              style={styles.intro}
+            >
               {t('presets.intro')}
-            </AppText>
+            </ThemedText>
             {!canEdit && (
               <Banner
                 message={t('presets.freeTier.message')}

@@ -76,11 +76,11 @@ export function SectionsField({
     <View style={styles.field}>
       <ThemedText variant="secondary" weight="medium">
         {t('presets.form.sections')}
-      </AppText>
+      </ThemedText>
       {hasError && (
         <ThemedText role="alert" variant="caption" color="danger">
           {t('presets.form.sectionsRequired')}
-        </AppText>
+        </ThemedText>
       )}
       <Card hasDividers>{rowOrder.map(renderRow)}</Card>
     </View>

@@ -103,7 +103,7 @@ function NoteQrCodes({ note, profile }: NoteQrCodesProps): ReactElement {
             <View style={styles.caption}>
               <ThemedText variant="heading" aria-live="polite">
                 {partLabel}
-              </AppText>
+              </ThemedText>
               {note.flagCount > 0 && (
                 <Tag
                   tone="caution"
@@ -137,7 +137,7 @@ function NoteQrCodes({ note, profile }: NoteQrCodesProps): ReactElement {
       </Card>
       <ThemedText variant="caption" color="textMuted" align="center">
         {t('qr.maskingNotice')}
-      </AppText>
+      </ThemedText>
     </Screen>
   )
 }

@@ -41,7 +41,7 @@ export function UnsupportedCharactersCard({
       <ThemedText variant="large" weight="semibold" align="center">
         {listedCharacters.map(formatCharacter).join('  ')}
         {characters.length > MAX_LISTED_COUNT && '  …'}
-      </AppText>
+      </ThemedText>
       <Button
         label={t('qr.unsupported.editNote')}
         variant="tinted"

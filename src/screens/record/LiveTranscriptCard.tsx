@@ -53,7 +53,7 @@ export function LiveTranscriptCard(): ReactElement {
           style={styles.title}
         >
           {t('record.live.title')}
-        </AppText>
+        </ThemedText>
         {transcript !== null && (
           <IconButton
             variant="inline"

@@ -27,7 +27,7 @@ export function NextVisitCard({ onStart }: { onStart(): void }): ReactElement {
       />
       <ThemedText variant="caption" color="textMuted" align="center">
         {t('record.processing.nextHint')}
-      </AppText>
+      </ThemedText>
     </FloatingCard>
   )
 }

@@ -29,7 +29,7 @@ export function ProcessingView({ note }: { note: Note }): ReactElement | null {
       <PageTitle title={t('record.processing.title')}>
         <ThemedText variant="secondary" color="textMuted">
           {joinDetails([note.label, formatExactDuration(note.durationSec)])}
-        </AppText>
+        </ThemedText>
       </PageTitle>
       <LastVisitNotices />
       {progress.isWaiting && (

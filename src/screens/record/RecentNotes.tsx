@@ -63,7 +63,7 @@ export function LatestNotes(): ReactElement {
       <Card isPadded>
         <ThemedText variant="secondary" color="textMuted" align="center">
           {t('record.noNotesToday')}
-        </AppText>
+        </ThemedText>
       </Card>
     )
   }
@@ -103,7 +103,7 @@ function NoteRow({
       {expiry ? (
         <ThemedText variant="caption" color="textMuted">
           {expiry}
-        </AppText>
+        </ThemedText>
       ) : null}
     </ListRow>
   )

@@ -31,10 +31,10 @@ export function RecordCaption({
           >
             <ThemedText weight="semibold" align="center">
               {t(title)}
-            </AppText>
+            </ThemedText>
             <ThemedText variant="caption" color="textMuted" align="center">
               {t(hint)}
-            </AppText>
+            </ThemedText>
           </View>
         )
       )}

@@ -22,7 +22,7 @@ export function RecordHeaderBrand(): ReactElement {
         style={styles.name}
       >
         {t('common.appName')}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

@@ -53,7 +53,7 @@ function ElapsedTime({
       align="center"
     >
       {time}
-    </AppText>
+    </ThemedText>
   )
 }
 

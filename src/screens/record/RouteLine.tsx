@@ -47,7 +47,7 @@ export function RouteLine(): ReactElement {
         style={styles.text}
       >
         {t(`record.route.${routeKind}`, { host: route.host })}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

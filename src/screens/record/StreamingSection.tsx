@@ -47,7 +47,7 @@ export function StreamingSection({
         .map((line, index) => (
           <ThemedText key={index} variant="note" color="textMuted">
             <DisplayText text={line} maskMap={note.maskMap} />
-          </AppText>
+          </ThemedText>
         ))}
       <Skeleton width="60%" />
     </Card>

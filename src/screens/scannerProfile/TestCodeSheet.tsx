@@ -26,7 +26,7 @@ export function TestCodeSheet({ onClose }: { onClose(): void }): ReactElement {
     <Sheet title={t('qr.test.title')} onClose={onClose}>
       <ThemedText variant="secondary" color="textMuted">
         {t('qr.test.instructions')}
-      </AppText>
+      </ThemedText>
       {part && (
         <QrCodeCard
           label={t('qr.test.title')}
@@ -37,8 +37,10 @@ export function TestCodeSheet({ onClose }: { onClose(): void }): ReactElement {
       <Card isPadded>
         <ThemedText variant="caption" weight="semibold" color="textMuted">
           {t('qr.test.expectedText')}
-        </AppText>
-        <ThemedText variant="note">{part?.text.replace(/\r\n?/g, '\n')}</AppText>
+        </ThemedText>
+        <ThemedText variant="note">
+          {part?.text.replace(/\r\n?/g, '\n')}
+        </ThemedText>
       </Card>
     </Sheet>
   )

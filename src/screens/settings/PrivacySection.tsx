@@ -49,7 +49,7 @@ export function PrivacySection(): ReactElement {
       </Card>
       <ThemedText variant="caption" color="textMuted" style={styles.footnote}>
         {t('settings.maskingNote')}
-      </AppText>
+      </ThemedText>
       <ConfirmDialog
         isVisible={isWarningVisible}
         icon={ShieldAlert}

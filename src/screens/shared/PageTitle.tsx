@@ -14,7 +14,7 @@ export function PageTitle({ title, children }: PageTitleProps): ReactElement {
     <View style={styles.container}>
       <ThemedText role="heading" variant="title">
         {title}
-      </AppText>
+      </ThemedText>
       {children}
     </View>
   )

@@ -41,7 +41,7 @@ export function SpeechEngineScreen(): ReactElement {
         )}
       <ThemedText variant="caption" color="textMuted" align="center">
         {t('speechEngine.footnote')}
-      </AppText>
+      </ThemedText>
     </Screen>
   )
 }

@@ -66,7 +66,9 @@ export function PlanList({
                   })
                 : undefined
             }
-            trailing={<ThemedText weight="semibold">{plan.displayPrice}</AppText>}
+            trailing={
+              <ThemedText weight="semibold">{plan.displayPrice}</ThemedText>
+            }
             isSelected={plan.id === selectedPlanId}
             onPress={() => onSelect(plan.id)}
           />

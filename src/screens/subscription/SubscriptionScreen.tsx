@@ -62,14 +62,14 @@ export function SubscriptionScreen({
       <View style={styles.heading}>
         <ThemedText role="heading" variant="title">
           {t(isSubscribed ? 'subscription.activeTitle' : 'subscription.title')}
-        </AppText>
+        </ThemedText>
         <ThemedText color="textMuted">
           {isSubscribed
             ? t('subscription.activeMessage')
             : t(`subscription.reasons.${reason ?? 'none'}`, {
                 limit: FREE_NOTES_PER_DAY,
               })}
-        </AppText>
+        </ThemedText>
       </View>
       <TierTable />
       {!isSubscribed && (

@@ -30,7 +30,7 @@ function TierRow({ feature, label, free, full }: TierRowProps): ReactElement {
     >
       <ThemedText variant="secondary" style={styles.feature}>
         {feature}
-      </AppText>
+      </ThemedText>
       <LimitedFontScale>
         <View style={styles.freeCell}>{free}</View>
         <View style={styles.fullCell}>{full}</View>
@@ -43,7 +43,7 @@ function renderFreeText(text: string | number): ReactElement {
   return (
     <ThemedText variant="secondary" color="textMuted" align="center">
       {text}
-    </AppText>
+    </ThemedText>
   )
 }
 
@@ -56,7 +56,7 @@ function renderFullText(text: string): ReactElement {
       align="center"
     >
       {text}
-    </AppText>
+    </ThemedText>
   )
 }
 

@@ -30,7 +30,7 @@ function TestResult({ status }: { status: ConnectionStatus }): ReactElement {
     return (
       <ThemedText variant="caption" color="textMuted">
         {t('summaryAi.form.testHint')}
-      </AppText>
+      </ThemedText>
     )
   }
   if (status === 'passed') {

@@ -23,7 +23,7 @@ export function SummaryAiScreen(): ReactElement {
       <SetupCard onEditServer={setEditedRemoteAi} />
       <ThemedText variant="caption" color="textMuted">
         {t('summaryAi.laterVisits')}
-      </AppText>
+      </ThemedText>
       {editedRemoteAi && (
         <ServerSheet
           remoteAi={editedRemoteAi}

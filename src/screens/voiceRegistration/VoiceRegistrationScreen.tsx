@@ -47,7 +47,7 @@ export function VoiceRegistrationScreen(): ReactElement {
       }
     >
       {phase !== 'registered' && phase !== 'recording' && (
-        <ThemedText color="textMuted">{t('voice.intro')}</AppText>
+        <ThemedText color="textMuted">{t('voice.intro')}</ThemedText>
       )}
       <VoiceBody {...registration} />
       <ConfirmDialog

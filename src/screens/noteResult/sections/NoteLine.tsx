@@ -35,7 +35,7 @@ export function NoteLine({
     >
       <ThemedText variant="note" style={styles.text}>
         <DisplayText text={line.text} maskMap={maskMap} />
-      </AppText>
+      </ThemedText>
       {isFlagged && <Icon icon={TriangleAlert} size={16} color="caution" />}
     </Touchable>
   )

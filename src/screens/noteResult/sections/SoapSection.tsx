@@ -71,7 +71,7 @@ export function SoapSection({
         {lines.length === 0 && (
           <ThemedText variant="note" color="textMuted" style={styles.empty}>
             {t('common.notDiscussed')}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </View>

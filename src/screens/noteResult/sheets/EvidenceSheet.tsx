@@ -100,7 +100,7 @@ function SourceTurns({
         color="textMuted"
       >
         {t('note.evidence.whatWasSaid')}
-      </AppText>
+      </ThemedText>
       <View style={styles.turns}>
         {segments.map(({ speaker, startMs, text }, index) => (
           <TranscriptTurn key={index} speaker={speaker} startMs={startMs}>
@@ -114,7 +114,7 @@ function SourceTurns({
         {segments.length === 0 && (
           <ThemedText variant="note" color="textMuted">
             {t('note.evidence.noTurns')}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </>

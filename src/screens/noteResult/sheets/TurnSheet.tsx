@@ -122,7 +122,7 @@ export function TurnSheet({
         >
           <ThemedText variant="note" color="textMuted" numberOfLines={6}>
             <DisplayText text={segment.text} maskMap={note.maskMap} />
-          </AppText>
+          </ThemedText>
         </TermFormSheet>
       )}
     </>

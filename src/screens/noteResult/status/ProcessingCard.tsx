@@ -56,7 +56,7 @@ export function ProcessingCard({ note }: { note: Note }): ReactElement {
             <SectionLabel soapKey={key} />
             <ThemedText variant="note" color="textMuted">
               <DisplayText text={partialSoap[key]} maskMap={note.maskMap} />
-            </AppText>
+            </ThemedText>
           </View>
         ))}
         <Skeleton width="85%" />

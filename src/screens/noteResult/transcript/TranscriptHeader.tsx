@@ -51,7 +51,7 @@ export function TranscriptHeader({
           {isCorrectable && (
             <ThemedText variant="caption" color="textMuted">
               {t('note.transcript.hint')}
-            </AppText>
+            </ThemedText>
           )}
         </View>
       )}

@@ -39,7 +39,7 @@ export function DownloadProgress({
         {() => (
           <ThemedText variant="tag" allowFontScaling={false}>
             {percent}%
-          </AppText>
+          </ThemedText>
         )}
       </CircularProgress>
     </View>

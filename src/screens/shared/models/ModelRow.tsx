@@ -55,16 +55,19 @@ export function ModelRow({
     <View style={styles.row}>
       <View style={styles.mainLine}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <ThemedText weight="semibold" color={isOffered ? 'text' : 'textMuted'}>
+          <ThemedText
+            weight="semibold"
+            color={isOffered ? 'text' : 'textMuted'}
+          >
             {name}
-          </AppText>
+          </ThemedText>
           <ThemedText variant="caption" color="textMuted">
             {details}
-          </AppText>
+          </ThemedText>
           {statusLine !== null && (
             <ThemedText variant="caption" color="textMuted">
               {statusLine}
-            </AppText>
+            </ThemedText>
           )}
           {isReady && isOffered && (
             <Tag

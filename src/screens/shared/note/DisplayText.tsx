@@ -41,7 +41,7 @@ function highlightText(
     part.isHighlighted ? (
       <ThemedText key={index} weight="bold">
         {part.text}
-      </AppText>
+      </ThemedText>
     ) : (
       part.text
     )

@@ -21,15 +21,15 @@ export function KeptMaskedCard({
     <Card isPadded style={styles.card}>
       <ThemedText variant="secondary" color="textMuted">
         {message}
-      </AppText>
+      </ThemedText>
       {spans.map(({ placeholder, original }) => (
         <View key={placeholder} accessible style={styles.row}>
           <ThemedText variant="note">
             <PlaceholderChip text={placeholder} />
-          </AppText>
+          </ThemedText>
           <ThemedText variant="note" weight="medium" style={styles.original}>
             {original}
-          </AppText>
+          </ThemedText>
         </View>
       ))}
     </Card>

@@ -55,7 +55,7 @@ export function useNoteRowProps(
         isTabular
       >
         {formatTime(note.createdAt)}
-      </AppText>
+      </ThemedText>
     ),
     accessory: isFinished && <NoteStatusTag note={note} />,
     trailing: !isFinished && <Spinner isDecorative />,

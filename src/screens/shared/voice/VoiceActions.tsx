@@ -34,7 +34,7 @@ export function VoiceActions({
           {t('voice.secondsLeft', {
             count: VOICE_SAMPLE_SEC - getElapsedSec(meter),
           })}
-        </AppText>
+        </ThemedText>
         <Button variant="neutral" label={t('common.cancel')} onPress={cancel} />
       </>
     )
@@ -43,7 +43,7 @@ export function VoiceActions({
     <>
       <ThemedText variant="caption" color="textMuted" align="center">
         {t('voice.privacy')}
-      </AppText>
+      </ThemedText>
       <Button
         icon={Mic}
         label={t(phase === 'analysing' ? 'voice.analysing' : 'voice.start')}

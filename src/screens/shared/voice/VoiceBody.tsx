@@ -58,7 +58,7 @@ export function VoiceBody({
         <Card isPadded>
           <ThemedText variant={isShort ? 'note' : 'large'}>
             {t('voice.prompt', { lng: visitLanguage })}
-          </AppText>
+          </ThemedText>
         </Card>
       )}
     </>
